@@ -1,0 +1,6 @@
+module.exports = {
+  arrowParens: 'avoid',
+  printWidth: 100,
+  proseWrap: 'always',
+  singleQuote: true,
+};
