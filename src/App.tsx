@@ -1,0 +1,10 @@
+import { View } from 'react-native';
+import { ServicesProvider, type Services } from './services';
+
+export function App({ services }: { services: Services }) {
+  return (
+    <ServicesProvider services={services}>
+      <View />
+    </ServicesProvider>
+  );
+}
