@@ -1,0 +1,2 @@
+DROP TABLE road_ways;
+DROP TABLE road_regions;
