@@ -20,6 +20,8 @@ export interface Services {
   config: Config;
   MapView: ComponentType<MapViewProps>;
   WebView: ComponentType<WebViewProps>;
+  /** Supplies the contexts of react-native-safe-area-context. */
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
   secureStorage: KeyValueStorage;
   keyValueStorage: KeyValueStorage;
   files: Files;

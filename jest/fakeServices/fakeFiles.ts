@@ -1,4 +1,4 @@
-import type { FilePath, Files, LocalFile } from '../files';
+import type { FilePath, Files, LocalFile } from '../../src/services/files';
 
 export interface FakeFiles extends Files {
   /** Stores a file as the picker or another app would deliver it. */

@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 
-import type { WebViewProps } from '../device';
-import type { MapViewProps } from '../map';
+import type { WebViewProps } from '../../src/services/device';
+import type { MapViewProps } from '../../src/services/map';
 
 /** Renders markers as buttons. `fireEvent` reaches the callbacks: `press` and `cameraSettle`. */
 export function FakeMapView({

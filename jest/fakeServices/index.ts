@@ -1,9 +1,11 @@
-import { PRODUCTS } from '../billing';
-import type { KeyValueStorage } from '../device';
-import type { LocalFile, SharedFile } from '../files';
-import type { LocationFix, LocationPermission } from '../geolocation';
-import { createIncomingQueue } from '../incoming';
-import type { Services } from '../ServicesProvider';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { PRODUCTS } from '../../src/services/billing';
+import type { KeyValueStorage } from '../../src/services/device';
+import type { LocalFile, SharedFile } from '../../src/services/files';
+import type { LocationFix, LocationPermission } from '../../src/services/geolocation';
+import { createIncomingQueue } from '../../src/services/incoming';
+import type { Services } from '../../src/services/ServicesProvider';
 import { createFakeFiles } from './fakeFiles';
 import { FakeMapView, FakeWebView } from './fakeViews';
 
@@ -62,6 +64,7 @@ export function createFakeServices() {
     config: { apiUrl: 'http://api.voral.test', appVersion: '1.0.0' },
     MapView: FakeMapView,
     WebView: FakeWebView,
+    SafeAreaProvider,
     secureStorage: createFakeStorage(),
     keyValueStorage: createFakeStorage(),
     files: createFakeFiles(),
