@@ -4,6 +4,9 @@ import (
 	"encoding/xml"
 	"slices"
 	"strings"
+
+	"voral/server/internal/apperror"
+	"voral/server/internal/locale"
 )
 
 const (
@@ -52,14 +55,14 @@ func (p *parser) startElement(element xml.StartElement) error {
 	p.text = p.text[:0]
 	switch {
 	case len(p.openElements) > maxElementDepth:
-		return p.rejectLine(CauseTooDeep)
+		return ErrTooDeep
 	case !p.hasRoot && p.openElements[0] != "gpx":
-		return &RejectionError{Cause: CauseNotGPX}
+		return ErrNotGPX
 	case !p.hasRoot:
 		p.hasRoot, p.creator = true, findAttribute(element, "creator")
 	case p.isAt("trk", "trkseg", "trkpt"), p.isAt("trk", "trkpt"):
 		if p.tracks.pointCount == maxPointCount {
-			return &RejectionError{Cause: CauseTooManyPoints}
+			return ErrTooManyPoints
 		}
 		return p.startPoint(&p.tracks, element)
 	case p.isAt("rte", "rtept"):
@@ -75,7 +78,7 @@ func (p *parser) startElement(element xml.StartElement) error {
 func (p *parser) startPoint(paths *pathCollection, element xml.StartElement) error {
 	point, isValid := parsePosition(findAttribute(element, "lat"), findAttribute(element, "lon"))
 	if !isValid {
-		return p.rejectLine(CauseInvalidCoordinate)
+		return p.rejectLine(ErrInvalidCoordinate)
 	}
 	paths.addPoint(point)
 	return nil
@@ -84,10 +87,10 @@ func (p *parser) startPoint(paths *pathCollection, element xml.StartElement) err
 func (p *parser) endElement(element xml.EndElement) error {
 	depth := len(p.openElements)
 	if !p.hasRoot {
-		return &RejectionError{Cause: CauseNotGPX}
+		return ErrNotGPX
 	}
 	if depth == 0 || !strings.EqualFold(p.openElements[depth-1], element.Name.Local) {
-		return p.rejectLine(CauseMalformed)
+		return p.rejectLine(ErrMalformed)
 	}
 	switch {
 	case p.isAt("trk", "trkseg", "trkpt", "ele"), p.isAt("trk", "trkpt", "ele"):
@@ -117,9 +120,9 @@ func (p *parser) isAt(path ...string) bool {
 	return slices.Equal(p.openElements[1:], path)
 }
 
-func (p *parser) rejectLine(cause Cause) error {
+func (p *parser) rejectLine(rejection *apperror.Error) error {
 	line, _ := p.decoder.InputPos()
-	return &RejectionError{Cause: cause, Line: line}
+	return rejection.WithValues(locale.Values{"Line": line})
 }
 
 func findAttribute(element xml.StartElement, name string) string {

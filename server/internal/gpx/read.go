@@ -2,6 +2,7 @@
 package gpx
 
 import (
+	"cmp"
 	"encoding/xml"
 	"errors"
 	"fmt"
@@ -29,16 +30,13 @@ type File struct {
 	WikilocTrailID string
 }
 
-// Read parses a GPX file in one pass. fileName is only a fallback for the route's name. An unusable file gives a
-// *RejectionError; any other error comes from source.
+// Read parses a GPX file in one pass. fileName is only a fallback for the route's name. An unusable file gives one
+// of the package's errors; any other error comes from source.
 func Read(source io.Reader, fileName string) (File, error) {
-	limitedSource := &io.LimitedReader{R: source, N: MaxFileBytes + 1}
-	document := parser{decoder: newDecoder(limitedSource)}
-	err := document.parseTokens()
-	if limitedSource.N == 0 {
-		return File{}, &RejectionError{Cause: CauseTooLarge}
-	}
-	if err != nil {
+	input := &limitedInput{source: source}
+	document := parser{decoder: newDecoder(input)}
+	parseErr := document.parseTokens()
+	if err := cmp.Or(input.err, parseErr); err != nil {
 		return File{}, err
 	}
 	paths := &document.tracks
@@ -49,11 +47,11 @@ func Read(source io.Reader, fileName string) (File, error) {
 	}
 	switch {
 	case paths.pointCount > maxPointCount:
-		return File{}, &RejectionError{Cause: CauseTooManyPoints}
+		return File{}, ErrTooManyPoints
 	case document.tracks.pointCount+document.routes.pointCount == 1:
-		return File{}, &RejectionError{Cause: CauseSinglePoint}
+		return File{}, ErrSinglePoint
 	case len(route.Points) == 0:
-		return File{}, &RejectionError{Cause: CauseNoPoints}
+		return File{}, ErrNoPoints
 	}
 	trailID := findWikilocTrailID(document.links)
 	return File{
@@ -62,6 +60,24 @@ func Read(source io.Reader, fileName string) (File, error) {
 		IsWikiloc:      trailID != "" || strings.Contains(strings.ToLower(document.creator), "wikiloc"),
 		WikilocTrailID: trailID,
 	}, nil
+}
+
+// limitedInput enforces MaxFileBytes. It keeps its error, so that a failed transfer is not taken for a faulty file.
+type limitedInput struct {
+	source    io.Reader
+	byteCount int
+	err       error
+}
+
+func (l *limitedInput) Read(buffer []byte) (int, error) {
+	readCount, err := l.source.Read(buffer)
+	l.byteCount += readCount
+	if l.byteCount > MaxFileBytes {
+		l.err = ErrTooLarge
+	} else if err != nil && !errors.Is(err, io.EOF) {
+		l.err = fmt.Errorf("read GPX at byte_count=%d: %w", l.byteCount, err)
+	}
+	return readCount, cmp.Or(l.err, err)
 }
 
 func newDecoder(source io.Reader) *xml.Decoder {
@@ -76,7 +92,7 @@ func newDecoder(source io.Reader) *xml.Decoder {
 		}
 		decoded, err := charset.NewReaderLabel(label, input)
 		if err != nil {
-			return nil, &RejectionError{Cause: CauseEncoding, Line: 1}
+			return nil, ErrEncoding
 		}
 		return decoded, nil
 	}
@@ -85,25 +101,22 @@ func newDecoder(source io.Reader) *xml.Decoder {
 
 // classifyEnd converts the error that ended tokenising. It returns nil after a complete document, whatever follows it.
 func (p *parser) classifyEnd(err error) error {
-	if rejection, isRejection := errors.AsType[*RejectionError](err); isRejection {
-		return rejection
-	}
 	syntaxError, isSyntaxError := errors.AsType[*xml.SyntaxError](err)
 	switch {
-	case !isSyntaxError && !errors.Is(err, io.EOF):
-		return fmt.Errorf("read GPX: %w", err)
+	case errors.Is(err, ErrEncoding):
+		return ErrEncoding
 	case !p.hasRoot && p.decoder.InputOffset() == 0:
-		return &RejectionError{Cause: CauseNoPoints}
+		return ErrNoPoints
 	case !p.hasRoot:
-		return &RejectionError{Cause: CauseNotGPX}
+		return ErrNotGPX
 	case len(p.openElements) == 0:
 		return nil
 	// encoding/xml distinguishes syntax errors only by their text.
-	case !isSyntaxError || strings.HasPrefix(syntaxError.Msg, "unexpected EOF"):
-		return &RejectionError{Cause: CauseTruncated}
-	case syntaxError.Msg == "invalid UTF-8":
-		return p.rejectLine(CauseEncoding)
+	case errors.Is(err, io.EOF), isSyntaxError && strings.HasPrefix(syntaxError.Msg, "unexpected EOF"):
+		return ErrTruncated
+	case isSyntaxError && syntaxError.Msg == "invalid UTF-8":
+		return ErrEncoding
 	default:
-		return p.rejectLine(CauseMalformed)
+		return p.rejectLine(ErrMalformed)
 	}
 }

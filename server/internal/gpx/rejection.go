@@ -1,31 +1,21 @@
 package gpx
 
-import "fmt"
+import "voral/server/internal/apperror"
 
-// Cause is the reason why a file is rejected.
-type Cause string
-
-// Causes of a RejectionError.
-const (
-	CauseNoPoints          Cause = "no_points"
-	CauseSinglePoint       Cause = "single_point"
-	CauseTooLarge          Cause = "too_large"
-	CauseTooManyPoints     Cause = "too_many_points"
-	CauseTooDeep           Cause = "too_deep"
-	CauseNotGPX            Cause = "not_gpx"
-	CauseTruncated         Cause = "truncated"
-	CauseMalformed         Cause = "malformed"
-	CauseEncoding          Cause = "encoding"
-	CauseInvalidCoordinate Cause = "invalid_coordinate"
+// Reasons why no route can be imported from a file. They share one code and differ in their cause.
+var (
+	ErrNoPoints          = newRejection(apperror.Unprocessable, "no_points")
+	ErrSinglePoint       = newRejection(apperror.Unprocessable, "single_point")
+	ErrTooLarge          = newRejection(apperror.TooLarge, "too_large")
+	ErrTooManyPoints     = newRejection(apperror.Unprocessable, "too_many_points")
+	ErrTooDeep           = newRejection(apperror.Unprocessable, "too_deep")
+	ErrNotGPX            = newRejection(apperror.Unprocessable, "not_gpx")
+	ErrTruncated         = newRejection(apperror.Unprocessable, "truncated")
+	ErrMalformed         = newRejection(apperror.Unprocessable, "malformed")
+	ErrEncoding          = newRejection(apperror.Unprocessable, "encoding")
+	ErrInvalidCoordinate = newRejection(apperror.Unprocessable, "invalid_coordinate")
 )
 
-// RejectionError reports a file from which no route can be imported.
-type RejectionError struct {
-	Cause Cause
-	// Line is the 1-based line of the fault, or 0 when the cause concerns the whole file.
-	Line int
-}
-
-func (e *RejectionError) Error() string {
-	return fmt.Sprintf("reject GPX: cause=%s line=%d", e.Cause, e.Line)
+func newRejection(kind apperror.Kind, cause string) *apperror.Error {
+	return apperror.New(kind, "file_not_recognised").WithCause("import." + cause)
 }

@@ -1,0 +1,95 @@
+// Package terrain stands in for SRTM tiles, so that the sample routes and their detours have profiles.
+package terrain
+
+import (
+	"cmp"
+	"math"
+	"slices"
+
+	"voral/server/internal/track"
+)
+
+const (
+	// maxGradient stays below the gradient of a steep descent, which sample data cannot establish.
+	maxGradient = 0.09
+	// maxExtrapolationM is how far a line has data before its first landmark and after its last.
+	maxExtrapolationM = 3000
+	// curvature makes a climb gentler at its foot than at its top.
+	curvature = 0.25
+	// metresPerDegreeLat is a lower bound, used to skip distant points cheaply.
+	metresPerDegreeLat = 110_000
+)
+
+// Sample is an elevation.Terrain that interpolates along a line between the published altitudes of the Andorran towns
+// and passes that it goes through. Elsewhere it has no data.
+type Sample struct{}
+
+// anchor is the closest point of one pass through a landmark.
+type anchor struct {
+	distanceM float64
+	altitudeM float64
+}
+
+// Attribution implements elevation.Terrain.
+func (Sample) Attribution() string {
+	return "Sample terrain"
+}
+
+// AddElevations implements elevation.Terrain.
+func (Sample) AddElevations(line []track.Point) error {
+	route := track.New(line)
+	anchors := findAnchors(route)
+	if len(anchors) == 0 {
+		return nil
+	}
+	for index, distanceM := range route.DistancesM {
+		if distanceM >= anchors[0].distanceM-maxExtrapolationM && distanceM <= anchors[len(anchors)-1].distanceM+maxExtrapolationM {
+			line[index].ElevationM, line[index].HasElevation = interpolateAltitudeM(anchors, distanceM), true
+		}
+	}
+	return nil
+}
+
+func findAnchors(route track.Track) []anchor {
+	var anchors []anchor
+	for _, current := range landmarks {
+		closestM := math.Inf(1)
+		for index, point := range route.Points {
+			offsetM := math.Abs(point.Lat-current.lat) * metresPerDegreeLat
+			if offsetM <= current.radiusM {
+				offsetM = track.MeasureDistanceM(point, track.Point{Lat: current.lat, Lon: current.lon})
+			}
+			switch {
+			case offsetM > current.radiusM:
+				closestM = math.Inf(1)
+			case math.IsInf(closestM, 1):
+				closestM, anchors = offsetM, append(anchors, anchor{route.DistancesM[index], current.altitudeM})
+			case offsetM < closestM:
+				closestM, anchors[len(anchors)-1].distanceM = offsetM, route.DistancesM[index]
+			}
+		}
+	}
+	slices.SortFunc(anchors, compareAnchors)
+	return anchors
+}
+
+func compareAnchors(first, second anchor) int {
+	return cmp.Compare(first.distanceM, second.distanceM)
+}
+
+func interpolateAltitudeM(anchors []anchor, distanceM float64) float64 {
+	nextIndex, _ := slices.BinarySearchFunc(anchors, anchor{distanceM: distanceM}, compareAnchors)
+	low, high := anchors[max(nextIndex-1, 0)], anchors[min(nextIndex, len(anchors)-1)]
+	if low.altitudeM > high.altitudeM {
+		low, high = high, low
+	}
+	altitudeM := low.altitudeM
+	if low != high {
+		fraction := (distanceM - low.distanceM) / (high.distanceM - low.distanceM)
+		altitudeM += (high.altitudeM - low.altitudeM) * fraction * (1 - curvature + curvature*fraction)
+	}
+	for _, current := range anchors {
+		altitudeM = max(altitudeM, current.altitudeM-maxGradient*math.Abs(distanceM-current.distanceM))
+	}
+	return altitudeM
+}
