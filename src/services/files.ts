@@ -53,3 +53,7 @@ export interface Share {
   /** Opens the system share sheet. Resolves with false when the user dismisses it. */
   shareFile(file: SharedFile): Promise<boolean>;
 }
+
+export function sanitizeFileName(fileName: string): string {
+  return fileName.replace(/[/\\:*?"<>|%#]/g, '-');
+}

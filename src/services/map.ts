@@ -47,7 +47,7 @@ export interface MapMarker {
   anchor?: { x: number; y: number };
   /** Non-negative integer; higher is drawn on top. Defaults to 0. */
   zIndex?: number;
-  /** Clockwise from north. */
+  /** Clockwise from north. Rotated content must fit a circle inside its box. */
   rotationDeg?: number;
   accessibilityLabel?: string;
   testID?: string;
@@ -103,3 +103,11 @@ export interface MapViewProps {
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
+
+/** How much wider a casing is than its line, in points. */
+export const CASING_EXTRA_WIDTH = 3;
+
+export const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+/** Above every other marker. */
+export const MOVING_MARKER_Z_INDEX = 100_000;
