@@ -2,6 +2,8 @@
 package weather
 
 import (
+	"math"
+	"sort"
 	"time"
 
 	"voral/server/internal/hazard"
@@ -106,4 +108,38 @@ type WindSection struct {
 type WindShare struct {
 	Relation WindRelation `json:"relation"`
 	Percent  float64      `json:"percent"`
+}
+
+// FindValues returns the forecast of the section that contains distanceM, or nil when it is unavailable.
+func (r Report) FindValues(distanceM float64) *Values {
+	return findValues(r.Samples, distanceM)
+}
+
+func findValues(samples []Sample, distanceM float64) *Values {
+	if len(samples) == 0 {
+		return nil
+	}
+	index := sort.Search(len(samples)-1, func(index int) bool {
+		return distanceM < (samples[index].DistanceM+samples[index+1].DistanceM)/2
+	})
+	return samples[index].Values
+}
+
+// Extremes holds the range of the available values of a ride.
+type Extremes struct {
+	MinTempC, MaxTempC, MaxPrecipMm, MaxWindKmh float64
+}
+
+// FindExtremes requires a Status other than StatusUnchecked.
+func (r Report) FindExtremes() Extremes {
+	extremes := Extremes{MinTempC: math.Inf(1), MaxTempC: math.Inf(-1)}
+	for _, sample := range r.Samples {
+		if values := sample.Values; values != nil {
+			extremes.MinTempC = min(extremes.MinTempC, values.TempC)
+			extremes.MaxTempC = max(extremes.MaxTempC, values.TempC)
+			extremes.MaxPrecipMm = max(extremes.MaxPrecipMm, values.PrecipMm)
+			extremes.MaxWindKmh = max(extremes.MaxWindKmh, values.WindKmh)
+		}
+	}
+	return extremes
 }
