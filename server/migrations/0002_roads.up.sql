@@ -1,6 +1,5 @@
--- Replacing a region gives it a new id, which is how running servers notice an import.
 CREATE TABLE road_regions (
-    id          bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+    id          bigint PRIMARY KEY,
     name        text NOT NULL CHECK (name <> ''),
     -- NULL when the extract carries no timestamp.
     data_at     timestamptz,
@@ -8,6 +7,9 @@ CREATE TABLE road_regions (
     way_count   bigint NOT NULL,
     bounds      geometry(Geometry, 4326) NOT NULL
 );
+
+-- Replacing a region gives it a higher id, which is how running servers notice an import.
+CREATE SEQUENCE road_region_ids OWNED BY road_regions.id;
 
 CREATE UNIQUE INDEX road_regions_name_index ON road_regions (lower(name));
 

@@ -1,0 +1,175 @@
+package roadgraph
+
+import (
+	"container/heap"
+	"math"
+	"slices"
+
+	"voral/server/internal/track"
+)
+
+// CostFunc returns the cost per metre of an arc: at least 1, or +Inf to forbid the arc.
+type CostFunc func(Arc) float64
+
+// FindPath returns the cheapest path between two locations, or false when none costs less than maxCost.
+func (g *Graph) FindPath(from, to Location, getCost CostFunc, maxCost float64) (Path, bool) {
+	search := NewSearch(g, getCost)
+	search.Start(from, to.ToPoint(), 0)
+	return search.AppendPath(nil, to, maxCost)
+}
+
+// Search is an A* search from one origin to any number of targets near one goal. It resumes for each target, and
+// reuses its memory from one origin to the next. It is not safe for concurrent use.
+type Search struct {
+	graph       *Graph
+	getCost     CostFunc
+	origin      Location
+	goal        plane
+	goalRadiusM float64
+
+	labels               []label
+	labelIndexByJunction map[Vertex]int32
+	queue                labelQueue
+}
+
+const noLabel = -1
+
+// label is a way to reach a junction: the parent label's path, then arc. Without a parent, arc is the origin's edge.
+type label struct {
+	arc          Arc
+	cost         float64
+	parentIndex  int32
+	isSuperseded bool
+}
+
+// NewSearch returns a search on graph. Call Start before AppendPath.
+func NewSearch(graph *Graph, getCost CostFunc) *Search {
+	return &Search{graph: graph, getCost: getCost, labelIndexByJunction: map[Vertex]int32{}}
+}
+
+// Start begins a search from origin for targets within goalRadiusM of goal.
+func (s *Search) Start(origin Location, goal track.Point, goalRadiusM float64) {
+	s.origin, s.goal, s.goalRadiusM = origin, newPlane(goal), goalRadiusM
+	// Clearing the map would cost its capacity, which one large search leaves high for all the small ones after it.
+	for _, label := range s.labels {
+		delete(s.labelIndexByJunction, label.arc.EndVertex())
+	}
+	s.labels, s.queue = s.labels[:0], s.queue[:0]
+	for _, arc := range [...]Arc{{origin.Edge, false}, {origin.Edge, true}} {
+		s.addLabel(label{arc: arc, cost: s.measureCost(s.cutAtOrigin(arc)), parentIndex: noLabel})
+	}
+}
+
+// AppendPath appends to path the cheapest path to target, or returns false when none costs less than maxCost.
+func (s *Search) AppendPath(path Path, target Location, maxCost float64) (Path, bool) {
+	bestCost, bestIndex, lastSpan := maxCost, int32(noLabel), Span{}
+	considerArrival := func(labelIndex int32, cost, fromM float64) {
+		span := Span{target.Edge, fromM, target.OffsetM}
+		if cost += s.measureCost(span); cost < bestCost {
+			bestCost, bestIndex, lastSpan = cost, labelIndex, span
+		}
+	}
+	if target.Edge.ID == s.origin.Edge.ID {
+		considerArrival(noLabel, 0, s.origin.OffsetM)
+	}
+	entries := [...]Arc{{target.Edge, false}, {target.Edge, true}}
+	for _, entry := range entries {
+		if index, isReached := s.labelIndexByJunction[entry.StartVertex()]; isReached {
+			considerArrival(index, s.labels[index].cost, entry.ToSpan().FromM)
+		}
+	}
+	for len(s.queue) > 0 && s.queue[0].estimatedCost < bestCost {
+		index := s.queue.popMin()
+		settled := s.labels[index]
+		if settled.isSuperseded {
+			continue
+		}
+		junction := settled.arc.EndVertex()
+		for _, entry := range entries {
+			if entry.StartVertex() == junction {
+				considerArrival(index, settled.cost, entry.ToSpan().FromM)
+			}
+		}
+		for _, arc := range s.graph.ListArcs(junction) {
+			s.addLabel(label{arc: arc, cost: settled.cost + arc.Edge.LengthM*s.getCost(arc), parentIndex: index})
+		}
+	}
+	if lastSpan.Edge == nil {
+		return path, false
+	}
+	return s.appendSpans(path, bestIndex, lastSpan), true
+}
+
+func (s *Search) addLabel(added label) {
+	if math.IsInf(added.cost, 1) {
+		return
+	}
+	junction := added.arc.EndVertex()
+	if index, isReached := s.labelIndexByJunction[junction]; isReached {
+		if s.labels[index].cost <= added.cost {
+			return
+		}
+		s.labels[index].isSuperseded = true
+	}
+	index := int32(len(s.labels))
+	s.labels = append(s.labels, added)
+	s.labelIndexByJunction[junction] = index
+	remainingM := max(s.goal.projectVertex(junction).LengthM()-s.goalRadiusM, 0)
+	s.queue.pushEntry(queueEntry{added.cost + remainingM, index})
+}
+
+func (s *Search) appendSpans(path Path, labelIndex int32, lastSpan Span) Path {
+	firstIndex := len(path)
+	if lastSpan.LengthM() > 0 {
+		path = append(path, lastSpan)
+	}
+	for labelIndex != noLabel {
+		label := s.labels[labelIndex]
+		span := label.arc.ToSpan()
+		if labelIndex = label.parentIndex; labelIndex == noLabel {
+			span = s.cutAtOrigin(label.arc)
+		}
+		if span.LengthM() > 0 {
+			path = append(path, span)
+		}
+	}
+	slices.Reverse(path[firstIndex:])
+	return path
+}
+
+func (s *Search) cutAtOrigin(arc Arc) Span {
+	return Span{arc.Edge, s.origin.OffsetM, arc.ToSpan().ToM}
+}
+
+func (s *Search) measureCost(span Span) float64 {
+	// An empty span is free even on a forbidden arc, where the product would be NaN.
+	if span.FromM == span.ToM {
+		return 0
+	}
+	return span.LengthM() * s.getCost(span.Arc())
+}
+
+type queueEntry struct {
+	estimatedCost float64
+	labelIndex    int32
+}
+
+// labelQueue is a min-heap. pushEntry and popMin pass no entry through an interface, which would allocate.
+type labelQueue []queueEntry
+
+func (q *labelQueue) Len() int           { return len(*q) }
+func (q *labelQueue) Less(i, j int) bool { return (*q)[i].estimatedCost < (*q)[j].estimatedCost }
+func (q *labelQueue) Swap(i, j int)      { (*q)[i], (*q)[j] = (*q)[j], (*q)[i] }
+func (q *labelQueue) Push(entry any)     { *q = append(*q, entry.(queueEntry)) }
+func (q *labelQueue) Pop() any           { *q = (*q)[:len(*q)-1]; return nil }
+
+func (q *labelQueue) pushEntry(entry queueEntry) {
+	*q = append(*q, entry)
+	heap.Fix(q, len(*q)-1)
+}
+
+func (q *labelQueue) popMin() int32 {
+	labelIndex := (*q)[0].labelIndex
+	heap.Pop(q)
+	return labelIndex
+}
