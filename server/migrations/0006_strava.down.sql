@@ -1,0 +1,1 @@
+DROP TABLE strava_authorizations, strava_links;
