@@ -1075,7 +1075,7 @@ components:
       name: Idempotency-Key
       in: header
       description: A request that repeats a key has no further effect.
-      schema: { type: string, minLength: 1, maxLength: 128 }
+      schema: { type: string, maxLength: 128, pattern: '^[ -~]+$' }
   responses:
     Error:
       description: The request failed.
