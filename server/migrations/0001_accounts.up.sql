@@ -39,7 +39,7 @@ CREATE TABLE sign_in_codes (
 CREATE TABLE sign_in_events (
     id          bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
     kind        text NOT NULL CHECK (kind IN ('code_request', 'failed_verification')),
-    email_hash  bytea NOT NULL,
+    email_hash  bytea, -- Null once the event counts only against the client.
     client_hash bytea NOT NULL,
     created_at  timestamptz NOT NULL
 );

@@ -21,11 +21,12 @@ type Service struct {
 	pool            *pgxpool.Pool
 	now             func() time.Time
 	receiptVerifier ReceiptVerifier
+	exportSections  map[string]ExportSection
 }
 
 // NewService returns a Service. With a nil receiptVerifier it refuses every purchase.
-func NewService(pool *pgxpool.Pool, now func() time.Time, receiptVerifier ReceiptVerifier) *Service {
-	return &Service{pool: pool, now: now, receiptVerifier: receiptVerifier}
+func NewService(pool *pgxpool.Pool, now func() time.Time, receiptVerifier ReceiptVerifier, exportSections map[string]ExportSection) *Service {
+	return &Service{pool: pool, now: now, receiptVerifier: receiptVerifier, exportSections: exportSections}
 }
 
 // SettingsUpdate holds new settings. A nil field keeps its value.

@@ -30,6 +30,9 @@ type Querier interface {
 
 // Open returns a pool that has reached the database. It scans timestamptz values in UTC.
 func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+	if databaseURL == "" {
+		return nil, ErrInvalidURL
+	}
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)

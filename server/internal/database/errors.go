@@ -3,6 +3,8 @@ package database
 import (
 	"errors"
 	"fmt"
+	"io"
+	"net"
 	"slices"
 
 	"github.com/jackc/pgerrcode"
@@ -17,6 +19,21 @@ var ErrMissingDatabase = errors.New("database does not exist")
 func HasErrorCode(err error, codes ...string) bool {
 	serverError, isServerError := errors.AsType[*pgconn.PgError](err)
 	return isServerError && slices.Contains(codes, serverError.Code)
+}
+
+// IsUnavailable reports whether err is a lost or refused connection, or a conflict between transactions. Repeating the
+// operation later may succeed.
+func IsUnavailable(err error) bool {
+	if _, isConnectError := errors.AsType[*pgconn.ConnectError](err); isConnectError {
+		return true
+	}
+	if serverError, isServerError := errors.AsType[*pgconn.PgError](err); isServerError {
+		return pgerrcode.IsConnectionException(serverError.Code) || pgerrcode.IsOperatorIntervention(serverError.Code) ||
+			pgerrcode.IsInsufficientResources(serverError.Code) || pgerrcode.IsTransactionRollback(serverError.Code)
+	}
+	// pgx passes on the socket's error when an open connection breaks.
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || pgconn.SafeToRetry(err)
 }
 
 // explainConnectionError replaces pgx's report of every connection attempt with one line for the operator.

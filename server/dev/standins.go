@@ -1,0 +1,16 @@
+package main
+
+import (
+	"context"
+	"net/http"
+
+	"voral/server/dev/fakebilling"
+	"voral/server/internal/app"
+)
+
+// addStandIns points options at a stand-in for each outside service that is not configured. A stand-in stops when the
+// context ends, and may add routes under /dev/ to the mux.
+func addStandIns(_ context.Context, _ devSettings, options *app.Options, _ *http.ServeMux) error {
+	options.ReceiptVerifier = fakebilling.Verifier{}
+	return nil
+}

@@ -1,0 +1,62 @@
+// Package app assembles the server. The release entry, the dev entry and the API tests differ only in their Options.
+package app
+
+import (
+	"context"
+	"net/http"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"voral/server/internal/account"
+	"voral/server/internal/auth"
+	"voral/server/internal/config"
+	"voral/server/internal/httpapi"
+	"voral/server/internal/mail"
+)
+
+// Options holds what an entry point hands in.
+type Options struct {
+	Config     config.Config
+	Pool       *pgxpool.Pool
+	Now        func() time.Time
+	MailSender mail.Sender
+	// ReceiptVerifier is nil while purchases are not available.
+	ReceiptVerifier account.ReceiptVerifier
+}
+
+// App is an assembled server.
+type App struct {
+	Services httpapi.Services
+	Handler  http.Handler
+	Jobs     []Job
+	// workers run until their context ends, and then return nil.
+	workers []func(context.Context) error
+}
+
+// New builds the services and the HTTP API. It starts nothing.
+func New(options Options) (*App, error) {
+	app := &App{Services: httpapi.Services{Pool: options.Pool, Now: options.Now}}
+	app.addAccounts(options)
+
+	var err error
+	app.Handler, err = httpapi.NewHandler(app.Services, httpapi.Settings{
+		TrustedProxies:         options.Config.TrustedProxies,
+		WritesPerUserPerMinute: options.Config.WritesPerUserPerMinute,
+	})
+	return app, err
+}
+
+func (a *App) addAccounts(options Options) {
+	a.Services.Accounts = account.NewService(options.Pool, options.Now, options.ReceiptVerifier, exportSections)
+	a.Services.Auth = &auth.Service{
+		Pool:                  options.Pool,
+		Now:                   options.Now,
+		MailSender:            options.MailSender,
+		TokenKey:              options.Config.DeriveKey("session-token"),
+		HashKey:               options.Config.DeriveKey("sign-in-hash"),
+		CodesPerEmailPerHour:  options.Config.CodesPerEmailPerHour,
+		CodesPerClientPerHour: options.Config.CodesPerClientPerHour,
+	}
+	a.Jobs = append(a.Jobs, Job{Name: "delete-expired-sign-ins", Schedule: "*/10 * * * *", Run: a.Services.Auth.DeleteExpiredRecords})
+}

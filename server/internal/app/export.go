@@ -1,0 +1,11 @@
+package app
+
+import (
+	"voral/server/internal/account"
+)
+
+// exportSections holds the sections of GET /me/export by their key in the document. Every subject that stores user data
+// has an entry.
+var exportSections = map[string]account.ExportSection{
+	"subscriptions": account.ExportSubscriptions,
+}

@@ -1,0 +1,63 @@
+// Package httpapi serves the operations of api/openapi.yaml. Each resource has a file of handlers, which convert
+// between the API's models and the subjects' types and return errors unchanged.
+package httpapi
+
+import (
+	"context"
+	"fmt"
+	"net/http"
+	"net/netip"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/klauspost/compress/gzhttp"
+
+	"voral/server/api"
+	"voral/server/internal/account"
+	"voral/server/internal/auth"
+)
+
+// Services holds what the handlers call.
+type Services struct {
+	Pool     *pgxpool.Pool
+	Now      func() time.Time
+	Auth     *auth.Service
+	Accounts *account.Service
+}
+
+// Settings holds the configuration of the middleware.
+type Settings struct {
+	// TrustedProxies are the networks whose X-Forwarded-For header is read.
+	TrustedProxies         []netip.Prefix
+	WritesPerUserPerMinute int
+}
+
+// handler implements api.StrictServerInterface.
+type handler struct {
+	api.StrictServerInterface
+	Services
+}
+
+// NewHandler returns the whole HTTP API.
+func NewHandler(services Services, settings Settings) (http.Handler, error) {
+	router, err := newRouter(services, settings)
+	if err != nil {
+		return nil, err
+	}
+	strictHandler := api.NewStrictHandlerWithOptions(&handler{Services: services}, nil, api.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  writeRequestError,
+		ResponseErrorHandlerFunc: writeError,
+	})
+	operations := api.HandlerWithOptions(strictHandler, api.StdHTTPServerOptions{
+		BaseRouter:       router,
+		ErrorHandlerFunc: writeRequestError,
+	})
+	return gzhttp.GzipHandler(attachRequestState(settings.TrustedProxies, logRequests(recoverPanics(operations)))), nil
+}
+
+func (h *handler) GetHealth(ctx context.Context, _ api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
+	if err := h.Pool.Ping(ctx); err != nil {
+		return nil, fmt.Errorf("%w: ping database: %w", errServiceUnavailable, err)
+	}
+	return api.GetHealth200Response{}, nil
+}
