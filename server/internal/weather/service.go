@@ -1,7 +1,6 @@
 package weather
 
 import (
-	"cmp"
 	"context"
 	"log/slog"
 	"time"
@@ -10,26 +9,8 @@ import (
 	"golang.org/x/sync/singleflight"
 )
 
-const (
-	// Window is how far ahead of the current time forecasts are used.
-	Window         = 7 * 24 * time.Hour
-	defaultTimeout = 5 * time.Second
-)
-
-// Config names the forecast source. Without a URL, every ride is StatusUnchecked.
-type Config struct {
-	// URL is the address of a server that speaks the Open-Meteo protocol. Its path defaults to /v1/forecast.
-	URL            string `env:"FORECAST_URL"`
-	APIKey         string `env:"FORECAST_API_KEY"`
-	Attribution    string `env:"FORECAST_ATTRIBUTION" envDefault:"Open-Meteo"`
-	AttributionURL string `env:"FORECAST_ATTRIBUTION_URL"`
-	// Timeout limits one request. Zero selects 5 seconds.
-	Timeout time.Duration `env:"FORECAST_TIMEOUT"`
-}
-
-func (c Config) getTimeout() time.Duration {
-	return cmp.Or(c.Timeout, defaultTimeout)
-}
+// Window is how far ahead of the current time forecasts are used.
+const Window = 7 * 24 * time.Hour
 
 // Service evaluates rides against stored forecasts and fetches those that it lacks. Its methods return an error only
 // when the database fails or the context ends: a failure of the source is logged and leaves values unavailable.
