@@ -77,13 +77,13 @@ type Result struct {
 // Summary is a score with everything that is shown beside it. It is stored as JSON, so field names are a storage
 // format.
 type Summary struct {
-	Score            *int            `json:"score"`
-	HazardCount      int             `json:"hazardCount"`
-	HazardTypes      []hazard.Type   `json:"hazardTypes"`
-	CheckedPercent   int             `json:"checkedPercent"`
-	IsPartial        bool            `json:"isPartial"`
-	UncheckedSources []Source        `json:"uncheckedSources"`
-	WorstFinding     *hazard.Finding `json:"worstFinding,omitempty"`
+	Score          *int                    `json:"score"`
+	HazardCount    int                     `json:"hazardCount"`
+	HazardTypes    []hazard.Type           `json:"hazardTypes"`
+	CheckedPercent int                     `json:"checkedPercent"`
+	IsPartial      bool                    `json:"isPartial"`
+	SourceStatuses map[Source]SourceStatus `json:"sourceStatuses"`
+	WorstFinding   *hazard.Finding         `json:"worstFinding,omitempty"`
 }
 
 // NewPace returns the pace of a rider with speeds on a bike of bikeType.
@@ -102,6 +102,7 @@ func (r Result) BuildSummary() Summary {
 		HazardCount:    len(r.Hazards),
 		CheckedPercent: r.Coverage.CheckedPercent(),
 		IsPartial:      r.Coverage.IsPartial(),
+		SourceStatuses: map[Source]SourceStatus{},
 	}
 	if r.Score != nil {
 		summary.Score = new(r.Score.Value)
@@ -111,13 +112,16 @@ func (r Result) BuildSummary() Summary {
 			summary.HazardTypes = append(summary.HazardTypes, hazardType)
 		}
 	}
-	for _, source := range Sources {
-		if r.Checks[source].Status != StatusChecked {
-			summary.UncheckedSources = append(summary.UncheckedSources, source)
-		}
+	for source, check := range r.Checks {
+		summary.SourceStatuses[source] = check.Status
 	}
 	if finding, isFound := hazard.FindWorst(r.Hazards, r.Notices); isFound {
 		summary.WorstFinding = &finding
 	}
 	return summary
+}
+
+// ListUncheckedSources returns the sources that were not checked in full.
+func (s Summary) ListUncheckedSources() []Source {
+	return slices.DeleteFunc(slices.Clone(Sources), func(source Source) bool { return s.SourceStatuses[source] == StatusChecked })
 }

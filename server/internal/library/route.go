@@ -12,6 +12,7 @@ import (
 	"voral/server/internal/hazard"
 	"voral/server/internal/pace"
 	"voral/server/internal/track"
+	"voral/server/internal/weather"
 )
 
 // Source is the origin of a route.
@@ -87,11 +88,12 @@ func (r Route) GetPlannedStart(now time.Time) *time.Time {
 	return r.PlannedStartAt
 }
 
-// BuildSchedule returns the riding times at speeds, which can differ from those of the analysis.
-func (d RouteDetail) BuildSchedule(speeds account.Speeds) pace.Schedule {
+// BuildRide returns the route with its riding times at speeds, which can differ from those of the analysis.
+func (d RouteDetail) BuildRide(speeds account.Speeds) weather.Ride {
 	var segments []hazard.RoadSegment
 	if d.Analysis != nil {
 		segments = d.Analysis.Result.Segments
 	}
-	return pace.NewSchedule(analysis.NewPace(speeds, d.BikeType), d.Profile, segments)
+	schedule := pace.NewSchedule(analysis.NewPace(speeds, d.BikeType), d.Profile, segments)
+	return weather.Ride{Track: d.Track, Profile: d.Profile, Schedule: schedule}
 }
