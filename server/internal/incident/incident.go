@@ -2,14 +2,20 @@
 package incident
 
 import (
+	"cmp"
+	"slices"
 	"strings"
 	"time"
 	"unicode"
 
 	"github.com/paulmach/orb"
+	"github.com/paulmach/orb/geo"
 
 	"voral/server/internal/hazard"
 )
+
+// maxLengthM is the longest plausible extent of an incident.
+const maxLengthM = 200_000.0
 
 // Incident is a record of roadworks or of a closure.
 type Incident struct {
@@ -27,25 +33,26 @@ type Incident struct {
 	Location
 }
 
-// Location is the part of a road, and the direction of travel, that an Incident affects.
+// Location is the part of a road, and the direction of travel, that an Incident affects. It is stored as JSON, so
+// field names are a storage format.
 type Location struct {
-	RoadRef string
+	RoadRef string `json:"roadRef,omitempty"`
 	// Points holds no position, one position, or the two ends in the affected direction.
-	Points orb.MultiPoint
+	Points orb.MultiPoint `json:"points,omitempty"`
 	// IsRounded is true when Points are kilometre posts near the incident.
-	IsRounded bool
+	IsRounded bool `json:"isRounded,omitempty"`
 	// LengthM is the length of the published kilometre range, or 0.
-	LengthM float64
+	LengthM float64 `json:"lengthM,omitempty"`
 	// IsOneWay is true when only travel from the first to the second of Points is affected.
-	IsOneWay bool
+	IsOneWay bool `json:"isOneWay,omitempty"`
 	// BearingDeg is the compass direction of the affected traffic, or nil.
-	BearingDeg *float64
+	BearingDeg *float64 `json:"bearingDeg,omitempty"`
 	// IsOnSideRoad is true when only a slip road or service road of RoadRef is affected.
-	IsOnSideRoad bool
+	IsOnSideRoad bool `json:"isOnSideRoad,omitempty"`
 	// Path is the road between two Points, and OSMWayIDs are the affected ways. Both come from the road graph and
 	// are empty where it lacks the road.
-	Path      orb.LineString
-	OSMWayIDs []int64
+	Path      orb.LineString `json:"path,omitempty"`
+	OSMWayIDs []int64        `json:"osmWayIds,omitempty"`
 }
 
 var severityByCause = map[hazard.Cause]hazard.Severity{
@@ -66,6 +73,15 @@ var Causes = []hazard.Cause{
 	hazard.CauseRoadClosed,
 }
 
+func compareCauses(a, b hazard.Cause) int {
+	return cmp.Compare(slices.Index(Causes, a), slices.Index(Causes, b))
+}
+
+// estimateLengthM returns the published length or the distance between the ends, whichever is greater.
+func (l Location) estimateLengthM() float64 {
+	return max(l.LengthM, geo.Length(orb.LineString(l.Points)))
+}
+
 // isValidDuring reports whether the incident is valid at any time from start to end.
 func (i Incident) isValidDuring(start, end time.Time) bool {
 	return !i.hasEnded(start) && (i.StartsAt == nil || !i.StartsAt.After(end))
@@ -83,4 +99,15 @@ func normalizeRoadRef(ref string) string {
 		}
 		return unicode.ToUpper(character)
 	}, ref)
+}
+
+// listRoadKeys returns the key of each road number in an OSM ref, which can list several.
+func listRoadKeys(osmRef string) []string {
+	return strings.FieldsFunc(normalizeRoadRef(osmRef), func(character rune) bool {
+		return strings.ContainsRune(";,/", character)
+	})
+}
+
+func hasRoadRef(osmRef, ref string) bool {
+	return slices.Contains(listRoadKeys(osmRef), normalizeRoadRef(ref))
 }

@@ -52,10 +52,11 @@ func ParsePoint(latText, lonText string) (point orb.Point, isValid bool) {
 func parseRangeLengthM(startText, endText string, unitM float64) float64 {
 	start, isStartValid := parseNumber(startText)
 	end, isEndValid := parseNumber(endText)
-	if !isStartValid || !isEndValid {
+	lengthM := math.Round(math.Abs(end-start) * unitM)
+	if !isStartValid || !isEndValid || lengthM > maxLengthM {
 		return 0
 	}
-	return math.Round(math.Abs(end-start) * unitM)
+	return lengthM
 }
 
 func parseTime(text string) *time.Time {

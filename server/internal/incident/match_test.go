@@ -1,0 +1,294 @@
+package incident
+
+import (
+	"testing"
+	"time"
+
+	"github.com/paulmach/orb"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"voral/server/internal/hazard"
+	"voral/server/internal/roadtest"
+	"voral/server/internal/track"
+)
+
+var at = roadtest.At
+
+// testRoad is a matched road with the points that a ride has on it.
+type testRoad struct {
+	hazard.RoadSegment
+	points []track.Point
+}
+
+var (
+	mainRoad = testRoad{RoadSegment: hazard.RoadSegment{OSMWayID: 1, RoadRef: "N-1;E-9"}}
+	sideRoad = testRoad{RoadSegment: hazard.RoadSegment{OSMWayID: 2}}
+)
+
+func (r testRoad) withPoints(points ...track.Point) testRoad {
+	r.points = points
+	return r
+}
+
+// withEastings places the ride on the line northM=0.
+func (r testRoad) withEastings(eastingsM ...float64) testRoad {
+	for _, eastM := range eastingsM {
+		r.points = append(r.points, at(eastM, 0))
+	}
+	return r
+}
+
+// buildRide returns a ride at 5 m/s from testNow.
+func buildRide(roads ...testRoad) Ride {
+	ride := Ride{GetPassTime: func(distanceM float64) time.Time { return testNow.Add(time.Duration(distanceM/5) * time.Second) }}
+	for _, road := range roads {
+		road.StartDistanceM = ride.Track.LengthM()
+		ride.Track = track.New(append(ride.Track.Points, road.points...))
+		road.EndDistanceM = ride.Track.LengthM()
+		ride.Segments = append(ride.Segments, road.RoadSegment)
+	}
+	return ride
+}
+
+// buildIncident returns an incident on mainRoad, at one point or along a path.
+func buildIncident(cause hazard.Cause, points ...track.Point) Incident {
+	line := convertToLineString(points)
+	location := Location{RoadRef: "N 1", Points: orb.MultiPoint(line)}
+	if len(line) > 0 {
+		location.OSMWayIDs = []int64{mainRoad.OSMWayID}
+	}
+	if len(line) > 1 {
+		location.Points, location.Path = orb.MultiPoint{line[0], line[len(line)-1]}, line
+	}
+	return Incident{Cause: cause, Location: location}
+}
+
+func buildClosure(points ...track.Point) Incident {
+	return buildIncident(hazard.CauseRoadClosed, points...)
+}
+
+func listCauses(ride Ride, incidents ...Incident) []hazard.Cause {
+	var causes []hazard.Cause
+	for _, found := range MatchIncidents(ride, incidents).Hazards {
+		causes = append(causes, found.Cause)
+	}
+	return causes
+}
+
+func findOnlyHazard(t *testing.T, ride Ride, incidents ...Incident) hazard.Hazard {
+	t.Helper()
+	hazards := MatchIncidents(ride, incidents).Hazards
+	require.Len(t, hazards, 1)
+	return hazards[0]
+}
+
+func assertExtent(t *testing.T, expectedStartM, expectedEndM float64, actual hazard.Extent) {
+	t.Helper()
+	assert.InDeltaSlice(t, []float64{expectedStartM, expectedEndM}, []float64{actual.StartDistanceM, actual.EndDistanceM}, 10)
+}
+
+var (
+	eastboundRide = buildRide(mainRoad.withEastings(0, 3000))
+	westboundRide = buildRide(mainRoad.withEastings(3000, 0))
+	crossingRide  = buildRide(sideRoad.withPoints(at(1200, -500), at(1200, 500)))
+)
+
+func TestCauseDeterminesTypeAndSeverity(t *testing.T) {
+	for cause, expected := range map[hazard.Cause]hazard.Hazard{
+		hazard.CauseWorks:                {Type: hazard.Roadworks, Severity: 1},
+		hazard.CauseLaneClosed:           {Type: hazard.Roadworks, Severity: 2},
+		hazard.CauseAlternatingTraffic:   {Type: hazard.Roadworks, Severity: 2},
+		hazard.CauseIntermittentClosures: {Type: hazard.Roadworks, Severity: 3},
+		hazard.CauseRoadClosed:           {Type: hazard.Closure, Severity: 3},
+	} {
+		actual := findOnlyHazard(t, eastboundRide, buildIncident(cause, at(1000, 0)))
+
+		assert.Equal(t, expected, hazard.Hazard{Type: actual.Type, Severity: actual.Severity}, cause)
+	}
+}
+
+func TestPointCountsWithin30MetresOfLineBetweenTrackPoints(t *testing.T) {
+	assertExtent(t, 1000, 1000, findOnlyHazard(t, eastboundRide, buildClosure(at(1000, 29))).Extent)
+}
+
+func TestPointBeyond30MetresDoesNotCount(t *testing.T) {
+	assert.Empty(t, listCauses(eastboundRide, buildClosure(at(1000, 31))))
+}
+
+func TestExtentEndsWithIncident(t *testing.T) {
+	assertExtent(t, 1000, 1500, findOnlyHazard(t, eastboundRide, buildClosure(at(1000, 0), at(1500, 0))).Extent)
+}
+
+func TestRideThatPassesNeitherEndMeetsIncident(t *testing.T) {
+	ride := buildRide(
+		sideRoad.withPoints(at(1000, -500), at(1000, 0)), mainRoad.withEastings(1400), sideRoad.withPoints(at(1400, 500)))
+
+	assertExtent(t, 500, 900, findOnlyHazard(t, ride, buildClosure(at(0, 0), at(3000, 0))).Extent)
+}
+
+func TestChordOfCurvedIncidentIsNotAffected(t *testing.T) {
+	closure := buildClosure(at(0, 0), at(0, 1000), at(3000, 1000), at(3000, 0))
+
+	assert.Empty(t, listCauses(crossingRide, closure))
+}
+
+func TestClosureOfAnotherRoadHasSeverityOne(t *testing.T) {
+	for name, ride := range map[string]Ride{
+		"crossing":          crossingRide,
+		"parallel":          buildRide(sideRoad.withPoints(at(0, 15), at(3000, 15))),
+		"turning off ahead": buildRide(mainRoad.withEastings(0, 1000), sideRoad.withPoints(at(1000, 500))),
+	} {
+		t.Run(name, func(t *testing.T) {
+			actual := findOnlyHazard(t, ride, buildClosure(at(1000, 0), at(1500, 0)))
+
+			assert.Equal(t, hazard.CauseNearbyRoadClosed, actual.Cause)
+			assert.Equal(t, hazard.SeverityLow, actual.Severity)
+		})
+	}
+}
+
+func TestLaneClosedOnCrossedRoadIsPlainRoadworks(t *testing.T) {
+	actual := listCauses(crossingRide, buildIncident(hazard.CauseLaneClosed, at(1200, 0)))
+
+	assert.Equal(t, []hazard.Cause{"works"}, actual)
+}
+
+func TestClosedSlipRoadDoesNotCloseMainRoad(t *testing.T) {
+	closure := buildClosure(at(1000, 0))
+	closure.IsOnSideRoad, closure.OSMWayIDs = true, []int64{sideRoad.OSMWayID}
+
+	assert.Equal(t, []hazard.Cause{"nearby_road_closed"}, listCauses(eastboundRide, closure))
+}
+
+func TestOneWayClosureClosesOnlyItsDirection(t *testing.T) {
+	for _, closure := range []Incident{buildClosure(at(1000, 0)), buildClosure(at(1000, 0), at(1500, 0))} {
+		closure.IsOneWay, closure.BearingDeg = true, new(90.0)
+
+		assert.Equal(t, []hazard.Cause{"road_closed"}, listCauses(eastboundRide, closure))
+		assert.Equal(t, []hazard.Cause{"nearby_road_closed"}, listCauses(westboundRide, closure))
+	}
+}
+
+func TestAlternatingTrafficAffectsBothDirections(t *testing.T) {
+	works := buildIncident(hazard.CauseAlternatingTraffic, at(1000, 0), at(1500, 0))
+	works.IsOneWay = true
+
+	assert.Equal(t, []hazard.Cause{"alternating_traffic"}, listCauses(westboundRide, works))
+}
+
+func TestIncidentPassedTwiceGivesTwoHazards(t *testing.T) {
+	ride := buildRide(mainRoad.withEastings(0, 1600, 0))
+
+	for _, closure := range []Incident{buildClosure(at(1500, 0)), buildClosure(at(1000, 0), at(1500, 0))} {
+		assert.Equal(t, []hazard.Cause{"road_closed", "road_closed"}, listCauses(ride, closure))
+	}
+}
+
+func TestOtherLegOfHairpinGivesNoSecondHazard(t *testing.T) {
+	ride := buildRide(mainRoad.withPoints(at(0, 0), at(500, 0), at(500, 20), at(0, 20)))
+
+	for _, closure := range []Incident{buildClosure(at(200, 0)), buildClosure(at(100, 0), at(300, 0))} {
+		assert.Equal(t, []hazard.Cause{"road_closed"}, listCauses(ride, closure))
+	}
+}
+
+func TestCutCornerDoesNotSplitHazard(t *testing.T) {
+	closure := buildClosure(at(500, 0), at(1000, 0), at(1100, 150), at(1200, 0), at(2000, 0))
+
+	assertExtent(t, 500, 2000, findOnlyHazard(t, eastboundRide, closure).Extent)
+}
+
+func TestGapBetweenTrackSegmentsHoldsNoHazard(t *testing.T) {
+	ride := eastboundRide
+	ride.Track = track.New([]track.Point{at(0, 0), at(1000, 0)}, []track.Point{at(2000, 0), at(3000, 0)})
+
+	actual := findOnlyHazard(t, ride, buildClosure(at(1500, 0)), buildClosure(at(2100, 0)))
+
+	assertExtent(t, 1100, 1100, actual.Extent)
+}
+
+func TestClosedTunnelCountsWhenTrackIsDrawnBesideIt(t *testing.T) {
+	tunnel := mainRoad.withEastings(2000)
+	tunnel.IsTunnel = true
+	ride := buildRide(sideRoad.withEastings(0, 1000), tunnel, sideRoad.withEastings(3000))
+
+	assert.Equal(t, []hazard.Cause{"road_closed"}, listCauses(ride, buildClosure(at(1500, 130))))
+}
+
+func TestIncidentOutsideRoadGraphFollowsRideBetweenItsEnds(t *testing.T) {
+	ride := buildRide(testRoad{}.withPoints(at(0, 0), at(1000, 0), at(1000, 1000)))
+	closure := buildClosure(at(1000, 500), at(500, 0))
+	closure.Path, closure.OSMWayIDs = nil, nil
+
+	assertExtent(t, 500, 1500, findOnlyHazard(t, ride, closure).Extent)
+}
+
+func TestIncidentCountsOnlyWhileValidAtPassTime(t *testing.T) {
+	beforePass, afterPass := new(testNow.Add(4*time.Minute)), new(testNow.Add(6*time.Minute))
+	for name, testCase := range map[string]struct {
+		startsAt, endsAt *time.Time
+		expectedCount    int
+	}{
+		"ends before the pass":   {nil, beforePass, 0},
+		"starts after the pass":  {afterPass, nil, 0},
+		"starts during the ride": {beforePass, afterPass, 1},
+	} {
+		closure := buildClosure(at(1500, 0))
+		closure.StartsAt, closure.EndsAt = testCase.startsAt, testCase.endsAt
+
+		assert.Len(t, listCauses(eastboundRide, closure), testCase.expectedCount, name)
+	}
+}
+
+func TestSharedReferenceGivesOneHazardWithWorstCauseAndFullExtent(t *testing.T) {
+	status, extent := buildClosure(at(1100, 0)), buildIncident(hazard.CauseWorks, at(1000, 0), at(2000, 0))
+	status.FeedName, status.SharedReference = "gml", "7001"
+	extent.FeedName, extent.SharedReference = "datex", "7001"
+
+	actual := findOnlyHazard(t, eastboundRide, status, extent)
+
+	assert.Equal(t, hazard.CauseRoadClosed, actual.Cause)
+	assertExtent(t, 1000, 2000, actual.Extent)
+}
+
+func TestOverlappingRoadworksAreOneHazardWithWorstCause(t *testing.T) {
+	works, lane := buildIncident(hazard.CauseWorks, at(1000, 0), at(2000, 0)), buildIncident(hazard.CauseLaneClosed, at(1050, 0))
+
+	assert.Equal(t, []hazard.Cause{"lane_closed"}, listCauses(eastboundRide, works, lane))
+}
+
+func TestMergedHazardLastsUntilLaterEnd(t *testing.T) {
+	first, second := buildClosure(at(1000, 0)), buildClosure(at(1040, 0))
+	first.EndsAt, second.EndsAt = new(testNow.AddDate(0, 0, 1)), new(testNow.AddDate(0, 0, 2))
+
+	actual := findOnlyHazard(t, eastboundRide, first, second)
+
+	assert.Equal(t, time.Date(2027, 5, 10, 8, 0, 0, 0, time.UTC), *actual.ValidUntil)
+}
+
+func TestClosureAbsorbsItsRoadworksAndItsOtherDirection(t *testing.T) {
+	eastbound, westbound := buildClosure(at(1000, 0), at(1500, 0)), buildClosure(at(1500, 0), at(1000, 0))
+	eastbound.IsOneWay, westbound.IsOneWay = true, true
+
+	actual := listCauses(eastboundRide, eastbound, westbound, buildIncident(hazard.CauseWorks, at(1000, 0), at(1500, 0)))
+
+	assert.Equal(t, []hazard.Cause{"road_closed"}, actual)
+}
+
+func TestShortClosureWithinLongRoadworksStaysSeparate(t *testing.T) {
+	actual := listCauses(eastboundRide, buildClosure(at(1500, 0)), buildIncident(hazard.CauseWorks, at(500, 0), at(2500, 0)))
+
+	assert.Equal(t, []hazard.Cause{"works", "road_closed"}, actual)
+}
+
+func TestExtentDoesNotDependOnPointSpacing(t *testing.T) {
+	for _, spacingM := range []float64{1, 7, 50, 250, 1000} {
+		road := mainRoad
+		for eastM := 0.0; eastM <= 3000; eastM += spacingM {
+			road = road.withEastings(eastM)
+		}
+
+		assertExtent(t, 1234, 1789, findOnlyHazard(t, buildRide(road), buildClosure(at(1234, 0), at(1789, 0))).Extent)
+	}
+}
