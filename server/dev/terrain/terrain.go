@@ -12,8 +12,8 @@ import (
 const (
 	// maxGradient stays below the gradient of a steep descent, which sample data cannot establish.
 	maxGradient = 0.09
-	// maxExtrapolationM is how far a line has data before its first landmark and after its last.
-	maxExtrapolationM = 3000
+	// endRadiusM is how far from the end of a line the nearest landmark may be to give that end its altitude.
+	endRadiusM = 2500
 	// curvature makes a climb gentler at its foot than at its top.
 	curvature = 0.25
 	// metresPerDegreeLat is a lower bound, used to skip distant points cheaply.
@@ -42,8 +42,10 @@ func (Sample) AddElevations(line []track.Point) error {
 	if len(anchors) == 0 {
 		return nil
 	}
+	anchors = append(anchors, findEndAnchors(route)...)
+	slices.SortFunc(anchors, compareAnchors)
 	for index, distanceM := range route.DistancesM {
-		if distanceM >= anchors[0].distanceM-maxExtrapolationM && distanceM <= anchors[len(anchors)-1].distanceM+maxExtrapolationM {
+		if distanceM >= anchors[0].distanceM && distanceM <= anchors[len(anchors)-1].distanceM {
 			line[index].ElevationM, line[index].HasElevation = interpolateAltitudeM(anchors, distanceM), true
 		}
 	}
@@ -57,7 +59,7 @@ func findAnchors(route track.Track) []anchor {
 		for index, point := range route.Points {
 			offsetM := math.Abs(point.Lat-current.lat) * metresPerDegreeLat
 			if offsetM <= current.radiusM {
-				offsetM = track.MeasureDistanceM(point, track.Point{Lat: current.lat, Lon: current.lon})
+				offsetM = current.measureDistanceM(point)
 			}
 			switch {
 			case offsetM > current.radiusM:
@@ -69,8 +71,25 @@ func findAnchors(route track.Track) []anchor {
 			}
 		}
 	}
-	slices.SortFunc(anchors, compareAnchors)
 	return anchors
+}
+
+func findEndAnchors(route track.Track) []anchor {
+	var anchors []anchor
+	for _, index := range []int{0, len(route.Points) - 1} {
+		end := route.Points[index]
+		nearest := slices.MinFunc(landmarks, func(first, second landmark) int {
+			return cmp.Compare(first.measureDistanceM(end), second.measureDistanceM(end))
+		})
+		if nearest.measureDistanceM(end) <= endRadiusM {
+			anchors = append(anchors, anchor{route.DistancesM[index], nearest.altitudeM})
+		}
+	}
+	return anchors
+}
+
+func (l landmark) measureDistanceM(point track.Point) float64 {
+	return track.MeasureDistanceM(track.Point{Lat: l.lat, Lon: l.lon}, point)
 }
 
 func compareAnchors(first, second anchor) int {
@@ -84,7 +103,7 @@ func interpolateAltitudeM(anchors []anchor, distanceM float64) float64 {
 		low, high = high, low
 	}
 	altitudeM := low.altitudeM
-	if low != high {
+	if low.distanceM != high.distanceM {
 		fraction := (distanceM - low.distanceM) / (high.distanceM - low.distanceM)
 		altitudeM += (high.altitudeM - low.altitudeM) * fraction * (1 - curvature + curvature*fraction)
 	}

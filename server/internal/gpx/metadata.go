@@ -29,13 +29,13 @@ var (
 // chooseName prefers a name that a person chose to a device's default. pathNames must not be empty.
 func chooseName(pathNames []string, documentName, fileName string) string {
 	documentName = strings.TrimPrefix(strings.TrimSpace(documentName), wikilocNamePrefix)
-	candidates := []string{pathNames[0], documentName, fileExtensionPattern.ReplaceAllString(fileName, "")}
+	candidates := []string{pathNames[0], documentName, fileName}
 	if len(pathNames) > 1 {
 		// The first path's name describes only a part of the route.
 		candidates[0], candidates[1] = candidates[1], candidates[0]
 	}
 	for index, candidate := range candidates {
-		candidates[index] = CleanName(candidate)
+		candidates[index] = fileExtensionPattern.ReplaceAllString(CleanName(candidate), "")
 		if !defaultNamePattern.MatchString(candidates[index]) {
 			return candidates[index]
 		}
