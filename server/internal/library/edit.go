@@ -9,12 +9,13 @@ import (
 
 	"voral/server/internal/account"
 	"voral/server/internal/database"
+	"voral/server/internal/gpx"
 )
 
 // RenameRoute changes a route's name.
 func (s *Store) RenameRoute(ctx context.Context, ownerID, routeID uuid.UUID, name string) error {
 	return s.editRoute(ctx, ownerID, routeID, func(tx pgx.Tx) error {
-		name, err := cleanName(name, maxRouteNameLength)
+		name, err := cleanName(name, gpx.MaxNameLength)
 		if err != nil {
 			return err
 		}

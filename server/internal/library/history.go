@@ -1,6 +1,7 @@
 package library
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"time"
@@ -9,7 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"voral/server/internal/database"
-	"voral/server/internal/paging"
+	"voral/server/internal/page"
 )
 
 // HistoryEntry is one analysis in a history.
@@ -25,33 +26,34 @@ type historyKey struct {
 }
 
 // ListHistory returns the analyses of all ownerID's routes, newest first.
-func (s *Store) ListHistory(ctx context.Context, ownerID uuid.UUID, request paging.Request) (paging.Page[HistoryEntry], error) {
+func (s *Store) ListHistory(ctx context.Context, ownerID uuid.UUID, request page.Request) (page.Page[HistoryEntry], error) {
 	return s.queryHistory(ctx, `a.owner_id`, ownerID, request)
 }
 
 // ListRouteHistory returns the analyses of one route, newest first.
-func (s *Store) ListRouteHistory(ctx context.Context, ownerID, routeID uuid.UUID, request paging.Request) (paging.Page[HistoryEntry], error) {
+func (s *Store) ListRouteHistory(ctx context.Context, ownerID, routeID uuid.UUID, request page.Request) (page.Page[HistoryEntry], error) {
 	if _, err := GetOwnRoute(ctx, s.pool, ownerID, routeID); err != nil {
-		return paging.Page[HistoryEntry]{}, err
+		return page.Page[HistoryEntry]{}, err
 	}
 	return s.queryHistory(ctx, `a.route_id`, routeID, request)
 }
 
-func (s *Store) queryHistory(ctx context.Context, column string, id uuid.UUID, request paging.Request) (paging.Page[HistoryEntry], error) {
-	key, err := paging.DecodeKey[historyKey](request)
+func (s *Store) queryHistory(ctx context.Context, column string, id uuid.UUID, request page.Request) (page.Page[HistoryEntry], error) {
+	lastKey, err := page.DecodeCursor[historyKey](request.Cursor)
 	if err != nil {
-		return paging.Page[HistoryEntry]{}, err
+		return page.Page[HistoryEntry]{}, err
 	}
+	key := cmp.Or(lastKey, &historyKey{})
 	entries, err := database.QueryAll(ctx, s.pool, pgx.RowToStructByName[HistoryEntry], `
 		SELECT a.summary, r.name AS route_name, r.analysis_id = a.id AS is_current
 		FROM analyses a JOIN routes r ON r.id = a.route_id
 		WHERE `+column+` = $1 AND ($2 OR (a.created_at, a.id) < ($3, $4))
 		ORDER BY a.created_at DESC, a.id DESC LIMIT $5`,
-		id, request.Cursor == nil, key.CreatedAt, key.ID, request.GetQueryLimit())
+		id, lastKey == nil, key.CreatedAt, key.ID, request.QueryLimit())
 	if err != nil {
-		return paging.Page[HistoryEntry]{}, fmt.Errorf("list analyses with %s=%s: %w", column, id, err)
+		return page.Page[HistoryEntry]{}, fmt.Errorf("list analyses with %s=%s: %w", column, id, err)
 	}
-	return paging.NewPage(request, entries, func(entry HistoryEntry) historyKey {
+	return page.Build(request, entries, func(entry HistoryEntry) historyKey {
 		return historyKey{ID: entry.Summary.ID, CreatedAt: entry.Summary.CreatedAt}
 	})
 }

@@ -12,6 +12,7 @@ import (
 	"voral/server/internal/apperror"
 	"voral/server/internal/database"
 	"voral/server/internal/elevation"
+	"voral/server/internal/gpx"
 	"voral/server/internal/locale"
 	"voral/server/internal/track"
 )
@@ -66,7 +67,7 @@ func (s *Store) CreateRoute(ctx context.Context, newRoute NewRoute) (RouteDetail
 }
 
 func (s *Store) insertRoute(ctx context.Context, tx pgx.Tx, newRoute NewRoute, gainM *float64) (uuid.UUID, error) {
-	name, err := cleanName(newRoute.Name, maxRouteNameLength)
+	name, err := cleanName(newRoute.Name, gpx.MaxNameLength)
 	if err != nil {
 		return uuid.Nil, err
 	}

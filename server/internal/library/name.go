@@ -1,32 +1,21 @@
 package library
 
 import (
-	"strings"
-	"unicode"
+	"unicode/utf8"
 
 	"voral/server/internal/apperror"
+	"voral/server/internal/gpx"
+	"voral/server/internal/locale"
 )
 
-const (
-	maxRouteNameLength = 120
-	maxListNameLength  = 40
-)
+const maxListNameLength = 40
 
-// ErrBlankName reports a name without a visible character.
-var ErrBlankName = apperror.New(apperror.Invalid, "blank_name")
-
-// cleanText returns text on one line, without control characters and cut to maxLength characters.
-func cleanText(text string, maxLength int) string {
-	words := strings.FieldsFunc(text, func(character rune) bool {
-		return unicode.In(character, unicode.White_Space, unicode.Cc, unicode.Bidi_Control)
-	})
-	characters := []rune(strings.Join(words, " "))
-	return strings.TrimSpace(string(characters[:min(len(characters), maxLength)]))
-}
+// ErrInvalidName reports a name that is blank or too long.
+var ErrInvalidName = apperror.New(apperror.Invalid, "invalid_name")
 
 func cleanName(name string, maxLength int) (string, error) {
-	if name = cleanText(name, maxLength); name == "" {
-		return "", ErrBlankName
+	if name = gpx.CleanName(name); name == "" || utf8.RuneCountInString(name) > maxLength {
+		return "", ErrInvalidName.WithValues(locale.Values{"Limit": maxLength})
 	}
 	return name, nil
 }

@@ -10,7 +10,8 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"voral/server/internal/database"
-	"voral/server/internal/paging"
+	"voral/server/internal/gpx"
+	"voral/server/internal/page"
 )
 
 // Sort is an order of routes.
@@ -37,18 +38,19 @@ var sortClauses = map[Sort]struct{ order, after string }{
 const matchingRoutes = `routes r WHERE r.owner_id = @ownerID AND NOT r.is_public
 	AND (@listID::uuid IS NULL OR r.list_id = @listID) AND strpos(r.folded_name, (SELECT fold_name(@search))) > 0`
 
-// RouteQuery selects a page of a library. Its zero value selects the newest routes.
+// RouteQuery selects a page of a library.
 type RouteQuery struct {
 	ListID *uuid.UUID
 	// Search is a part of the name. Case and accents are ignored.
 	Search string
-	Sort   Sort
-	Page   paging.Request
+	// Sort defaults to SortNewest.
+	Sort Sort
+	Page page.Request
 }
 
 // RoutePage is a page of routes. TotalCount covers all pages.
 type RoutePage struct {
-	paging.Page[Route]
+	page.Page[Route]
 	TotalCount int
 }
 
@@ -63,15 +65,16 @@ type routeKey struct {
 
 // ListRoutes returns a page of ownerID's library.
 func (s *Store) ListRoutes(ctx context.Context, ownerID uuid.UUID, query RouteQuery) (RoutePage, error) {
-	key, err := paging.DecodeKey[routeKey](query.Page)
+	lastKey, err := page.DecodeCursor[routeKey](query.Page.Cursor)
 	if err != nil {
 		return RoutePage{}, err
 	}
+	key := cmp.Or(lastKey, &routeKey{})
 	clause := sortClauses[cmp.Or(query.Sort, SortNewest)]
 	arguments := pgx.NamedArgs{
-		"ownerID": ownerID, "listID": query.ListID, "search": cleanText(query.Search, maxRouteNameLength),
-		"isFirstPage": query.Page.Cursor == nil, "limit": query.Page.GetQueryLimit(),
-		"id": key.ID, "createdAt": key.CreatedAt, "name": cleanText(key.Name, maxRouteNameLength),
+		"ownerID": ownerID, "listID": query.ListID, "search": gpx.CleanName(query.Search),
+		"isFirstPage": lastKey == nil, "limit": query.Page.QueryLimit(),
+		"id": key.ID, "createdAt": key.CreatedAt, "name": gpx.CleanName(key.Name),
 		"distanceM": key.DistanceM, "gainM": key.GainM, "score": key.Score,
 	}
 	routes, err := database.QueryAll(ctx, s.pool, pgx.RowToStructByName[Route], `
@@ -81,12 +84,12 @@ func (s *Store) ListRoutes(ctx context.Context, ownerID uuid.UUID, query RouteQu
 	if err != nil {
 		return RoutePage{}, fmt.Errorf("list routes of user id=%s: %w", ownerID, err)
 	}
-	var page RoutePage
-	if err := s.pool.QueryRow(ctx, `SELECT count(*) FROM `+matchingRoutes, arguments).Scan(&page.TotalCount); err != nil {
+	var result RoutePage
+	if err := s.pool.QueryRow(ctx, `SELECT count(*) FROM `+matchingRoutes, arguments).Scan(&result.TotalCount); err != nil {
 		return RoutePage{}, fmt.Errorf("count routes of user id=%s: %w", ownerID, err)
 	}
-	page.Page, err = paging.NewPage(query.Page, routes, getRouteKey)
-	return page, err
+	result.Page, err = page.Build(query.Page, routes, getRouteKey)
+	return result, err
 }
 
 func getRouteKey(route Route) routeKey {
