@@ -3,6 +3,8 @@ package incident
 
 import (
 	"cmp"
+	"errors"
+	"fmt"
 	"slices"
 	"strings"
 	"time"
@@ -80,6 +82,22 @@ func compareCauses(a, b hazard.Cause) int {
 // estimateLengthM returns the published length or the distance between the ends, whichever is greater.
 func (l Location) estimateLengthM() float64 {
 	return max(l.LengthM, geo.Length(orb.LineString(l.Points)))
+}
+
+// Validate returns the first fault in an incident that an operator enters.
+func (i Incident) Validate(now time.Time) error {
+	switch {
+	case !slices.Contains(Causes, i.Cause):
+		return fmt.Errorf("cause %q is not one of %v", i.Cause, Causes)
+	case len(i.Points) == 0 && normalizeRoadRef(i.RoadRef) == "":
+		return errors.New("an incident needs a position or a road number")
+	case i.IsOneWay && len(i.Points) < 2:
+		return errors.New("a one-way incident needs two different positions")
+	case i.hasEnded(now) || i.StartsAt != nil && i.hasEnded(*i.StartsAt):
+		return fmt.Errorf("end time %s must be in the future and after the start time", i.EndsAt.Format(time.RFC3339))
+	default:
+		return nil
+	}
 }
 
 // isValidDuring reports whether the incident is valid at any time from start to end.

@@ -241,6 +241,6 @@ func TestValidateIncidentNamesTheFault(t *testing.T) {
 		"two different positions":     {Cause: "works", Location: Location{RoadRef: "N-1", IsOneWay: true}},
 		"must be in the future":       {Cause: "works", Location: road, EndsAt: &testNow},
 	} {
-		assert.ErrorContains(t, validateIncident(incident, testNow), expected)
+		assert.ErrorContains(t, incident.Validate(testNow), expected)
 	}
 }

@@ -2,7 +2,6 @@ package incident
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"slices"
 	"time"
@@ -38,31 +37,13 @@ func NewStore(pool *pgxpool.Pool, now func() time.Time) *Store {
 	return &Store{pool: pool, now: now}
 }
 
-// AddIncident stores an operator's incident and returns its id.
+// AddIncident stores an operator's valid incident and returns its id.
 func (s *Store) AddIncident(ctx context.Context, incident Incident) (int64, error) {
-	if err := validateIncident(incident, s.now()); err != nil {
-		return 0, err
-	}
 	var id int64
 	if err := s.pool.QueryRow(ctx, insertIncident, listInsertArguments("", incident)...).Scan(&id); err != nil {
 		return 0, fmt.Errorf("insert incident: %w", err)
 	}
 	return id, nil
-}
-
-func validateIncident(incident Incident, now time.Time) error {
-	switch {
-	case !slices.Contains(Causes, incident.Cause):
-		return fmt.Errorf("cause %q is not one of %v", incident.Cause, Causes)
-	case len(incident.Points) == 0 && normalizeRoadRef(incident.RoadRef) == "":
-		return errors.New("an incident needs a position or a road number")
-	case incident.IsOneWay && len(incident.Points) < 2:
-		return errors.New("a one-way incident needs two different positions")
-	case incident.hasEnded(now) || incident.StartsAt != nil && incident.hasEnded(*incident.StartsAt):
-		return fmt.Errorf("end time %s must be in the future and after the start time", incident.EndsAt.Format(time.RFC3339))
-	default:
-		return nil
-	}
 }
 
 // EndIncident removes an operator's incident. That of a feed would return with the next refresh.
