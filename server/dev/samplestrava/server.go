@@ -55,7 +55,6 @@ func NewConfig(standInURL, voralURL string) strava.Config {
 		OAuthURL:           standInURL + "/oauth",
 		APIURL:             standInURL + "/api/v3",
 		CallbackURL:        voralURL + "/strava/callback",
-		TokenSecret:        "sample-token-secret-of-32-characters",
 		WebhookVerifyToken: "sample-verify-token",
 	}
 }

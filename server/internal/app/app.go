@@ -38,6 +38,9 @@ type App struct {
 func New(options Options) (*App, error) {
 	app := &App{Services: httpapi.Services{Pool: options.Pool, Now: options.Now}}
 	app.addAccounts(options)
+	if err := app.addStrava(options); err != nil {
+		return nil, err
+	}
 
 	var err error
 	app.Handler, err = httpapi.NewHandler(app.Services, httpapi.Settings{

@@ -2,10 +2,12 @@ package app
 
 import (
 	"voral/server/internal/account"
+	"voral/server/internal/strava"
 )
 
 // exportSections holds the sections of GET /me/export by their key in the document. Every subject that stores user data
 // has an entry.
 var exportSections = map[string]account.ExportSection{
 	"subscriptions": account.ExportSubscriptions,
+	"strava":        strava.ExportLink,
 }

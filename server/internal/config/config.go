@@ -12,6 +12,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"voral/server/internal/mail"
+	"voral/server/internal/strava"
 )
 
 const minSecretKeyLength = 32
@@ -24,12 +25,15 @@ type Config struct {
 	Port           uint16         `env:"PORT" envDefault:"8080"`
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
 	LogLevel       slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
+	// ElevationDirectory holds SRTM tiles. Empty means no terrain.
+	ElevationDirectory string `env:"ELEVATION_DIRECTORY"`
 
 	WritesPerUserPerMinute int `env:"WRITES_PER_USER_PER_MINUTE" envDefault:"120"`
 	CodesPerEmailPerHour   int `env:"CODES_PER_EMAIL_PER_HOUR" envDefault:"5"`
 	CodesPerClientPerHour  int `env:"CODES_PER_CLIENT_PER_HOUR" envDefault:"60"`
 
-	Mail mail.Config
+	Mail   mail.Config
+	Strava strava.Config
 }
 
 // Parse returns the settings in environment, or an error that names the invalid variables.
@@ -58,6 +62,7 @@ func (c Config) validate() error {
 		validatePositive("CODES_PER_EMAIL_PER_HOUR", c.CodesPerEmailPerHour),
 		validatePositive("CODES_PER_CLIENT_PER_HOUR", c.CodesPerClientPerHour),
 		c.Mail.Validate(),
+		c.Strava.Validate(),
 	)
 }
 

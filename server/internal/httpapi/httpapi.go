@@ -15,6 +15,7 @@ import (
 	"voral/server/api"
 	"voral/server/internal/account"
 	"voral/server/internal/auth"
+	"voral/server/internal/strava"
 )
 
 // Services holds what the handlers call.
@@ -23,6 +24,7 @@ type Services struct {
 	Now      func() time.Time
 	Auth     *auth.Service
 	Accounts *account.Service
+	Strava   *strava.Service
 }
 
 // Settings holds the configuration of the middleware.

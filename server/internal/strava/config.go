@@ -6,8 +6,6 @@ import (
 	"net/url"
 )
 
-const minTokenSecretLength = 32
-
 // Config holds the settings of a Strava application. Without a ClientID, Strava is switched off.
 type Config struct {
 	ClientID     string `env:"STRAVA_CLIENT_ID"`
@@ -16,9 +14,7 @@ type Config struct {
 	OAuthURL string `env:"STRAVA_OAUTH_URL"`
 	APIURL   string `env:"STRAVA_API_URL"`
 	// CallbackURL is the public address of this server's /strava/callback.
-	CallbackURL string `env:"STRAVA_CALLBACK_URL"`
-	// TokenSecret derives the key that encrypts the athletes' tokens.
-	TokenSecret        string `env:"STRAVA_TOKEN_SECRET"`
+	CallbackURL        string `env:"STRAVA_CALLBACK_URL"`
 	WebhookVerifyToken string `env:"STRAVA_WEBHOOK_VERIFY_TOKEN"`
 }
 
@@ -42,8 +38,6 @@ func (c Config) Validate() error {
 	requireSetting(isHTTPURL(c.OAuthURL), "STRAVA_OAUTH_URL must be an http or https URL")
 	requireSetting(isHTTPURL(c.APIURL), "STRAVA_API_URL must be an http or https URL")
 	requireSetting(isHTTPURL(c.CallbackURL), "STRAVA_CALLBACK_URL must be an http or https URL")
-	requireSetting(len(c.TokenSecret) >= minTokenSecretLength,
-		fmt.Sprintf("STRAVA_TOKEN_SECRET must have at least %d characters", minTokenSecretLength))
 	requireSetting(c.WebhookVerifyToken != "", "STRAVA_WEBHOOK_VERIFY_TOKEN is required")
 	return errors.Join(problems...)
 }

@@ -13,10 +13,16 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"voral/server/internal/account"
 	"voral/server/internal/database"
 )
 
 const linkColumns = `user_id, athlete_id, encrypted_tokens, has_private_scope, linked_at`
+
+// ExportLink is the Strava section of a user's data export. It has no tokens.
+var ExportLink = account.ExportRows(`
+	SELECT athlete_id AS "athleteId", has_private_scope AS "hasPrivateScope", linked_at AS "linkedAt"
+	FROM strava_links WHERE user_id = $1`)
 
 // Service holds the operations on Strava links. Tokens never leave it.
 type Service struct {
@@ -30,9 +36,9 @@ type Service struct {
 
 // Link is a user's connection to a Strava athlete.
 type Link struct {
-	AthleteID       int64     `json:"athleteId"`
-	HasPrivateScope bool      `json:"hasPrivateScope"`
-	LinkedAt        time.Time `json:"linkedAt"`
+	AthleteID       int64
+	HasPrivateScope bool
+	LinkedAt        time.Time
 }
 
 type linkRow struct {
@@ -41,12 +47,10 @@ type linkRow struct {
 	EncryptedTokens []byte
 }
 
-// NewService returns a Service. With a disabled config, whatever needs Strava gives ErrNotConfigured.
-func NewService(pool *pgxpool.Pool, now func() time.Time, config Config) (*Service, error) {
-	if err := config.Validate(); err != nil {
-		return nil, err
-	}
-	cipher, err := newTokenCipher(config.TokenSecret)
+// NewService returns a Service that encrypts tokens with the 32-byte tokenKey. With a disabled config, whatever needs
+// Strava gives ErrNotConfigured.
+func NewService(pool *pgxpool.Pool, now func() time.Time, config Config, tokenKey []byte) (*Service, error) {
+	cipher, err := newTokenCipher(tokenKey)
 	if err != nil {
 		return nil, fmt.Errorf("create Strava token cipher: %w", err)
 	}
@@ -101,11 +105,7 @@ func (s *Service) getLink(ctx context.Context, userID uuid.UUID) (linkRow, error
 
 // queryLink returns ErrNotLinked when query gives no row.
 func queryLink(ctx context.Context, querier database.Querier, query string, key any) (linkRow, error) {
-	rows, err := querier.Query(ctx, query, key)
-	if err != nil {
-		return linkRow{}, fmt.Errorf("query Strava link key=%v: %w", key, err)
-	}
-	row, err := pgx.CollectOneRow(rows, pgx.RowToStructByName[linkRow])
+	row, err := database.QueryOne(ctx, querier, pgx.RowToStructByName[linkRow], query, key)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return linkRow{}, ErrNotLinked
 	}

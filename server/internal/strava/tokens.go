@@ -3,8 +3,6 @@ package strava
 import (
 	"crypto/aes"
 	"crypto/cipher"
-	"crypto/hkdf"
-	"crypto/sha256"
 	"encoding/json"
 	"fmt"
 	"log/slog"
@@ -12,8 +10,6 @@ import (
 
 	"github.com/google/uuid"
 )
-
-const aes256KeyBytes = 32
 
 // tokenPair is stored as encrypted JSON, so field names are a storage format.
 type tokenPair struct {
@@ -28,11 +24,7 @@ type tokenCipher struct {
 	aead cipher.AEAD
 }
 
-func newTokenCipher(secret string) (tokenCipher, error) {
-	key, err := hkdf.Key(sha256.New, []byte(secret), nil, "voral strava tokens", aes256KeyBytes)
-	if err != nil {
-		return tokenCipher{}, err
-	}
+func newTokenCipher(key []byte) (tokenCipher, error) {
 	block, err := aes.NewCipher(key)
 	if err != nil {
 		return tokenCipher{}, err
@@ -53,7 +45,7 @@ func (c tokenCipher) decryptTokens(ciphertext []byte, userID uuid.UUID) (tokenPa
 	plaintext, err := c.aead.Open(nil, nil, ciphertext, userID[:])
 	if err != nil {
 		// The rider recovers by connecting again. The link stays, in case the operator restores the secret.
-		slog.Error("decrypt Strava tokens: STRAVA_TOKEN_SECRET may have changed", "userId", userID, "error", err)
+		slog.Error("decrypt Strava tokens: SECRET_KEY may have changed", "userId", userID, "error", err)
 		return tokenPair{}, ErrAccessRevoked
 	}
 	var tokens tokenPair
