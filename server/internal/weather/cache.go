@@ -3,12 +3,11 @@ package weather
 import (
 	"context"
 	"fmt"
+	"log/slog"
 	"slices"
 	"time"
 
 	"golang.org/x/sync/errgroup"
-
-	"voral/server/internal/database"
 )
 
 // RefreshSchedule is the cron schedule of RefreshForecasts.
@@ -29,22 +28,19 @@ const (
 	fetchedFuture = Window + maxAge + 2*time.Hour
 )
 
-// RefreshForecasts deletes expired forecasts and renews one batch of recently used ones. It does nothing while
-// another instance runs it.
+// RefreshForecasts deletes expired forecasts and renews one batch of recently used ones.
 func (s *Service) RefreshForecasts(ctx context.Context) error {
-	return database.RunExclusively(ctx, s.pool, "refresh_forecasts", func(ctx context.Context) error {
-		if err := s.deleteExpiredForecasts(ctx); err != nil {
-			return err
-		}
-		if s.config.URL == "" {
-			return nil
-		}
-		cells, err := s.listCellsToRefresh(ctx)
-		if err != nil {
-			return err
-		}
-		return s.updateForecasts(ctx, cells)
-	})
+	if err := s.deleteExpiredForecasts(ctx); err != nil {
+		return err
+	}
+	if s.config.URL == "" {
+		return nil
+	}
+	cells, err := s.listCellsToRefresh(ctx)
+	if err != nil {
+		return err
+	}
+	return s.updateForecasts(ctx, cells)
 }
 
 // loadForecasts omits the cells that have no forecast younger than maxAge.
@@ -92,7 +88,7 @@ func (s *Service) updateForecasts(ctx context.Context, cells []cell) error {
 		group.Go(func() error {
 			forecasts, err := s.client.fetchForecasts(ctx, batch)
 			if err != nil {
-				s.logger.WarnContext(ctx, "forecast source failed", "error", err)
+				slog.WarnContext(ctx, "forecast source failed", "error", err)
 				return nil
 			}
 			return s.upsertForecasts(ctx, forecasts)

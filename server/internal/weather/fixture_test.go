@@ -1,7 +1,6 @@
 package weather
 
 import (
-	"log/slog"
 	"math"
 	"net/http"
 	"net/http/httptest"
@@ -157,7 +156,7 @@ func (s *testSource) listRequests() []url.Values {
 }
 
 func (s *testSource) openService(t testing.TB) *Service {
-	return NewService(databasetest.Open(t), s.config, s.getTime, slog.New(slog.DiscardHandler))
+	return NewService(databasetest.Open(t), s.config, s.getTime)
 }
 
 func respondWith(status int, body string) http.HandlerFunc {

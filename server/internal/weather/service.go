@@ -2,7 +2,6 @@ package weather
 
 import (
 	"context"
-	"log/slog"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -18,14 +17,13 @@ type Service struct {
 	pool    *pgxpool.Pool
 	config  Config
 	now     func() time.Time
-	logger  *slog.Logger
 	client  *client
 	fetches singleflight.Group
 }
 
 // NewService returns a Service that is safe for concurrent use.
-func NewService(pool *pgxpool.Pool, config Config, now func() time.Time, logger *slog.Logger) *Service {
-	return &Service{pool: pool, config: config, now: now, logger: logger, client: newClient(config, now)}
+func NewService(pool *pgxpool.Pool, config Config, now func() time.Time) *Service {
+	return &Service{pool: pool, config: config, now: now, client: newClient(config, now)}
 }
 
 // ResolveStart replaces a past startAt with now, and reports whether the result lies within the Window.

@@ -2,7 +2,6 @@ package weather
 
 import (
 	"context"
-	"log/slog"
 	"math"
 	"net/http"
 	"strings"
@@ -28,7 +27,7 @@ func TestCheckRideRecordsStatusAgeAndAttribution(t *testing.T) {
 }
 
 func TestCheckRideIsUncheckedWithoutSource(t *testing.T) {
-	service := NewService(nil, Config{}, func() time.Time { return testNow }, slog.New(slog.DiscardHandler))
+	service := NewService(nil, Config{}, func() time.Time { return testNow })
 
 	assert.Equal(t, StatusUnchecked, checkRide(t, service, buildFlatRide(t, 20), addHours(8)).Status)
 }
