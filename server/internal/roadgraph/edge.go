@@ -124,6 +124,11 @@ type Location struct {
 	OffsetM float64
 }
 
+// IsAtJunction reports whether the location is an end of its edge.
+func (l Location) IsAtJunction() bool {
+	return l.OffsetM == 0 || l.OffsetM == l.Edge.LengthM
+}
+
 // ToPoint returns the position in degrees.
 func (l Location) ToPoint() track.Point {
 	offsetsM := l.Edge.offsetsM

@@ -36,6 +36,16 @@ type Vector struct {
 	NorthM float64
 }
 
+// MeasureDisplacement returns the vector between two points that lie within a few kilometres of each other.
+func MeasureDisplacement(from, to track.Point) Vector {
+	return newPlane(from).projectVertex(NewVertex(to.Lat, to.Lon))
+}
+
+// Add returns v + other.
+func (v Vector) Add(other Vector) Vector {
+	return Vector{v.EastM + other.EastM, v.NorthM + other.NorthM}
+}
+
 // Subtract returns v - other.
 func (v Vector) Subtract(other Vector) Vector {
 	return Vector{v.EastM - other.EastM, v.NorthM - other.NorthM}

@@ -38,8 +38,8 @@ type Projection struct {
 // every road.
 func (g *Graph) FindNearest(point track.Point, radiusM float64, accept func(*Road) bool) (Projection, bool) {
 	var nearest Projection
-	for _, projection := range g.AppendNearby(nil, point, radiusM) {
-		if (accept == nil || accept(projection.Edge.Road)) && (nearest.Edge == nil || projection.DistanceM < nearest.DistanceM) {
+	for _, projection := range g.AppendNearby(nil, point, radiusM, accept) {
+		if nearest.Edge == nil || projection.DistanceM < nearest.DistanceM {
 			nearest = projection
 		}
 	}
@@ -47,14 +47,16 @@ func (g *Graph) FindNearest(point track.Point, radiusM float64, accept func(*Roa
 }
 
 // AppendNearby appends to projections each location within radiusM at which an edge comes closest to point. An edge
-// that approaches twice, like the two legs of a hairpin, gives two.
-func (g *Graph) AppendNearby(projections []Projection, point track.Point, radiusM float64) []Projection {
+// that approaches twice, like the two legs of a hairpin, gives two. accept works as in FindNearest.
+func (g *Graph) AppendNearby(projections []Projection, point track.Point, radiusM float64, accept func(*Road) bool) []Projection {
 	query := nearbyQuery{plane: newPlane(point), radiusM: radiusM, projections: projections, firstIndex: len(projections)}
 	for cell := range coverBox(point, point, radiusM).iterateCells {
 		if tile := g.tileByID[cell.findTile()]; tile != nil {
 			index := cell.findIndexInTile()
 			for _, section := range tile.sections[tile.cellStarts[index]:tile.cellStarts[index+1]] {
-				query.scanSection(section)
+				if accept == nil || accept(section.edge.Road) {
+					query.scanSection(section)
+				}
 			}
 		}
 	}
@@ -91,7 +93,7 @@ func (q *nearbyQuery) scanSection(section section) {
 		if !isApproaching {
 			fraction = max(start.Dot(backward)/backward.Dot(backward), 0)
 		}
-		displacement := start.Subtract(backward.Scale(fraction))
+		displacement := start.Scale(1 - fraction).Add(end.Scale(fraction))
 		if displacement.Dot(displacement) <= q.radiusM*q.radiusM {
 			offsetM := float64(edge.offsetsM[index-1])*(1-fraction) + float64(edge.offsetsM[index])*fraction
 			q.addProjection(Projection{Location{edge, offsetM}, displacement, displacement.LengthM()})

@@ -55,7 +55,7 @@ func IterateTrackTiles(ride track.Track) iter.Seq[TileID] {
 		for index, point := range ride.Points {
 			from := ride.Points[max(index-1, 0)]
 			// On the plane, a step across the antimeridian is as long as one around the world.
-			stepM := newPlane(from).projectVertex(NewVertex(point.Lat, point.Lon)).LengthM()
+			stepM := MeasureDisplacement(from, point).LengthM()
 			if stepM > MaxStepM {
 				from, stepM = point, 0
 			}

@@ -1,0 +1,53 @@
+package mapmatch
+
+import (
+	"slices"
+
+	"voral/server/internal/roadgraph"
+)
+
+const (
+	// A receiver needs some seconds to find its position again, so a segment may start this far from a portal.
+	maxPortalDistanceM = 150.0
+	// A curved tunnel is at most this many times as long as the line between its portals.
+	maxTunnelSinuosity = 3.0
+)
+
+// findGapTunnel returns the road through the gap between two segments, if the gap's ends lie at a tunnel's portals.
+func findGapTunnel(graph *roadgraph.Graph, before, after Piece, gapM float64) (roadgraph.Path, bool) {
+	if !before.IsMatched() || !after.IsMatched() || gapM > roadgraph.MaxStepM {
+		return nil, false
+	}
+	from, to := before.InterpolateLocation(1), after.InterpolateLocation(0)
+	for _, end := range [...]roadgraph.Location{from, to} {
+		if _, isNear := graph.FindNearest(end.ToPoint(), maxPortalDistanceM, isTunnelRoad); !isNear {
+			return nil, false
+		}
+	}
+	path, _ := graph.FindPath(from, to, getSearchCost, gapM*maxTunnelSinuosity)
+	firstIndex := slices.IndexFunc(path, isTunnelSpan)
+	if firstIndex < 0 {
+		return nil, false
+	}
+	beforeEntryM := path[:firstIndex].LengthM()
+	afterEntryM := path[firstIndex:].LengthM() - measureTunnelLengthM(path)
+	return path, beforeEntryM <= maxPortalDistanceM && afterEntryM <= maxPortalDistanceM
+}
+
+func isTunnelRoad(road *roadgraph.Road) bool {
+	return road.IsTunnel
+}
+
+func isTunnelSpan(span roadgraph.Span) bool {
+	return span.Edge.Road.IsTunnel
+}
+
+func measureTunnelLengthM(path roadgraph.Path) float64 {
+	var lengthM float64
+	for _, span := range path {
+		if isTunnelSpan(span) {
+			lengthM += span.LengthM()
+		}
+	}
+	return lengthM
+}
