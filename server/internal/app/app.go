@@ -38,6 +38,7 @@ type App struct {
 func New(options Options) (*App, error) {
 	app := &App{Services: httpapi.Services{Pool: options.Pool, Now: options.Now}}
 	app.addAccounts(options)
+	app.addWeather(options)
 	if err := app.addStrava(options); err != nil {
 		return nil, err
 	}

@@ -13,6 +13,7 @@ import (
 
 	"voral/server/internal/mail"
 	"voral/server/internal/strava"
+	"voral/server/internal/weather"
 )
 
 const minSecretKeyLength = 32
@@ -32,8 +33,9 @@ type Config struct {
 	CodesPerEmailPerHour   int `env:"CODES_PER_EMAIL_PER_HOUR" envDefault:"5"`
 	CodesPerClientPerHour  int `env:"CODES_PER_CLIENT_PER_HOUR" envDefault:"60"`
 
-	Mail   mail.Config
-	Strava strava.Config
+	Mail     mail.Config
+	Forecast weather.Config
+	Strava   strava.Config
 }
 
 // Parse returns the settings in environment, or an error that names the invalid variables.
@@ -62,6 +64,7 @@ func (c Config) validate() error {
 		validatePositive("CODES_PER_EMAIL_PER_HOUR", c.CodesPerEmailPerHour),
 		validatePositive("CODES_PER_CLIENT_PER_HOUR", c.CodesPerClientPerHour),
 		c.Mail.Validate(),
+		c.Forecast.Validate(),
 		c.Strava.Validate(),
 	)
 }

@@ -16,6 +16,7 @@ import (
 	"voral/server/internal/account"
 	"voral/server/internal/auth"
 	"voral/server/internal/strava"
+	"voral/server/internal/weather"
 )
 
 // Services holds what the handlers call.
@@ -24,6 +25,7 @@ type Services struct {
 	Now      func() time.Time
 	Auth     *auth.Service
 	Accounts *account.Service
+	Weather  *weather.Service
 	Strava   *strava.Service
 }
 
