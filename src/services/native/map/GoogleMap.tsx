@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import MapView, {
   PROVIDER_GOOGLE,
   type Camera,
@@ -10,7 +10,7 @@ import MapView, {
 } from 'react-native-maps';
 import { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
 
-import type { MapBase, MapViewProps } from '../../map';
+import type { MapBase } from '../../map';
 import {
   calculateMetresPerPoint,
   calculateViewport,
@@ -19,9 +19,9 @@ import {
   completeInsets,
   resolveCamera,
   type CameraPosition,
-  type MapSize,
 } from '../../mapCamera';
 import { CAMERA_ANIMATION_MS, useMapCamera } from '../../useMapCamera';
+import { withMeasuredSize, type MeasuredMapProps } from '../../withMeasuredSize';
 import { DARK_MAP_STYLE, LIGHT_MAP_STYLE } from './googleMapStyles';
 import { GoogleMarker } from './GoogleMarker';
 import { GoogleMovingMarker } from './GoogleMovingMarker';
@@ -36,20 +36,7 @@ const MAP_TYPE_BY_BASE: Record<MapBase, MapType> = {
 /** The library also reports these presses to the map. */
 const OVERLAY_PRESS_ACTIONS = ['marker-press', 'polyline-press'];
 
-/** Measures itself first, because the initial camera depends on the map's size. */
-export function GoogleMap({ style, testID, ...props }: MapViewProps) {
-  const [size, setSize] = useState<MapSize | null>(null);
-
-  return (
-    <View
-      style={[style, props.isInteractive === false && styles.nonInteractive]}
-      testID={testID}
-      onLayout={event => setSize(event.nativeEvent.layout)}
-    >
-      {size && <MeasuredGoogleMap {...props} size={size} />}
-    </View>
-  );
-}
+export const GoogleMap = withMeasuredSize(MeasuredGoogleMap);
 
 function MeasuredGoogleMap({
   size,
@@ -64,7 +51,7 @@ function MeasuredGoogleMap({
   onPress,
   onCameraSettle,
   accessibilityLabel,
-}: MapViewProps & { size: MapSize }) {
+}: MeasuredMapProps) {
   const padding = completeInsets(insets);
   const area = calculateVisibleArea(size, padding);
   const isFollowing = movingMarker?.followZoom !== undefined;
@@ -161,7 +148,3 @@ function toGoogleCamera({ center, zoom }: CameraPosition): Camera {
 function roundScale(position: CameraPosition): number {
   return Math.round(calculateMetresPerPoint(position));
 }
-
-const styles = StyleSheet.create({
-  nonInteractive: { pointerEvents: 'none' },
-});

@@ -1,0 +1,24 @@
+import { TextInput } from 'react-native';
+
+import { App } from '../../src/App';
+import { previewControls } from './controls';
+import './phone.css';
+import { previewServices } from './services';
+import { SystemOverlay } from './services/SystemOverlay';
+
+// BottomSheetTextInput calls this on blur, and react-native-web lacks it.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+window.voralPreview = previewControls;
+
+// A phone has its fonts before the first layout.
+await Promise.all([...document.fonts].map(font => font.load()));
+
+export function Phone() {
+  return (
+    <>
+      <App services={previewServices} />
+      <SystemOverlay />
+    </>
+  );
+}

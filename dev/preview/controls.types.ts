@@ -1,0 +1,22 @@
+import type { Coordinate } from '../../src/services/map';
+import type { BillingOutcome } from '../billing.fake';
+
+/** What the permission prompt answers; `noFix` grants it but finds no position. */
+export type LocationOutcome = 'granted' | 'denied' | 'blocked' | 'noFix';
+
+/** Drives the stand-ins, from the dev panel and from end-to-end tests. Switches survive a reload. */
+export interface PreviewControls {
+  setOffline(isOffline: boolean): void;
+  setBillingOutcome(outcome: BillingOutcome): void;
+  setLocationOutcome(outcome: LocationOutcome): void;
+  setPosition(position: Coordinate): void;
+  shareFile(name: string, content: BlobPart): Promise<void>;
+  shareText(text: string): void;
+  openLink(url: string): void;
+}
+
+declare global {
+  interface Window {
+    voralPreview: PreviewControls;
+  }
+}

@@ -1,0 +1,108 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* Blending keeps the status bar and the home indicator legible on light and dark screens. */
+.system-bars::before,
+.system-bars::after {
+  position: fixed;
+  z-index: 2;
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+
+.system-bars::before {
+  content: '9:41';
+  top: 16px;
+  left: 32px;
+  color: #eee;
+  font: 15px Inter-SemiBold;
+}
+
+.system-bars::after {
+  content: '';
+  bottom: 8px;
+  left: calc(50% - 67px);
+  width: 134px;
+  height: 5px;
+  border-radius: 3px;
+  background: #eee;
+}
+
+.system-overlay {
+  position: fixed;
+  inset: 0;
+  z-index: 1;
+  display: flex;
+  padding-top: 56px;
+  background: #0006;
+  color: #111827;
+  font: 15px/1.4 Inter-Regular;
+
+  section {
+    display: flex;
+    flex: 1;
+    flex-direction: column;
+    overflow: hidden auto;
+    border-radius: 12px 12px 0 0;
+    background: #f2f2f7;
+  }
+
+  header {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    padding-left: 16px;
+    font-family: Inter-SemiBold;
+  }
+
+  h2,
+  p {
+    margin: 16px 16px 8px;
+    overflow-wrap: anywhere;
+    color: #5b6670;
+    font: inherit;
+  }
+
+  button,
+  label {
+    position: relative;
+    padding: 14px 16px;
+    border: 0;
+    background: none;
+    color: #0a60d0;
+    font: inherit;
+    text-align: left;
+    cursor: pointer;
+  }
+
+  section > :is(button, label) {
+    margin: 0 16px 6px;
+    border-radius: 10px;
+    background: #fff;
+  }
+
+  input[type='file'] {
+    position: absolute;
+    inset: 0;
+    opacity: 0;
+  }
+}
