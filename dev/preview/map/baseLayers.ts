@@ -38,7 +38,8 @@ export function createBaseLayers(palette: Palette): LayerSpecification[] {
       id: `${roadClass}-casing`,
     })),
     ...roads.map(([roadClass, widths]) => createLineLayer(roadClass, palette.road, widths)),
-    createLabelLayer('locality', 10, palette),
+    createLabelLayer('hamlet', 10, palette),
+    createLabelLayer('pass', 10, palette),
     createLabelLayer('village', 10.5, palette),
     createLabelLayer('town', 12, palette),
   ];
