@@ -1,6 +1,6 @@
 import type { ProxyOptions } from 'vite';
 
-import { API_PREFIX, OFFLINE_COOKIE } from './addresses.ts';
+import { API_PREFIX, OFFLINE_COOKIE } from './addresses.mts';
 
 export function createApiProxy(apiUrl: string): ProxyOptions {
   return {

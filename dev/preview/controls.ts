@@ -3,10 +3,10 @@ import { incomingItems, receiveFile } from './services/incomingItems';
 import { useSwitches } from './switches';
 
 export const previewControls: PreviewControls = {
-  setOffline: isOffline => void useSwitches.setState({ isOffline }),
-  setBillingOutcome: billingOutcome => void useSwitches.setState({ billingOutcome }),
-  setLocationOutcome: locationOutcome => void useSwitches.setState({ locationOutcome }),
-  setPosition: position => void useSwitches.setState({ position }),
+  setOffline: isOffline => useSwitches.setState({ isOffline }),
+  setBillingOutcome: billingOutcome => useSwitches.setState({ billingOutcome }),
+  setLocationOutcome: locationOutcome => useSwitches.setState({ locationOutcome }),
+  setPosition: position => useSwitches.setState({ position }),
   shareFile: (name, content) => receiveFile(new File([content], name)),
   shareText: text => incomingItems.emit({ kind: 'text', text }),
   openLink: url => incomingItems.emit({ kind: 'link', url }),

@@ -1,4 +1,4 @@
-import { API_PREFIX } from './addresses';
+import { API_PREFIX } from './addresses.mts';
 
 export interface Sample {
   name: string;

@@ -1,7 +1,7 @@
 import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
 
-import { API_PREFIX } from './addresses.ts';
+import { API_PREFIX } from './addresses.mts';
 import { createApiProxy } from './apiProxy.mts';
 
 const port = Number(process.env.PREVIEW_PORT ?? 5173);

@@ -1,6 +1,6 @@
 import type { ExpressionSpecification, LayerSpecification, SourceSpecification } from 'maplibre-gl';
 
-import { API_PREFIX } from '../addresses';
+import { API_PREFIX } from '../addresses.mts';
 import type { Palette } from './palettes';
 
 const BASEMAP_URL = `${window.location.origin}${API_PREFIX}/dev/basemap`;

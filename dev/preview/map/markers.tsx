@@ -14,7 +14,7 @@ import { toCameraOptions } from './maplibre';
 export function PreviewMarker({ map, marker }: { map: MapLibreMap; marker: MapMarker }) {
   const { anchor = CENTER_ANCHOR, rotationDeg = 0, zIndex = 0, onPress } = marker;
   const { lat, lon } = marker.coordinate;
-  const mapMarker = useMapMarker(map, zIndex);
+  const mapMarker = useMapMarker(zIndex);
 
   useLayoutEffect(() => {
     mapMarker.setLngLat({ lat, lon }).addTo(map);
@@ -46,7 +46,7 @@ export function PreviewMovingMarker({
   marker: MapMovingMarker;
 }) {
   const { position, followZoom } = marker;
-  const mapMarker = useMapMarker(map, MOVING_MARKER_Z_INDEX);
+  const mapMarker = useMapMarker(MOVING_MARKER_Z_INDEX);
 
   useAnimatedReaction(
     () => position.get(),
@@ -72,8 +72,8 @@ export function PreviewMovingMarker({
   );
 }
 
-/** Returns a marker that the caller positions and adds to `map`. */
-function useMapMarker(map: MapLibreMap, zIndex: number): Marker {
+/** Returns a marker that the caller positions and adds to the map. */
+function useMapMarker(zIndex: number): Marker {
   const [marker] = useState(() => {
     const element = document.createElement('div');
     // MapLibre would otherwise announce the wrapper as a second button.
@@ -86,7 +86,11 @@ function useMapMarker(map: MapLibreMap, zIndex: number): Marker {
     marker.getElement().style.zIndex = String(zIndex);
   }, [marker, zIndex]);
 
-  useLayoutEffect(() => () => void marker.remove(), [map, marker]);
+  useLayoutEffect(() => {
+    return () => {
+      marker.remove();
+    };
+  }, [marker]);
 
   return marker;
 }

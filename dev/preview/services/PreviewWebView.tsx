@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { WebViewProps } from '../../../src/services';
-import { API_PREFIX } from '../addresses';
+import { API_PREFIX } from '../addresses.mts';
 
 const FRAME_STYLE = { flex: 1, border: 0 };
 

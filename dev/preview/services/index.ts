@@ -1,7 +1,7 @@
 import { version } from '../../../package.json';
 import type { Services } from '../../../src/services';
 import { createFakeBilling } from '../../billing.fake';
-import { API_PREFIX } from '../addresses';
+import { API_PREFIX } from '../addresses.mts';
 import { PreviewMap } from '../map/PreviewMap';
 import { useSwitches } from '../switches';
 import { documentPicker } from './documentPicker';

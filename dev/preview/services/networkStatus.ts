@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import type { NetworkStatus } from '../../../src/services';
-import { OFFLINE_COOKIE } from '../addresses';
+import { OFFLINE_COOKIE } from '../addresses.mts';
 import { useSwitches } from '../switches';
 
 const isOnlineStore = createStore(() => true);

@@ -25,7 +25,7 @@ type featureClass struct {
 var (
 	riverClass  = &featureClass{"river", lineDimension, 7, map[string][]string{"waterway": {"river", "canal"}}}
 	streamClass = &featureClass{"stream", lineDimension, 11, map[string][]string{"waterway": {"stream"}}}
-	passClass   = &featureClass{"pass", pointDimension, 11, map[string][]string{"mountain_pass": {"yes"}}}
+	passClass   = &featureClass{"pass", pointDimension, 12, map[string][]string{"mountain_pass": {"yes"}}}
 )
 
 var featureClasses = []*featureClass{

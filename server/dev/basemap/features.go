@@ -10,6 +10,7 @@ import (
 )
 
 const (
+	vectorTileVersion = 2
 	// tileBufferFraction keeps the cut ends of wide lines outside the visible tile.
 	tileBufferFraction = 1.0 / 32
 	// These are in tile units, of which 8 make a point on the screen.
@@ -41,6 +42,9 @@ func encodeFeatureTile(features []feature, tile maptile.Tile) ([]byte, error) {
 	}
 
 	layers := mvt.NewLayers(collectionByLayer)
+	for _, layer := range layers {
+		layer.Version = vectorTileVersion
+	}
 	layers.ProjectToTile(tile)
 	layers.Simplify(simplify.DouglasPeucker(simplificationTolerance))
 	layers.RemoveEmpty(minLineLength, minPolygonArea)

@@ -15,9 +15,9 @@ const (
 	// minPassCount tells a mountain region from a flat one, which gets no shading.
 	minPassCount = 10
 	// gridMarginFraction is the room around the waterways, in which the shading fades out.
-	gridMarginFraction = 0.12
-	fadeStartCells     = 30
-	fadeEndCells       = 70
+	gridMarginFraction = 0.2
+	fadeStartCells     = 55
+	fadeEndCells       = 105
 	// riverWeight is the share of the height that comes from the main valleys.
 	riverWeight    = 0.35
 	flatShade      = 0.35
