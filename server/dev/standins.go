@@ -13,5 +13,6 @@ import (
 func addStandIns(ctx context.Context, settings devSettings, options *app.Options, _ *http.ServeMux) error {
 	options.ReceiptVerifier = fakebilling.Verifier{}
 	addSampleWeather(ctx, settings, options)
+	addIncidentStandIn(ctx, settings, options)
 	return nil
 }

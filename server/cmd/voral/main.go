@@ -30,6 +30,9 @@ var commands = []command{
 	{"migrate", "", "Apply pending migrations", runMigrate},
 	{"set-role", "EMAIL rider|moderator", "Change a user's role", runSetRole},
 	{"grant-premium", "EMAIL DAYS", "Give premium for DAYS from now; 0 ends the grant", runGrantPremium},
+	{"add-incident", addIncidentArguments, "Add roadworks or a closure", runAddIncident},
+	{"list-incidents", "[FEED]", "List the added incidents, or those of a feed", runListIncidents},
+	{"end-incident", "ID", "End an added incident", runEndIncident},
 }
 
 // errUsage makes runCommand show the command's arguments.

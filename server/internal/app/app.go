@@ -12,7 +12,9 @@ import (
 	"voral/server/internal/auth"
 	"voral/server/internal/config"
 	"voral/server/internal/httpapi"
+	"voral/server/internal/incident"
 	"voral/server/internal/mail"
+	"voral/server/internal/roadstore"
 )
 
 // Options holds what an entry point hands in.
@@ -30,15 +32,20 @@ type App struct {
 	Services httpapi.Services
 	Handler  http.Handler
 	Jobs     []Job
+	// IncidentRefresher also runs as one of Jobs.
+	IncidentRefresher incident.Refresher
 	// workers run until their context ends, and then return nil.
 	workers []func(context.Context) error
 }
 
 // New builds the services and the HTTP API. It starts nothing.
 func New(options Options) (*App, error) {
-	app := &App{Services: httpapi.Services{Pool: options.Pool, Now: options.Now}}
+	app := &App{Services: httpapi.Services{Pool: options.Pool, Now: options.Now, Roads: roadstore.New(options.Pool)}}
 	app.addAccounts(options)
 	app.addWeather(options)
+	if err := app.addIncidents(options); err != nil {
+		return nil, err
+	}
 	if err := app.addStrava(options); err != nil {
 		return nil, err
 	}

@@ -11,6 +11,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"voral/server/internal/incident"
 	"voral/server/internal/mail"
 	"voral/server/internal/strava"
 	"voral/server/internal/weather"
@@ -33,9 +34,10 @@ type Config struct {
 	CodesPerEmailPerHour   int `env:"CODES_PER_EMAIL_PER_HOUR" envDefault:"5"`
 	CodesPerClientPerHour  int `env:"CODES_PER_CLIENT_PER_HOUR" envDefault:"60"`
 
-	Mail     mail.Config
-	Forecast weather.Config
-	Strava   strava.Config
+	Mail          mail.Config
+	Forecast      weather.Config
+	Strava        strava.Config
+	IncidentFeeds []incident.Feed `envPrefix:"INCIDENT_FEED"`
 }
 
 // Parse returns the settings in environment, or an error that names the invalid variables.
@@ -65,6 +67,7 @@ func (c Config) validate() error {
 		validatePositive("CODES_PER_CLIENT_PER_HOUR", c.CodesPerClientPerHour),
 		c.Mail.Validate(),
 		c.Forecast.Validate(),
+		incident.ValidateFeeds(c.IncidentFeeds),
 		c.Strava.Validate(),
 	)
 }

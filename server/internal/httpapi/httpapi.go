@@ -15,18 +15,22 @@ import (
 	"voral/server/api"
 	"voral/server/internal/account"
 	"voral/server/internal/auth"
+	"voral/server/internal/incident"
+	"voral/server/internal/roadstore"
 	"voral/server/internal/strava"
 	"voral/server/internal/weather"
 )
 
 // Services holds what the handlers call.
 type Services struct {
-	Pool     *pgxpool.Pool
-	Now      func() time.Time
-	Auth     *auth.Service
-	Accounts *account.Service
-	Weather  *weather.Service
-	Strava   *strava.Service
+	Pool      *pgxpool.Pool
+	Now       func() time.Time
+	Auth      *auth.Service
+	Accounts  *account.Service
+	Weather   *weather.Service
+	Strava    *strava.Service
+	Roads     *roadstore.Store
+	Incidents *incident.Store
 }
 
 // Settings holds the configuration of the middleware.

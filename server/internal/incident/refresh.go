@@ -23,7 +23,6 @@ type Refresher struct {
 	Locator *Locator
 	// Client must have a timeout, such as FetchTimeout.
 	Client *http.Client
-	Logger *slog.Logger
 	Feeds  []Feed
 }
 
@@ -59,7 +58,7 @@ func (r Refresher) refreshFeed(ctx context.Context, feed Feed) error {
 	if err := r.Store.replaceFeed(ctx, feed, publication); err != nil {
 		return err
 	}
-	r.Logger.InfoContext(ctx, "refreshed incident feed",
+	slog.InfoContext(ctx, "refreshed incident feed",
 		"feed", feed.Name, "storedCount", len(publication.Incidents), "skipCounts", publication.SkipCounts)
 	return nil
 }

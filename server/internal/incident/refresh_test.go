@@ -2,7 +2,6 @@ package incident
 
 import (
 	"context"
-	"log/slog"
 	"net/http"
 	"net/http/httptest"
 	"strings"
@@ -42,7 +41,6 @@ func newFixture(t *testing.T) *fixture {
 		Store:   NewStore(pool, func() time.Time { return f.now }),
 		Locator: locator,
 		Client:  &http.Client{Timeout: FetchTimeout},
-		Logger:  slog.New(slog.DiscardHandler),
 	}
 	return f
 }
