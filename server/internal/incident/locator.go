@@ -159,7 +159,7 @@ func buildSameRoadCost(start *roadgraph.Road, roadRef string) roadgraph.CostFunc
 // listSnaps returns the positions on the graph that point can stand for, nearest first.
 func listSnaps(graph *roadgraph.Graph, point orb.Point, roadRef string) []roadgraph.Projection {
 	var numbered, near []roadgraph.Projection
-	for _, snap := range graph.AppendNearby(nil, convertToTrackPoint(point), refSnapRadiusM) {
+	for _, snap := range graph.AppendNearby(nil, convertToTrackPoint(point), refSnapRadiusM, nil) {
 		if road := snap.Edge.Road; hasRoadRef(road.Ref, roadRef) {
 			numbered = append(numbered, snap)
 		} else if snap.DistanceM <= matchRadiusM && (roadRef == "" || !road.Class.IsPath()) {
@@ -177,7 +177,7 @@ func listSnaps(graph *roadgraph.Graph, point orb.Point, roadRef string) []roadgr
 func listSideRoadIDs(graph *roadgraph.Graph, location Location) []int64 {
 	var wayIDs []int64
 	for _, point := range location.Points {
-		for _, snap := range graph.AppendNearby(nil, convertToTrackPoint(point), matchRadiusM) {
+		for _, snap := range graph.AppendNearby(nil, convertToTrackPoint(point), matchRadiusM, nil) {
 			road := snap.Edge.Road
 			isOneWay := road.Forward.IsWrongWay || road.Backward.IsWrongWay
 			if (isOneWay && !road.Class.IsPath() || road.Class == roadgraph.ClassService) && !hasRoadRef(road.Ref, location.RoadRef) {
