@@ -1833,6 +1833,10 @@ components:
         relation: { $ref: '#/components/schemas/WindRelation' }
         percent: { type: number, format: double }
     WeatherDetails:
+      description: >-
+        `windShares` are whole percentages that add up to 100, measured on every heading.
+        `windSections` show the prevailing relation and leave out stretches without a forecast. Both
+        are empty without a wind direction.
       type: object
       required: [samples, windSections, windShares, minTempC, maxTempC, maxPrecipMm, maxWindKmh]
       properties:
@@ -1905,7 +1909,7 @@ components:
         hazardCount: { type: integer }
     StartDay:
       description: >-
-        `best`: absent when no start has both daylight and a full forecast.
+        `best`: absent when no start has daylight, a full forecast and no thunderstorm.
       type: object
       required: [date, code, starts]
       properties:
@@ -1919,6 +1923,8 @@ components:
         starts: { type: array, items: { $ref: '#/components/schemas/StartOption' } }
         best: { $ref: '#/components/schemas/BestStart' }
     StartComparison:
+      description:
+        The 168 full hours from now, so the first and last of up to 8 days are incomplete.
       type: object
       required: [days]
       properties:
