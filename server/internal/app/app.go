@@ -11,6 +11,7 @@ import (
 	"voral/server/internal/account"
 	"voral/server/internal/auth"
 	"voral/server/internal/config"
+	"voral/server/internal/elevation"
 	"voral/server/internal/httpapi"
 	"voral/server/internal/incident"
 	"voral/server/internal/mail"
@@ -25,6 +26,8 @@ type Options struct {
 	MailSender mail.Sender
 	// ReceiptVerifier is nil while purchases are not available.
 	ReceiptVerifier account.ReceiptVerifier
+	// Terrain is nil when the server has no elevation data.
+	Terrain elevation.Terrain
 }
 
 // App is an assembled server.
@@ -46,6 +49,7 @@ func New(options Options) (*App, error) {
 	if err := app.addIncidents(options); err != nil {
 		return nil, err
 	}
+	app.addLibrary(options)
 	if err := app.addStrava(options); err != nil {
 		return nil, err
 	}

@@ -2,6 +2,7 @@ package app
 
 import (
 	"voral/server/internal/account"
+	"voral/server/internal/library"
 	"voral/server/internal/strava"
 )
 
@@ -9,5 +10,9 @@ import (
 // has an entry.
 var exportSections = map[string]account.ExportSection{
 	"subscriptions": account.ExportSubscriptions,
+	"lists":         library.ExportLists,
+	"routes":        library.ExportRoutes,
+	"tracks":        library.ExportTracks,
+	"analyses":      library.ExportAnalyses,
 	"strava":        strava.ExportLink,
 }

@@ -11,6 +11,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"voral/server/internal/analysisjob"
 	"voral/server/internal/incident"
 	"voral/server/internal/mail"
 	"voral/server/internal/strava"
@@ -35,6 +36,7 @@ type Config struct {
 	CodesPerClientPerHour  int `env:"CODES_PER_CLIENT_PER_HOUR" envDefault:"60"`
 
 	Mail          mail.Config
+	Analysis      analysisjob.Config
 	Forecast      weather.Config
 	Strava        strava.Config
 	IncidentFeeds []incident.Feed `envPrefix:"INCIDENT_FEED"`

@@ -14,8 +14,11 @@ import (
 
 	"voral/server/api"
 	"voral/server/internal/account"
+	"voral/server/internal/analysis"
+	"voral/server/internal/analysisjob"
 	"voral/server/internal/auth"
 	"voral/server/internal/incident"
+	"voral/server/internal/library"
 	"voral/server/internal/roadstore"
 	"voral/server/internal/strava"
 	"voral/server/internal/weather"
@@ -23,14 +26,17 @@ import (
 
 // Services holds what the handlers call.
 type Services struct {
-	Pool      *pgxpool.Pool
-	Now       func() time.Time
-	Auth      *auth.Service
-	Accounts  *account.Service
-	Weather   *weather.Service
-	Strava    *strava.Service
-	Roads     *roadstore.Store
-	Incidents *incident.Store
+	Pool         *pgxpool.Pool
+	Now          func() time.Time
+	Auth         *auth.Service
+	Accounts     *account.Service
+	Weather      *weather.Service
+	Strava       *strava.Service
+	Roads        *roadstore.Store
+	Incidents    *incident.Store
+	Library      *library.Store
+	Analyser     *analysis.Analyser
+	AnalysisJobs *analysisjob.Service
 }
 
 // Settings holds the configuration of the middleware.
