@@ -22,7 +22,8 @@ func GetUser(ctx context.Context, querier database.Querier, userID uuid.UUID, no
 	var expiresAt *time.Time
 	err := querier.QueryRow(ctx, `
 		SELECT email, display_name, avatar_url, language, units, road_speed_kmh, gravel_speed_kmh, trial_started_at,
-			xp, role, created_at, analyses_this_month, month_key, plan, expires_at
+			xp, role, created_at, analyses_this_month, month_key, plan, expires_at,
+			EXISTS (SELECT FROM strava_links WHERE strava_links.user_id = users.id)
 		FROM users
 		LEFT JOIN subscriptions ON user_id = users.id AND expires_at > $2
 		WHERE users.id = $1
@@ -30,7 +31,7 @@ func GetUser(ctx context.Context, querier database.Querier, userID uuid.UUID, no
 		LIMIT 1`, userID, now).Scan(
 		&user.Email, &user.DisplayName, &user.AvatarURL, &user.Language, &user.Units,
 		&user.StoredSpeeds.RoadKmh, &user.StoredSpeeds.GravelKmh, &user.TrialStartedAt,
-		&user.XP, &user.Role, &user.CreatedAt, &usedCount, &monthKey, &plan, &expiresAt)
+		&user.XP, &user.Role, &user.CreatedAt, &usedCount, &monthKey, &plan, &expiresAt, &user.IsStravaLinked)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return User{}, ErrUserNotFound
 	}

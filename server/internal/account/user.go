@@ -65,11 +65,12 @@ type User struct {
 	TrialStartedAt time.Time
 	Entitlement    Entitlement
 	// Subscription is nil unless one is active.
-	Subscription *Subscription
-	Quota        Quota
-	XP           int
-	Role         Role
-	CreatedAt    time.Time
+	Subscription   *Subscription
+	Quota          Quota
+	XP             int
+	Role           Role
+	IsStravaLinked bool
+	CreatedAt      time.Time
 }
 
 // TrialEndsAt returns the first instant after the trial.

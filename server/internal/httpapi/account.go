@@ -74,6 +74,7 @@ func convertUser(user account.User) api.User {
 		LevelStartXp:         account.CalculateLevelStartXP(level),
 		NextLevelXp:          account.CalculateLevelStartXP(level + 1),
 		Role:                 api.Role(user.Role),
+		StravaLinked:         user.IsStravaLinked,
 		CreatedAt:            user.CreatedAt,
 	}
 	if user.Subscription != nil {
