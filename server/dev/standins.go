@@ -10,7 +10,8 @@ import (
 
 // addStandIns points options at a stand-in for each outside service that is not configured. A stand-in stops when the
 // context ends, and may add routes under /dev/ to the mux.
-func addStandIns(ctx context.Context, settings devSettings, options *app.Options, _ *http.ServeMux) error {
+func addStandIns(ctx context.Context, settings devSettings, options *app.Options, mux *http.ServeMux) error {
+	addBasemap(ctx, settings, mux)
 	options.ReceiptVerifier = fakebilling.Verifier{}
 	addSampleWeather(ctx, settings, options)
 	addIncidentStandIn(ctx, settings, options)
