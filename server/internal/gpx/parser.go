@@ -85,11 +85,16 @@ func (p *parser) startPoint(paths *pathCollection, element xml.StartElement) err
 }
 
 func (p *parser) endElement(element xml.EndElement) error {
-	depth := len(p.openElements)
 	if !p.hasRoot {
 		return ErrNotGPX
 	}
-	if depth == 0 || !strings.EqualFold(p.openElements[depth-1], element.Name.Local) {
+	name := strings.ToLower(element.Name.Local)
+	// A description can hold unescaped HTML with unclosed tags.
+	if index := slices.Index(p.openElements, name); index >= 0 && (name == "desc" || name == "cmt") {
+		p.openElements = p.openElements[:index+1]
+	}
+	depth := len(p.openElements)
+	if depth == 0 || p.openElements[depth-1] != name {
 		return p.rejectLine(ErrMalformed)
 	}
 	switch {
