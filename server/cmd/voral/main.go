@@ -28,6 +28,9 @@ type command struct {
 var commands = []command{
 	{"serve", "", "Apply pending migrations and run the server", runServe},
 	{"migrate", "", "Apply pending migrations", runMigrate},
+	{"import-osm", importOSMArguments, "Add a road region, or replace the one of the same name", runImportOSM},
+	{"list-regions", "", "List the road regions", runListRegions},
+	{"remove-region", "NAME", "Remove a road region", runRemoveRegion},
 	{"set-role", "EMAIL rider|moderator", "Change a user's role", runSetRole},
 	{"grant-premium", "EMAIL DAYS", "Give premium for DAYS from now; 0 ends the grant", runGrantPremium},
 	{"add-incident", addIncidentArguments, "Add roadworks or a closure", runAddIncident},

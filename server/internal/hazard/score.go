@@ -47,24 +47,24 @@ func (c Coverage) IsScorable() bool {
 	return !c.IsTooShort && c.CheckedPercent() >= minScoredPercent
 }
 
-// Score is a safety score with the steps that lead to it.
+// Score is a safety score with the steps that lead to it. It is stored as JSON, so field names are a storage format.
 type Score struct {
 	// Value ranges from 1 (worst) to 5.
-	Value int
+	Value int `json:"value"`
 	// Terms has one element per hazard type present, in the order of Types.
-	Terms       []ScoreTerm
-	WeightedSum float64
+	Terms       []ScoreTerm `json:"terms"`
+	WeightedSum float64     `json:"weightedSum"`
 	// Penalty is WeightedSum per 10 km checked.
-	Penalty float64
+	Penalty float64 `json:"penalty"`
 }
 
 // ScoreTerm is the contribution of one hazard type: Points is SeveritySum times Weight.
 type ScoreTerm struct {
-	Type        Type
-	HazardCount int
-	SeveritySum int
-	Weight      float64
-	Points      float64
+	Type        Type    `json:"type"`
+	HazardCount int     `json:"hazardCount"`
+	SeveritySum int     `json:"severitySum"`
+	Weight      float64 `json:"weight"`
+	Points      float64 `json:"points"`
 }
 
 // CalculateScore returns the score of a route, or false when its coverage is not scorable.

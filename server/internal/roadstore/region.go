@@ -12,6 +12,7 @@ import (
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/encoding/wkb"
 
+	"voral/server/internal/database"
 	"voral/server/internal/roadgraph"
 	"voral/server/internal/track"
 )
@@ -34,10 +35,6 @@ type Region struct {
 }
 
 const regionColumns = `id, name, data_at, imported_at, way_count, ST_AsBinary(bounds)`
-
-type querier interface {
-	Query(ctx context.Context, sql string, arguments ...any) (pgx.Rows, error)
-}
 
 // ListRegions returns the regions, ordered by name.
 func (s *Store) ListRegions(ctx context.Context) ([]Region, error) {
@@ -65,14 +62,11 @@ func FindDataDate(regions []Region, ride track.Track) *time.Time {
 // ReplaceRegion stores ways as the region called name, in place of any region of that name in any letter case. It is
 // atomic: readers see the old roads until it returns, and an error changes nothing.
 func (s *Store) ReplaceRegion(ctx context.Context, name string, dataAt *time.Time, ways iter.Seq2[roadgraph.Way, error]) (Region, error) {
-	var region Region
-	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
-		err := deleteRegion(ctx, tx, name)
-		if err != nil && !errors.Is(err, ErrRegionNotFound) {
-			return err
+	region, err := database.RunInTransaction(ctx, s.pool, func(tx pgx.Tx) (Region, error) {
+		if err := deleteRegion(ctx, tx, name); err != nil && !errors.Is(err, ErrRegionNotFound) {
+			return Region{}, err
 		}
-		region, err = insertRegion(ctx, tx, name, dataAt, ways)
-		return err
+		return insertRegion(ctx, tx, name, dataAt, ways)
 	})
 	if err != nil {
 		return Region{}, fmt.Errorf("store region %q: %w", name, err)
@@ -121,22 +115,18 @@ func insertRegion(ctx context.Context, tx pgx.Tx, name string, dataAt *time.Time
 	if _, err := tx.Exec(ctx, `ANALYZE road_ways (region_id, geom)`); err != nil {
 		return Region{}, err
 	}
-	rows, err := tx.Query(ctx, `
+	return database.QueryOne(ctx, tx, scanRegion, `
 		INSERT INTO road_regions (id, name, data_at, way_count, bounds)
 		SELECT $1, $2, $3, $4, ST_SetSRID(ST_Extent(geom), 4326) FROM road_ways WHERE region_id = $1
 		RETURNING `+regionColumns, id, name, dataAt, wayCount)
-	if err != nil {
-		return Region{}, err
-	}
-	return pgx.CollectExactlyOneRow(rows, scanRegion)
 }
 
-func queryRegions(ctx context.Context, database querier) ([]Region, error) {
-	rows, err := database.Query(ctx, `SELECT `+regionColumns+` FROM road_regions ORDER BY name`)
+func queryRegions(ctx context.Context, querier database.Querier) ([]Region, error) {
+	regions, err := database.QueryAll(ctx, querier, scanRegion, `SELECT `+regionColumns+` FROM road_regions ORDER BY name`)
 	if err != nil {
 		return nil, fmt.Errorf("query road regions: %w", err)
 	}
-	return pgx.CollectRows(rows, scanRegion)
+	return regions, nil
 }
 
 func scanRegion(row pgx.CollectableRow) (Region, error) {
