@@ -77,7 +77,7 @@ func (s *Service) completeJob(ctx context.Context, claimed job, newAnalysis libr
 		if err != nil {
 			return err
 		}
-		if _, err := tx.Exec(ctx, `UPDATE routes SET planned_start_at = $2 WHERE id = $1`, route.ID, claimed.PlannedStartAt); err != nil {
+		if err := library.SetPlannedStart(ctx, tx, route.ID, claimed.PlannedStartAt); err != nil {
 			return err
 		}
 		return library.SaveAnalysis(ctx, tx, route, newAnalysis)

@@ -138,11 +138,7 @@ func (s *Service) analyseRoute(ctx context.Context, claimed job) error {
 	if err != nil {
 		return err
 	}
-	reason := library.ReasonRepeat
-	if route.AnalysisSummary == nil {
-		reason = library.ReasonFirst
-	}
 	return s.completeJob(ctx, claimed, library.NewAnalysis{
-		TrackID: route.TrackID, Track: routeTrack, Result: result, Reason: reason, CreatedAt: s.now(),
+		TrackID: route.TrackID, Track: routeTrack, Result: result, Reason: route.GetNextReason(), CreatedAt: s.now(),
 	})
 }

@@ -3,6 +3,7 @@ package library
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -35,6 +36,14 @@ func (s *Store) MoveRoute(ctx context.Context, ownerID, routeID uuid.UUID, listI
 		_, err := tx.Exec(ctx, `UPDATE routes SET list_id = $2 WHERE id = $1`, routeID, listID)
 		return err
 	})
+}
+
+// SetPlannedStart stores the start that later analyses of a route keep. Nil removes it.
+func SetPlannedStart(ctx context.Context, querier database.Querier, routeID uuid.UUID, startAt *time.Time) error {
+	if _, err := querier.Exec(ctx, `UPDATE routes SET planned_start_at = $2 WHERE id = $1`, routeID, startAt); err != nil {
+		return fmt.Errorf("set planned start of route id=%s: %w", routeID, err)
+	}
+	return nil
 }
 
 // DeleteRoute deletes a route with its tracks, analyses and public copy.

@@ -88,6 +88,14 @@ func (r Route) GetPlannedStart(now time.Time) *time.Time {
 	return r.PlannedStartAt
 }
 
+// GetNextReason returns the Reason of a new analysis of the route's current track.
+func (r Route) GetNextReason() Reason {
+	if r.AnalysisSummary == nil {
+		return ReasonFirst
+	}
+	return ReasonRepeat
+}
+
 // BuildRide returns the route with its riding times at speeds, which can differ from those of the analysis.
 func (d RouteDetail) BuildRide(speeds account.Speeds) weather.Ride {
 	var segments []hazard.RoadSegment
