@@ -1,3 +1,5 @@
 const { getDefaultConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
-module.exports = getDefaultConfig(__dirname);
+// Sentry matches a bundle to its source map by the id that this adds to both.
+module.exports = withSentryConfig(getDefaultConfig(__dirname));

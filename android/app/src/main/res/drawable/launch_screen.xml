@@ -1,0 +1,5 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/background" />
+    <item android:drawable="@drawable/logo_tile" android:gravity="center" />
+    <item android:drawable="@drawable/logo_mark" android:gravity="center" />
+</layer-list>
