@@ -12,6 +12,7 @@ import (
 // context ends, and may add routes under /dev/ to the mux.
 func addStandIns(ctx context.Context, settings devSettings, options *app.Options, mux *http.ServeMux) error {
 	addBasemap(ctx, settings, mux)
+	addSampleFiles(mux)
 	options.ReceiptVerifier = fakebilling.Verifier{}
 	addSampleWeather(ctx, settings, options)
 	addIncidentStandIn(ctx, settings, options)
