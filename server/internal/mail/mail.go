@@ -2,6 +2,7 @@
 package mail
 
 import (
+	"cmp"
 	"context"
 	"crypto/tls"
 	"fmt"
@@ -53,10 +54,10 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 
 	client, err := s.openSession(connection)
 	if err != nil {
-		return fmt.Errorf("open SMTP session with %s: %w", address, err)
+		return fmt.Errorf("open SMTP session with %s: %w", address, cmp.Or(ctx.Err(), err))
 	}
 	if err := s.transmitMessage(client, message); err != nil {
-		return fmt.Errorf("send message through %s: %w", address, err)
+		return fmt.Errorf("send message through %s: %w", address, cmp.Or(ctx.Err(), err))
 	}
 	return nil
 }
