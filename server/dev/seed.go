@@ -23,6 +23,9 @@ func seedDatabase(ctx context.Context, settings devSettings, server *app.App) er
 	if err != nil {
 		return fmt.Errorf("create table dev_state: %w", err)
 	}
+	if err := loadExtract(ctx, settings, server); err != nil {
+		return err
+	}
 	if err := readSampleIncidents(ctx, settings, server); err != nil {
 		return err
 	}

@@ -3,6 +3,7 @@ package main
 import (
 	"fmt"
 	"maps"
+	"path/filepath"
 	"strconv"
 
 	"voral/server/internal/config"
@@ -59,9 +60,18 @@ func parseSettings(environment map[string]string, mailboxPort int) (devSettings,
 	})
 
 	serverConfig, err := config.Parse(variables)
+	serverConfig.ElevationDirectory = resolvePath(serverConfig.ElevationDirectory, environment)
 	return devSettings{
 		Config:          serverConfig,
 		isEmptyScenario: scenario == emptyScenario,
-		extractPath:     environment["OSM_EXTRACT_PATH"],
+		extractPath:     resolvePath(environment["OSM_EXTRACT_PATH"], environment),
 	}, err
+}
+
+// resolvePath resolves a relative path against the directory from which npm was run, since the dev server runs in server/.
+func resolvePath(path string, environment map[string]string) string {
+	if path == "" || filepath.IsAbs(path) {
+		return path
+	}
+	return filepath.Join(environment["INIT_CWD"], path)
 }

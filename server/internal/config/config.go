@@ -49,7 +49,7 @@ func Parse(environment map[string]string) (Config, error) {
 		err = config.validate()
 	}
 	if err != nil {
-		return Config{}, fmt.Errorf("invalid configuration (see docs/configuration.md): %w", err)
+		return Config{}, fmt.Errorf("invalid configuration (see docs/configuration.md): %w", nameUnparsableVariable(err, environment))
 	}
 	return config, nil
 }

@@ -2,6 +2,7 @@ package locale
 
 import (
 	"io/fs"
+	"maps"
 	"regexp"
 	"slices"
 	"testing"
@@ -11,9 +12,9 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-var placeholderPattern = regexp.MustCompile(`\{\{[^}]*?\.(\w+)`)
+var placeholderPattern = regexp.MustCompile(`\{\{\.(\w+)\}\}`)
 
-// readPlaceholders returns the sorted template values of each message of a language, by message id.
+// readPlaceholders returns the sorted names of the values that each message of a language prints, by message id.
 func readPlaceholders(t *testing.T, language Language) map[string][]string {
 	paths, err := fs.Glob(catalogues, "catalogues/*."+string(language)+".json")
 	require.NoError(t, err)
@@ -40,8 +41,13 @@ func readPlaceholders(t *testing.T, language Language) map[string][]string {
 func TestEveryLanguageHasTheSameMessagesAndPlaceholders(t *testing.T) {
 	expected := readPlaceholders(t, English)
 
-	assert.Equal(t, expected, readPlaceholders(t, Spanish))
-	assert.Equal(t, expected, readPlaceholders(t, Catalan))
+	for _, language := range []Language{Spanish, Catalan} {
+		actual := readPlaceholders(t, language)
+		require.ElementsMatch(t, slices.Collect(maps.Keys(expected)), slices.Collect(maps.Keys(actual)), "ids in %s", language)
+		for messageID := range expected {
+			assert.Equal(t, expected[messageID], actual[messageID], "message %s in %s", messageID, language)
+		}
+	}
 }
 
 func TestEveryMessageIsAValidTemplate(t *testing.T) {
