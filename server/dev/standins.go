@@ -5,6 +5,7 @@ import (
 	"net/http"
 
 	"voral/server/dev/fakebilling"
+	"voral/server/dev/terrain"
 	"voral/server/internal/app"
 )
 
@@ -14,6 +15,8 @@ func addStandIns(ctx context.Context, settings devSettings, options *app.Options
 	addBasemap(ctx, settings, mux)
 	addSampleFiles(mux)
 	options.ReceiptVerifier = fakebilling.Verifier{}
+	options.Terrain = terrain.Sample{}
+	addSampleStrava(options, mux)
 	addSampleWeather(ctx, settings, options)
 	addIncidentStandIn(ctx, settings, options)
 	return nil

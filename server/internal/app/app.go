@@ -49,6 +49,9 @@ func New(options Options) (*App, error) {
 	if err := app.addIncidents(options); err != nil {
 		return nil, err
 	}
+	if err := app.addTerrain(&options); err != nil {
+		return nil, err
+	}
 	app.addLibrary(options)
 	if err := app.addStrava(options); err != nil {
 		return nil, err

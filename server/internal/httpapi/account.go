@@ -27,6 +27,9 @@ func (h *handler) UpdateMe(ctx context.Context, request api.UpdateMeRequestObjec
 }
 
 func (h *handler) DeleteMe(ctx context.Context, _ api.DeleteMeRequestObject) (api.DeleteMeResponseObject, error) {
+	if err := h.Strava.Disconnect(ctx, getUser(ctx).ID); err != nil {
+		return nil, err
+	}
 	return api.DeleteMe204Response{}, h.Accounts.DeleteUser(ctx, getUser(ctx))
 }
 

@@ -17,6 +17,7 @@ import (
 	"voral/server/internal/analysis"
 	"voral/server/internal/analysisjob"
 	"voral/server/internal/auth"
+	"voral/server/internal/elevation"
 	"voral/server/internal/incident"
 	"voral/server/internal/library"
 	"voral/server/internal/roadstore"
@@ -32,6 +33,7 @@ type Services struct {
 	Accounts     *account.Service
 	Weather      *weather.Service
 	Strava       *strava.Service
+	Terrain      elevation.Terrain
 	Roads        *roadstore.Store
 	Incidents    *incident.Store
 	Library      *library.Store

@@ -16,6 +16,7 @@ import (
 	"golang.org/x/text/search"
 
 	"voral/server/internal/gpx"
+	"voral/server/internal/page"
 	"voral/server/internal/track"
 )
 
@@ -50,12 +51,6 @@ type Route struct {
 	Outlines  []string
 }
 
-// RoutePage is one page of routes. NextOffset is nil on the last.
-type RoutePage struct {
-	Routes     []Route
-	NextOffset *int
-}
-
 type routeRecord struct {
 	// The numeric id has up to 19 digits and is rounded by JSON tools.
 	ID            string   `json:"id_str"`
@@ -83,34 +78,34 @@ type listingKey struct {
 	hasPrivateScope bool
 }
 
-// ListRoutes returns the user's cycling routes whose names contain searchText, ignoring case and accents, from a
-// non-negative offset. The first page without searchText is always read from Strava.
-func (s *Service) ListRoutes(ctx context.Context, userID uuid.UUID, searchText string, offset int) (RoutePage, error) {
+// ListRoutes returns the user's cycling routes whose names contain searchText, ignoring case and accents. The
+// first page without searchText is always read from Strava.
+func (s *Service) ListRoutes(ctx context.Context, userID uuid.UUID, searchText string, cursor *string) (page.Page[Route], error) {
 	if !s.IsConfigured() {
-		return RoutePage{}, ErrNotConfigured
+		return page.Page[Route]{}, ErrNotConfigured
 	}
 	ctx, cancel := context.WithTimeout(ctx, operationTimeout)
 	defer cancel()
 	row, err := s.getLink(ctx, userID)
 	if err != nil {
-		return RoutePage{}, err
+		return page.Page[Route]{}, err
+	}
+	lastID, err := page.DecodeCursor[string](cursor)
+	if err != nil {
+		return page.Page[Route]{}, err
 	}
 	key := listingKey{row.AthleteID, row.HasPrivateScope}
 	var current listing
-	if searchText != "" || offset > 0 {
+	if searchText != "" || lastID != nil {
 		current, _ = s.listings.Get(key)
 	}
 	for {
-		matches := filterRoutes(current.routes, strings.TrimSpace(searchText))
-		matches = matches[min(offset, len(matches)):]
-		if len(matches) > pageSize {
-			return RoutePage{Routes: matches[:pageSize], NextOffset: new(offset + pageSize)}, nil
-		}
-		if current.isComplete {
-			return RoutePage{Routes: matches}, nil
+		matches := filterRoutes(selectRoutesAfter(current.routes, lastID), strings.TrimSpace(searchText))
+		if len(matches) > pageSize || current.isComplete {
+			return page.Build(page.Request{Limit: pageSize}, matches, func(route Route) string { return route.ID })
 		}
 		if current, err = s.extendListing(ctx, row, current); err != nil {
-			return RoutePage{}, err
+			return page.Page[Route]{}, err
 		}
 		s.listings.Add(key, current)
 	}
@@ -153,6 +148,16 @@ func convertRecord(record routeRecord) Route {
 		IsPrivate: record.Private,
 		Outlines:  outline.EncodeOutlines(track.OutlineVertexCount),
 	}
+}
+
+func selectRoutesAfter(routes []Route, lastID *string) []Route {
+	if lastID == nil {
+		return routes
+	}
+	if index := slices.IndexFunc(routes, func(route Route) bool { return route.ID == *lastID }); index >= 0 {
+		return routes[index+1:]
+	}
+	return nil
 }
 
 func filterRoutes(routes []Route, searchText string) []Route {
