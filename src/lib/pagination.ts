@@ -1,0 +1,12 @@
+import type { InfiniteData } from '@tanstack/react-query';
+
+/** Spread into the options of `useInfiniteQuery`; `pageParam` is then the request's `cursor`. */
+export const cursorPagination = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: <Page extends { nextCursor: string | null }>(lastPage: Page) =>
+    lastPage.nextCursor ?? undefined,
+};
+
+export function flattenPages<Item>({ pages }: InfiniteData<{ items: Item[] }>): Item[] {
+  return pages.flatMap(page => page.items);
+}

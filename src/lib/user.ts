@@ -1,0 +1,12 @@
+import type { User, UserUpdate } from './api.gen';
+import { apiClient } from './client';
+
+export async function fetchUser(signal?: AbortSignal): Promise<User> {
+  const { data } = await apiClient.get<User>('/me', { signal });
+  return data;
+}
+
+export async function updateUser(update: UserUpdate): Promise<User> {
+  const { data } = await apiClient.patch<User>('/me', update);
+  return data;
+}

@@ -1,0 +1,67 @@
+import * as v from 'valibot';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import { DEFAULT_LANGUAGE, LANGUAGES, selectLanguage } from '../i18n/languages';
+import type { Language, Units } from '../lib/api.gen';
+import type { Services } from '../services';
+import { createPersistOptions, hydrateStore } from './persistence';
+
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const satisfies Units[];
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+export type Appearance = (typeof APPEARANCES)[number];
+
+const settingsSchema = v.object({
+  language: v.picklist(LANGUAGES),
+  units: v.picklist(UNIT_SYSTEMS),
+  appearance: v.picklist(APPEARANCES),
+  /** True from a change on this phone until the server confirms it. */
+  hasUnsyncedUnits: v.boolean(),
+});
+
+export type Settings = v.InferOutput<typeof settingsSchema>;
+
+const DEFAULT_SETTINGS: Settings = {
+  language: DEFAULT_LANGUAGE,
+  units: 'metric',
+  appearance: 'system',
+  hasUnsyncedUnits: false,
+};
+
+export const useSettingsStore = create<Settings>()(
+  persist(() => DEFAULT_SETTINGS, createPersistOptions('settings', 1)),
+);
+
+export function hydrateSettings({ keyValueStorage, deviceLocale, crashReporter }: Services) {
+  return hydrateStore<Settings>(useSettingsStore, {
+    storage: keyValueStorage,
+    crashReporter,
+    schema: settingsSchema,
+    defaultState: {
+      ...DEFAULT_SETTINGS,
+      language: selectLanguage(deviceLocale.getLanguageTags()),
+      units: deviceLocale.usesMetricSystem() ? 'metric' : 'imperial',
+    },
+  });
+}
+
+export function setLanguage(language: Language) {
+  useSettingsStore.setState({ language });
+}
+
+export function setAppearance(appearance: Appearance) {
+  useSettingsStore.setState({ appearance });
+}
+
+export function setUnits(units: Units) {
+  useSettingsStore.setState({ units, hasUnsyncedUnits: true });
+}
+
+/** Adopts the account's units, unless a different choice on this phone is still to be sent. */
+export function applyAccountUnits(accountUnits: Units) {
+  const { units, hasUnsyncedUnits } = useSettingsStore.getState();
+  if (!hasUnsyncedUnits || units === accountUnits) {
+    useSettingsStore.setState({ units: accountUnits, hasUnsyncedUnits: false });
+  }
+}

@@ -1,0 +1,18 @@
+import type { PropsWithChildren } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+
+import { useSettingsStore } from '../stores/settings';
+import { darkTheme, lightTheme } from './theme';
+import { ThemeContext } from './useTheme';
+
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const appearance = useSettingsStore(state => state.appearance);
+  const systemScheme = useColorScheme();
+  const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+  return (
+    <ThemeContext value={isDark ? darkTheme : lightTheme}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
+}
