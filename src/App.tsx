@@ -1,10 +1,11 @@
-import { View } from 'react-native';
-import { ServicesProvider, type Services } from './services';
+import { AppProviders } from './AppProviders';
+import { AppNavigator } from './navigation/AppNavigator';
+import type { Services } from './services';
 
 export function App({ services }: { services: Services }) {
   return (
-    <ServicesProvider services={services}>
-      <View />
-    </ServicesProvider>
+    <AppProviders services={services}>
+      <AppNavigator />
+    </AppProviders>
   );
 }

@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { IconText } from './IconText';
+import { Text } from './Text';
+
+interface FieldMessageProps {
+  /** Takes the place of `hint`. */
+  error?: string;
+  hint?: string;
+}
+
+export function FieldMessage({ error, hint }: FieldMessageProps) {
+  useEffect(() => {
+    if (error) {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
+
+  if (error) {
+    return (
+      <IconText role="alert" icon="alert-circle-outline" color="danger" testID="field-error">
+        {error}
+      </IconText>
+    );
+  }
+  return hint ? (
+    <Text variant="secondary" color="textMuted">
+      {hint}
+    </Text>
+  ) : null;
+}

@@ -1,0 +1,217 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  createContext,
+  memo,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useRef,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, radii, spacing } from '../../styles';
+import { useBottomPadding } from './ScreenFooter';
+import { useSheetRegistration } from './SheetHost';
+import { Text } from './Text';
+
+const SLIDE_ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
+const BACKDROP_OPACITY = 0.5;
+
+export const IsInSheetContext = createContext(false);
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Called for the backdrop, a downward drag and Android's back button. */
+  onClose: () => void;
+  title?: string;
+  description?: string;
+  /** Pass false when `onClose` may leave the sheet open. */
+  canDragToClose?: boolean;
+  testID?: string;
+}
+
+/**
+ * A modal sheet as tall as its content. The children render in `SheetHost`, outside the screen's
+ * contexts, and mount afresh at each opening. It is hidden while another screen covers its own.
+ */
+export function Sheet({ isOpen, ...props }: PropsWithChildren<SheetProps>) {
+  const isVisible = useIsFocused() && isOpen;
+  const [isMounted, setIsMounted] = useState(false);
+  const portalKey = useId();
+
+  useEffect(() => {
+    if (isVisible) {
+      setIsMounted(true);
+    } else if (isMounted) {
+      const timer = setTimeout(() => setIsMounted(false), SLIDE_ANIMATION.duration);
+      return () => clearTimeout(timer);
+    }
+  }, [isVisible, isMounted]);
+
+  // A keyboard left open by the screen would cover the sheet, and the reverse.
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+      return () => Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
+  return isMounted ? (
+    <Portal>
+      <SheetOverlay key={portalKey} isOpen={isVisible} {...props} />
+    </Portal>
+  ) : null;
+}
+
+function SheetOverlay({
+  onClose,
+  canDragToClose = true,
+  ...contentProps
+}: PropsWithChildren<SheetProps>) {
+  const { isOpen } = contentProps;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, BACKDROP_OPACITY], 'clamp'),
+  }));
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+  useSheetRegistration(isOpen);
+
+  useEffect(() => {
+    if (!isOpen) {
+      sheetRef.current?.close();
+      return;
+    }
+    sheetRef.current?.snapToIndex(0);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [isOpen]);
+
+  return (
+    <View
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      style={[styles.overlay, !isOpen && styles.closingOverlay]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <Pressable
+          role="button"
+          aria-label={t('actions.close')}
+          onPress={onClose}
+          style={styles.backdrop}
+          testID="sheet-backdrop"
+        />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={SLIDE_ANIMATION}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        enablePanDownToClose={canDragToClose}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top + spacing.xl}
+        onClose={() => isOpen && onClose()}
+      >
+        <SheetContent {...contentProps} />
+      </BottomSheet>
+    </View>
+  );
+}
+
+/** Keeps its last content while closing, when the caller has usually cleared its state. */
+const SheetContent = memo(
+  function SheetContent({
+    title,
+    description,
+    testID,
+    children,
+  }: PropsWithChildren<Omit<SheetProps, 'onClose'>>) {
+    const styles = useStyles();
+    const paddingBottom = useBottomPadding();
+    return (
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          style={[styles.content, { paddingBottom }]}
+          testID={testID}
+        >
+          {title ? (
+            <View style={styles.heading}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {description ? (
+                <Text variant="secondary" color="textMuted">
+                  {description}
+                </Text>
+              ) : null}
+            </View>
+          ) : null}
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    );
+  },
+  (_previousProps, nextProps) => !nextProps.isOpen,
+);
+
+// The library's own background and handle are announced in English.
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  closingOverlay: { pointerEvents: 'box-only' },
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.raisedSurface,
+  },
+  handle: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.md },
+  handleIndicator: {
+    width: 36,
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
+  heading: { gap: 2 },
+}));

@@ -1,0 +1,109 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { ConfirmSheet } from './ConfirmSheet';
+import { Sheet, type SheetProps } from './Sheet';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface TextFormProps {
+  field: Omit<TextFieldProps, 'value'>;
+  initialValue?: string;
+  /** Defaults to "Save". */
+  submitLabel?: string;
+  /** Gets trimmed, non-empty text. The sheet stays open, so a failed save loses nothing. */
+  onSubmit: (text: string) => void;
+  isLoading?: boolean;
+}
+
+/** Edits one text, and asks before discarding a change. */
+export function TextFieldSheet({
+  isOpen,
+  onClose,
+  title,
+  description,
+  testID,
+  ...formProps
+}: Omit<SheetProps, 'canDragToClose'> & TextFormProps) {
+  const { t } = useTranslation();
+  const [isDirty, setIsDirty] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function discardText() {
+    setIsConfirmingDiscard(false);
+    onClose();
+  }
+
+  return (
+    <>
+      <Sheet
+        isOpen={isOpen}
+        onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+        canDragToClose={!isDirty}
+        title={title}
+        description={description}
+        testID={testID}
+      >
+        <TextForm {...formProps} onDirtyChange={setIsDirty} />
+      </Sheet>
+      <ConfirmSheet
+        isOpen={isOpen && isConfirmingDiscard}
+        onClose={() => setIsConfirmingDiscard(false)}
+        title={t('discard.title')}
+        confirmLabel={t('discard.confirm')}
+        cancelLabel={t('discard.cancel')}
+        onConfirm={discardText}
+        isDestructive
+      />
+    </>
+  );
+}
+
+// The text is state of the sheet's content: passed through the portal, it would lag the cursor.
+function TextForm({
+  field,
+  initialValue = '',
+  submitLabel,
+  onSubmit,
+  isLoading = false,
+  onDirtyChange,
+}: TextFormProps & { onDirtyChange: (isDirty: boolean) => void }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState(initialValue);
+  const trimmedText = text.trim();
+  const isEmpty = trimmedText === '';
+  const isDirty = !isEmpty && trimmedText !== initialValue.trim();
+
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+
+  function changeText(newText: string) {
+    setText(newText);
+    field.onChangeText?.(newText);
+  }
+
+  function submitText() {
+    if (!isEmpty && !isLoading) {
+      onSubmit(trimmedText);
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        autoFocus
+        onSubmitEditing={field.multiline ? undefined : submitText}
+        testID="sheet-input"
+        {...field}
+        value={text}
+        onChangeText={changeText}
+      />
+      <Button
+        label={submitLabel ?? t('actions.save')}
+        disabled={isEmpty}
+        isLoading={isLoading}
+        onPress={submitText}
+        testID="sheet-submit"
+      />
+    </>
+  );
+}

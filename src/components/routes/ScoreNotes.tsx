@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import type { ScoreSummary, WorstFinding } from '../../lib/api.gen';
+import { spacing, useTheme } from '../../styles';
+import { IconText } from '../common';
+import { getHazardIconName, NOTICE_ICONS } from '../hazards/hazardIcons';
+
+interface ScoreNotesProps {
+  summary: ScoreSummary;
+  style?: StyleProp<ViewStyle>;
+}
+
+/**
+ * What must be read with a score or with "No hazards found": the worst finding, the checked share
+ * and the unchecked sources. Renders nothing when there is none of them.
+ */
+export function ScoreNotes({ summary, style }: ScoreNotesProps) {
+  const caveats = useCoverageCaveats(summary);
+  if (!summary.worstFinding && caveats.length === 0) {
+    return null;
+  }
+  return (
+    <View style={[styles.notes, style]} testID="score-notes">
+      {summary.worstFinding && <WorstFindingNote {...summary.worstFinding} />}
+      {caveats.length > 0 && (
+        <IconText icon="alert-circle-outline" color="warning">
+          {caveats.join(' · ')}
+        </IconText>
+      )}
+    </View>
+  );
+}
+
+function WorstFindingNote({ hazardType, noticeKind, startDistanceM, text }: WorstFinding) {
+  const { hazardTextColors } = useTheme();
+  const { formatPosition } = useFormatter();
+  const noticeIcon = noticeKind ? NOTICE_ICONS[noticeKind] : 'alert';
+  return (
+    <IconText
+      icon={hazardType ? getHazardIconName(hazardType) : noticeIcon}
+      color={hazardType ? hazardTextColors[hazardType] : 'danger'}
+      variant="secondaryStrong"
+    >
+      {text} · {formatPosition(startDistanceM)}
+    </IconText>
+  );
+}
+
+function useCoverageCaveats({
+  score,
+  isPartial,
+  checkedPercent,
+  uncheckedSources,
+}: ScoreSummary): string[] {
+  const { t } = useTranslation('score');
+  const { formatPercent } = useFormatter();
+  const sources = new Set(isPartial ? (['roads', ...uncheckedSources] as const) : uncheckedSources);
+  return Array.from(sources, source =>
+    source === 'roads' && checkedPercent > 0
+      ? t(score === null ? 'coverage.insufficient' : 'coverage.partial', {
+          percent: formatPercent(checkedPercent),
+        })
+      : t(`unchecked.${source}`),
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { gap: spacing.xs },
+});

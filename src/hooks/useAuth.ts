@@ -1,0 +1,31 @@
+import { useMutation } from '@tanstack/react-query';
+import dayjs from 'dayjs';
+
+import { requestSignInCode, verifySignInCode } from '../lib/auth';
+import { startSession } from '../stores/session';
+import { setUnits, useSettingsStore } from '../stores/settings';
+
+const NEW_ACCOUNT_MAX_AGE_MINUTES = 2;
+
+export function useRequestSignInCode() {
+  const language = useSettingsStore(state => state.language);
+  return useMutation({
+    mutationFn: (email: string) => requestSignInCode({ email, language }),
+    meta: { handlesErrors: true },
+  });
+}
+
+export function useVerifySignInCode() {
+  const units = useSettingsStore(state => state.units);
+  return useMutation({
+    mutationFn: verifySignInCode,
+    meta: { handlesErrors: true },
+    onSuccess(session) {
+      // A new account takes the phone's units; an existing one keeps its own.
+      if (dayjs().diff(session.user.createdAt, 'minute') < NEW_ACCOUNT_MAX_AGE_MINUTES) {
+        setUnits(units);
+      }
+      startSession(session);
+    },
+  });
+}

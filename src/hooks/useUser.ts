@@ -1,0 +1,29 @@
+import { useMutation, useQueryClient, type MutationMeta } from '@tanstack/react-query';
+
+import type { User } from '../lib/api.gen';
+import { queryKeys } from '../lib/queryKeys';
+import { updateUser } from '../lib/user';
+import { storeUser, useSessionStore } from '../stores/session';
+
+/** The signed-in user, also offline. Invalidate `queryKeys.me` to refresh it. */
+export function useUser(): User {
+  const user = useSessionStore(state => state.user);
+  if (!user) {
+    throw new Error('useUser was called without a session');
+  }
+  return user;
+}
+
+export function useUpdateUser(meta?: MutationMeta) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: updateUser,
+    meta,
+    // Updates in one scope run in order, so the last reply is the newest user.
+    scope: { id: 'updateUser' },
+    async onSuccess(user) {
+      await queryClient.cancelQueries({ queryKey: queryKeys.me });
+      storeUser(user);
+    },
+  });
+}

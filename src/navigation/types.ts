@@ -1,0 +1,50 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** What the rider was trying to use when Paywall opened. */
+export type PremiumFeature = 'analyses' | 'alternatives' | 'weather' | 'export' | 'layers' | 'pace';
+
+export type SignedOutParamList = {
+  Welcome: undefined;
+  EmailEntry: undefined;
+  CodeEntry: { email: string };
+};
+
+export type TabParamList = {
+  Library: undefined;
+  Discover: undefined;
+  Profile: undefined;
+};
+
+export type SignedInParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  History: { routeId?: string } | undefined;
+  Import: undefined;
+  StravaImport: undefined;
+  WikilocImport: undefined;
+  AnalysisProgress: { routeId: string };
+  RouteDetail: { routeId: string; analysisId?: string };
+  Weather: { routeId: string; startAt?: string };
+  RideThrough: { routeId: string; analysisId?: string };
+  Alternatives: { routeId: string; hazardId?: string };
+  Publish: { routeId: string };
+  PublicRoute: { routeId: string };
+  Rider: { riderId: string };
+  RiderList: { riderId: string; kind: 'followers' | 'following' | 'blocked' };
+  Reports: undefined;
+  Paywall: { feature?: PremiumFeature } | undefined;
+  About: undefined;
+};
+
+type StackParamList = SignedOutParamList & SignedInParamList;
+
+export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}
