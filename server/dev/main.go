@@ -66,7 +66,7 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	devRoutes.Handle("/", server.Handler)
-	server.Handler = allowLoopbackOrigins(devRoutes)
+	server.Handler = devRoutes
 
 	fmt.Printf("Voral dev server: http://%s\n", listener.Addr())
 	if !settings.isEmptyScenario {

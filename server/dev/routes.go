@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"strings"
 	"time"
 
 	"voral/server/api"
@@ -19,7 +20,9 @@ import (
 func newDevRoutes(querier database.Querier, now func() time.Time, inbox *mailbox.Mailbox) *http.ServeMux {
 	mux := http.NewServeMux()
 	mux.HandleFunc("GET /dev/mail", func(w http.ResponseWriter, r *http.Request) {
-		writeJSON(w, http.StatusOK, inbox.ListMessages(r.URL.Query().Get("to")))
+		// An address has no spaces, so one here is an unescaped plus sign.
+		recipient := strings.ReplaceAll(r.URL.Query().Get("to"), " ", "+")
+		writeJSON(w, http.StatusOK, inbox.ListMessages(recipient))
 	})
 	mux.HandleFunc("POST /dev/expire-trial", func(w http.ResponseWriter, r *http.Request) {
 		var body struct{ Email string }

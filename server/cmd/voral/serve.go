@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+	"github.com/jackc/pgx/v5/pgxpool"
 
 	"voral/server/internal/app"
 	"voral/server/internal/config"
@@ -34,7 +35,7 @@ func runServe(ctx context.Context, arguments []string, output io.Writer) error {
 	if err := database.Migrate(ctx, pool); err != nil {
 		return err
 	}
-	server, err := app.New(app.Options{Config: settings, Pool: pool, Now: time.Now, MailSender: mail.NewSMTPSender(settings.Mail)})
+	server, err := assembleServer(settings, pool)
 	if err != nil {
 		return err
 	}
@@ -44,6 +45,10 @@ func runServe(ctx context.Context, arguments []string, output io.Writer) error {
 	}
 	slog.Info("listening", "address", listener.Addr().String())
 	return server.Serve(ctx, listener)
+}
+
+func assembleServer(settings config.Config, pool *pgxpool.Pool) (*app.App, error) {
+	return app.New(app.Options{Config: settings, Pool: pool, Now: time.Now, MailSender: mail.NewSMTPSender(settings.Mail)})
 }
 
 func runMigrate(ctx context.Context, arguments []string, output io.Writer) error {

@@ -30,6 +30,14 @@ var environment = map[string]string{
 	"WRITES_PER_USER_PER_MINUTE": "100000",
 }
 
+// ParseConfig returns the default settings, with no outside service and a write limit that tests do not reach.
+func ParseConfig(t testing.TB) config.Config {
+	t.Helper()
+	settings, err := config.Parse(environment)
+	require.NoError(t, err)
+	return settings
+}
+
 // Server is a running API. Its workers run; its scheduled jobs run only through RunJob.
 type Server struct {
 	*app.App
@@ -43,14 +51,13 @@ type Server struct {
 func Start(t testing.TB, overrides ...func(*app.Options)) *Server {
 	t.Helper()
 	slog.SetLogLoggerLevel(slog.LevelWarn)
-	settings, err := config.Parse(environment)
-	require.NoError(t, err)
 	server := &Server{Pool: databasetest.Open(t), Clock: &Clock{}, Outbox: &Outbox{}}
 	server.Clock.Set(StartTime)
-	options := app.Options{Config: settings, Pool: server.Pool, Now: server.Clock.Now, MailSender: server.Outbox}
+	options := app.Options{Config: ParseConfig(t), Pool: server.Pool, Now: server.Clock.Now, MailSender: server.Outbox}
 	for _, override := range overrides {
 		override(&options)
 	}
+	var err error
 	server.App, err = app.New(options)
 	require.NoError(t, err)
 

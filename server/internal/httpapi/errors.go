@@ -49,6 +49,9 @@ func classifyError(err error) *apperror.Error {
 	case database.HasErrorCode(err, pgerrcode.CharacterNotInRepertoire, pgerrcode.UntranslatableCharacter):
 		// PostgreSQL stores neither NUL nor invalid UTF-8, which any text of a request can hold.
 		return apperror.ErrInvalidRequest
+	case database.HasErrorCode(err, pgerrcode.ForeignKeyViolation):
+		// The referenced row was deleted while the request ran.
+		return apperror.ErrNotFound
 	case database.IsUnavailable(err), errors.Is(err, context.DeadlineExceeded), errors.Is(err, context.Canceled):
 		return errServiceUnavailable
 	default:

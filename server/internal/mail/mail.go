@@ -6,6 +6,7 @@ import (
 	"context"
 	"crypto/tls"
 	"fmt"
+	"log/slog"
 	"net"
 	"net/smtp"
 	"strconv"
@@ -109,5 +110,9 @@ func (s *SMTPSender) transmitMessage(client *smtp.Client, message Message) error
 	if err := writer.Close(); err != nil {
 		return fmt.Errorf("end data: %w", err)
 	}
-	return client.Quit()
+	if err := client.Quit(); err != nil {
+		// The server has accepted the message, so the delivery has not failed.
+		slog.Warn("end SMTP session", "error", err)
+	}
+	return nil
 }
