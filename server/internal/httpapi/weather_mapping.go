@@ -31,8 +31,8 @@ func mapWeatherDetails(report weather.Report) *api.WeatherDetails {
 		Samples: mapSlice(report.Samples, mapWeatherSample),
 		WindSections: mapSlice(report.WindSections, func(section weather.WindSection) api.WindSection {
 			return api.WindSection{
-				StartDistanceM: section.StartDistanceM,
-				EndDistanceM:   section.EndDistanceM,
+				StartDistanceM: roundMetres(section.StartDistanceM),
+				EndDistanceM:   roundMetres(section.EndDistanceM),
 				Relation:       api.WindRelation(section.Relation),
 			}
 		}),
@@ -49,9 +49,9 @@ func mapWeatherDetails(report weather.Report) *api.WeatherDetails {
 func mapWeatherSample(sample weather.Sample) api.WeatherSample {
 	return api.WeatherSample{
 		Kind:         api.WeatherSampleKind(sample.Kind),
-		DistanceM:    sample.DistanceM,
-		Lat:          sample.Lat,
-		Lon:          sample.Lon,
+		DistanceM:    roundMetres(sample.DistanceM),
+		Lat:          roundCoordinate(sample.Lat),
+		Lon:          roundCoordinate(sample.Lon),
 		ElevationM:   sample.ElevationM,
 		HeadingDeg:   sample.HeadingDeg,
 		PassAt:       sample.PassAt,
