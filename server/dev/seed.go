@@ -16,6 +16,7 @@ type seedStep struct {
 
 var seedSteps = []seedStep{
 	{"logins", seedTestLogins},
+	{"libraries", seedLibraries},
 }
 
 func seedDatabase(ctx context.Context, settings devSettings, server *app.App) error {
