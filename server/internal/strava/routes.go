@@ -164,9 +164,11 @@ func filterRoutes(routes []Route, searchText string) []Route {
 	if searchText == "" {
 		return routes
 	}
-	pattern := search.New(language.Und, search.Loose).CompileString(searchText)
+	// Phone keyboards type a curly apostrophe, and computers a straight one.
+	apostrophes := strings.NewReplacer("’", "'")
+	pattern := search.New(language.Und, search.Loose).CompileString(apostrophes.Replace(searchText))
 	return slices.DeleteFunc(slices.Clone(routes), func(route Route) bool {
-		startIndex, _ := pattern.IndexString(route.Name)
+		startIndex, _ := pattern.IndexString(apostrophes.Replace(route.Name))
 		return startIndex < 0
 	})
 }
