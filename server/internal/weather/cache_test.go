@@ -43,7 +43,7 @@ func TestForecastIsFetchedAgainAfterTwoHours(t *testing.T) {
 	source.setHandler(sampleweather.NewHandler(modifyMildModel(func(_ query, hour *conditions) { hour.TempC = 5 })))
 	source.now = addHours(2)
 
-	assert.Equal(t, 5.0, checkRide(t, service, ride, addHours(8)).FindValues(0).TempC)
+	assert.Equal(t, 5.0, findValues(checkRide(t, service, ride, addHours(8)).Samples, 0).TempC)
 }
 
 func TestStaleForecastServesWithItsAgeWhileSourceFails(t *testing.T) {

@@ -110,15 +110,8 @@ type WindShare struct {
 	Percent  float64      `json:"percent"`
 }
 
-// FindValues returns the forecast of the section that contains distanceM, or nil when it is unavailable.
-func (r Report) FindValues(distanceM float64) *Values {
-	return findValues(r.Samples, distanceM)
-}
-
+// findValues returns the forecast of the section that contains distanceM, or nil when it is unavailable.
 func findValues(samples []Sample, distanceM float64) *Values {
-	if len(samples) == 0 {
-		return nil
-	}
 	index := sort.Search(len(samples)-1, func(index int) bool {
 		return distanceM < (samples[index].DistanceM+samples[index+1].DistanceM)/2
 	})

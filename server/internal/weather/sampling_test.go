@@ -58,8 +58,8 @@ func TestValuesEndWithWindow(t *testing.T) {
 	report := plan.buildReport(testNow)
 
 	assert.Equal(t, StatusPartial, report.Status)
-	assert.NotNil(t, report.FindValues(4_180_000))
-	assert.Nil(t, report.FindValues(4_220_000))
+	assert.NotNil(t, findValues(report.Samples, 4_180_000))
+	assert.Nil(t, findValues(report.Samples, 4_220_000))
 }
 
 func TestTemperatureIsCorrectedFromBandCentreToSampleElevation(t *testing.T) {
@@ -67,5 +67,5 @@ func TestTemperatureIsCorrectedFromBandCentreToSampleElevation(t *testing.T) {
 
 	report := buildMorningReport(ride, func(_ query, hour *conditions) { hour.TempC = 10 })
 
-	assert.Equal(t, 9.7, report.FindValues(0).TempC)
+	assert.Equal(t, 9.7, findValues(report.Samples, 0).TempC)
 }

@@ -54,8 +54,8 @@ func TestCheckRideIsPartialWhereSourceSendsNulls(t *testing.T) {
 	report := checkRide(t, source.openService(t), buildFlatRide(t, 20), addHours(8))
 
 	assert.Equal(t, StatusPartial, report.Status)
-	assert.Nil(t, report.FindValues(11_000))
-	assert.Equal(t, 18.0, report.FindValues(13_000).TempC)
+	assert.Nil(t, findValues(report.Samples, 11_000))
+	assert.Equal(t, 18.0, findValues(report.Samples, 13_000).TempC)
 }
 
 func TestCheckRideAppliesAltitudeOnce(t *testing.T) {
@@ -66,7 +66,7 @@ func TestCheckRideAppliesAltitudeOnce(t *testing.T) {
 
 	report := checkRide(t, source.openService(t), buildPassRide(t), addHours(8))
 
-	assert.InDelta(t, -3.1, report.FindValues(20_000).TempC, 0.11)
+	assert.InDelta(t, -3.1, findValues(report.Samples, 20_000).TempC, 0.11)
 	require.NotEmpty(t, report.Hazards)
 	assert.Equal(t, hazard.CauseCold, report.Hazards[0].Cause)
 }

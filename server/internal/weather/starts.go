@@ -1,6 +1,7 @@
 package weather
 
 import (
+	"cmp"
 	"context"
 	"math"
 	"slices"
@@ -94,7 +95,9 @@ func (p samplingPlan) buildStartDay(date time.Time, assessments []assessment) St
 	day := StartDay{Date: date, Code: p.selectDayCode(assessments)}
 	var bestDiscomfort float64
 	if candidates := selectCandidates(assessments); len(candidates) > 0 {
-		best := findLowest(candidates, assessment.calculateDiscomfort)
+		best := slices.MinFunc(candidates, func(first, second assessment) int {
+			return cmp.Compare(first.calculateDiscomfort(), second.calculateDiscomfort())
+		})
 		day.Best, bestDiscomfort = best.buildSuggestion(selectReason(best, candidates)), best.calculateDiscomfort()
 	}
 	for _, start := range assessments {

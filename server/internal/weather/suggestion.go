@@ -105,11 +105,6 @@ func rankAmong(start assessment, candidates []assessment, getValue func(assessme
 	return isLowest, isBelowAnother
 }
 
-// findLowest returns the earliest of equal starts.
-func findLowest(starts []assessment, getValue func(assessment) float64) assessment {
-	return slices.MinFunc(starts, func(first, second assessment) int { return cmp.Compare(getValue(first), getValue(second)) })
-}
-
 func (a assessment) hasHazardIn(extent hazard.Extent) bool {
 	return slices.ContainsFunc(a.hazards, func(found hazard.Hazard) bool {
 		return found.StartDistanceM < extent.EndDistanceM && found.EndDistanceM > extent.StartDistanceM
