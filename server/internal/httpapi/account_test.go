@@ -17,6 +17,8 @@ import (
 	"voral/server/internal/apitest"
 	"voral/server/internal/app"
 	"voral/server/internal/database/databasetest"
+	"voral/server/internal/roadtest"
+	"voral/server/internal/track"
 )
 
 func getSignedInUser(t *testing.T, client *apitest.Client) api.User {
@@ -206,6 +208,9 @@ func TestDeleteMe(t *testing.T) {
 	t.Run("leaves the user's id and email in no table", func(t *testing.T) {
 		client := server.SignInTrialUser(t)
 		require.NoError(t, account.GrantPremium(t.Context(), server.Pool, client.User.ID, apitest.StartTime.AddDate(1, 0, 0)))
+		start, end := roadtest.At(0, 0), roadtest.At(500, 0)
+		server.LoadRoads(t, roadtest.NewWay("highway=primary", start, end))
+		client.AnalyseTrack(t, track.New([]track.Point{start, end}))
 		client.Post(t, "/auth/code", api.SignInCodeRequest{Email: client.User.Email, Language: "en"})
 		require.Equal(t, []string{"sign_in_codes", "users"}, databasetest.FindTablesWithText(t, server.Pool, client.User.Email))
 
