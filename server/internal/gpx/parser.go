@@ -55,7 +55,7 @@ func (p *parser) startElement(element xml.StartElement) error {
 	p.text = p.text[:0]
 	switch {
 	case len(p.openElements) > maxElementDepth:
-		return ErrTooDeep
+		return ErrTooComplex
 	case !p.hasRoot && p.openElements[0] != "gpx":
 		return ErrNotGPX
 	case !p.hasRoot:

@@ -5,13 +5,8 @@ import (
 	"cmp"
 	"encoding/xml"
 	"errors"
-	"fmt"
 	"io"
 	"strings"
-
-	"golang.org/x/net/html/charset"
-	"golang.org/x/text/encoding/unicode"
-	"golang.org/x/text/transform"
 
 	"voral/server/internal/track"
 )
@@ -62,49 +57,12 @@ func Read(source io.Reader, fileName string) (File, error) {
 	}, nil
 }
 
-// limitedInput enforces MaxFileBytes. It keeps its error, so that a failed transfer is not taken for a faulty file.
-type limitedInput struct {
-	source    io.Reader
-	byteCount int
-	err       error
-}
-
-func (l *limitedInput) Read(buffer []byte) (int, error) {
-	readCount, err := l.source.Read(buffer)
-	l.byteCount += readCount
-	if l.byteCount > MaxFileBytes {
-		l.err = ErrTooLarge
-	} else if err != nil && !errors.Is(err, io.EOF) {
-		l.err = fmt.Errorf("read GPX at byte_count=%d: %w", l.byteCount, err)
-	}
-	return readCount, cmp.Or(l.err, err)
-}
-
-func newDecoder(source io.Reader) *xml.Decoder {
-	decoder := xml.NewDecoder(transform.NewReader(source, unicode.BOMOverride(transform.Nop)))
-	// Some producers leave ampersands and HTML entities in names and links.
-	decoder.Strict = false
-	decoder.Entity = xml.HTMLEntity
-	decoder.CharsetReader = func(label string, input io.Reader) (io.Reader, error) {
-		// A declaration of UTF-16 is readable only after BOMOverride has decoded the input.
-		if strings.HasPrefix(strings.ToLower(label), "utf-16") {
-			return input, nil
-		}
-		decoded, err := charset.NewReaderLabel(label, input)
-		if err != nil {
-			return nil, ErrEncoding
-		}
-		return decoded, nil
-	}
-	return decoder
-}
-
 // classifyEnd converts the error that ended tokenising. It returns nil after a complete document, whatever follows it.
 func (p *parser) classifyEnd(err error) error {
 	syntaxError, isSyntaxError := errors.AsType[*xml.SyntaxError](err)
 	switch {
-	case errors.Is(err, ErrEncoding):
-		return ErrEncoding
+	case errors.Is(err, ErrEncoding), errors.Is(err, ErrTooComplex):
+		return err
 	case !p.hasRoot && p.decoder.InputOffset() == 0:
 		return ErrNoPoints
 	case !p.hasRoot:

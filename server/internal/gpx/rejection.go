@@ -8,7 +8,7 @@ var (
 	ErrSinglePoint       = newRejection(apperror.Unprocessable, "single_point")
 	ErrTooLarge          = newRejection(apperror.TooLarge, "too_large")
 	ErrTooManyPoints     = newRejection(apperror.Unprocessable, "too_many_points")
-	ErrTooDeep           = newRejection(apperror.Unprocessable, "too_deep")
+	ErrTooComplex        = newRejection(apperror.Unprocessable, "too_complex")
 	ErrNotGPX            = newRejection(apperror.Unprocessable, "not_gpx")
 	ErrTruncated         = newRejection(apperror.Unprocessable, "truncated")
 	ErrMalformed         = newRejection(apperror.Unprocessable, "malformed")
