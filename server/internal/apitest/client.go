@@ -65,6 +65,13 @@ func (c *Client) Delete(t testing.TB, path string) Response {
 // UploadFile posts a multipart form with content in the part "file", followed by fields.
 func (c *Client) UploadFile(t testing.TB, path, fileName string, content []byte, fields map[string]string) Response {
 	t.Helper()
+	contentType, body := EncodeUpload(t, fileName, content, fields)
+	return c.WithHeader("Content-Type", contentType).Post(t, path, body)
+}
+
+// EncodeUpload returns the form that UploadFile posts.
+func EncodeUpload(t testing.TB, fileName string, content []byte, fields map[string]string) (contentType string, encoded []byte) {
+	t.Helper()
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
 	part, err := form.CreateFormFile("file", fileName)
@@ -75,7 +82,7 @@ func (c *Client) UploadFile(t testing.TB, path, fileName string, content []byte,
 		require.NoError(t, form.WriteField(name, value))
 	}
 	require.NoError(t, form.Close())
-	return c.WithHeader("Content-Type", form.FormDataContentType()).Post(t, path, body.Bytes())
+	return form.FormDataContentType(), body.Bytes()
 }
 
 // Send sends body as JSON. A []byte is sent unchanged, and nil means no body.

@@ -4,10 +4,12 @@ import (
 	"bytes"
 	"maps"
 	"net/http"
+	"strings"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
 
 	"voral/server/api"
@@ -80,4 +82,26 @@ func (c *Client) WaitForAnalysis(t testing.TB, routeID uuid.UUID) api.AnalysisPr
 		}
 		require.Less(t, time.Since(startedAt), analysisTimeout, "route id=%s is still being analysed", routeID)
 	}
+}
+
+// OpenProgressSocket connects with a browser's headers. The socket is closed when the test ends.
+func (c *Client) OpenProgressSocket(t testing.TB, routeID uuid.UUID) *websocket.Conn {
+	t.Helper()
+	dialer := websocket.Dialer{Subprotocols: []string{"bearer", c.Token}}
+	address := strings.Replace(c.baseURL, "http", "ws", 1) + GetRoutePath(routeID) + "/progress/socket"
+	socket, response, err := dialer.DialContext(t.Context(), address, http.Header{"Origin": {"http://localhost"}, "Accept-Encoding": {"gzip"}})
+	require.NoError(t, err)
+	require.NoError(t, response.Body.Close())
+	t.Cleanup(func() { require.NoError(t, socket.Close()) })
+	require.NoError(t, socket.SetReadDeadline(time.Now().Add(analysisTimeout)))
+	return socket
+}
+
+// ReadProgressUntil returns the first message for which isExpected holds.
+func ReadProgressUntil(t testing.TB, socket *websocket.Conn, isExpected func(api.AnalysisProgress) bool) (progress api.AnalysisProgress) {
+	t.Helper()
+	for !isExpected(progress) {
+		require.NoError(t, socket.ReadJSON(&progress))
+	}
+	return progress
 }

@@ -3,37 +3,16 @@ package httpapi_test
 import (
 	"net/http"
 	"net/http/httptest"
-	"strings"
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"voral/server/api"
 	"voral/server/internal/apitest"
 	"voral/server/internal/app"
 )
-
-func openProgressSocket(t *testing.T, server *apitest.Server, client *apitest.Client, routeID api.ID) *websocket.Conn {
-	dialer := websocket.Dialer{Subprotocols: []string{"bearer", client.Token}}
-	address := strings.Replace(server.URL, "http", "ws", 1) + apitest.GetRoutePath(routeID) + "/progress/socket"
-	socket, response, err := dialer.DialContext(t.Context(), address, http.Header{"Origin": {"http://localhost"}, "Accept-Encoding": {"gzip"}})
-	require.NoError(t, err)
-	require.NoError(t, response.Body.Close())
-	t.Cleanup(func() { assert.NoError(t, socket.Close()) })
-	require.NoError(t, socket.SetReadDeadline(time.Now().Add(30*time.Second)))
-	return socket
-}
-
-func readProgressUntil(t *testing.T, socket *websocket.Conn, isExpected func(api.AnalysisProgress) bool) (progress api.AnalysisProgress) {
-	for !isExpected(progress) {
-		require.NoError(t, socket.ReadJSON(&progress))
-	}
-	return progress
-}
 
 func TestProgressSocket(t *testing.T) {
 	t.Parallel()
@@ -49,17 +28,17 @@ func TestProgressSocket(t *testing.T) {
 	client := server.SignInTrialUser(t)
 	routeID := client.ImportTrack(t, buildNorthRide(1000), nil).ID
 	client.Post(t, apitest.GetRoutePath(routeID)+"/analyse", nil).RequireStatus(t, http.StatusAccepted)
-	socket := openProgressSocket(t, server, client, routeID)
+	socket := client.OpenProgressSocket(t, routeID)
 
 	t.Run("sends the finished steps while a later one runs", func(t *testing.T) {
 		expected := api.AnalysisProgress{RouteID: routeID, Status: "analysing", Roads: "checked", Incidents: "unchecked", Weather: "running"}
 
-		assert.Equal(t, expected, readProgressUntil(t, socket, func(progress api.AnalysisProgress) bool { return progress.Weather == "running" }))
+		assert.Equal(t, expected, apitest.ReadProgressUntil(t, socket, func(progress api.AnalysisProgress) bool { return progress.Weather == "running" }))
 	})
 
 	t.Run("closes after the last state", func(t *testing.T) {
 		releaseForecast()
-		readProgressUntil(t, socket, func(progress api.AnalysisProgress) bool { return progress.Status == "analysed" })
+		apitest.ReadProgressUntil(t, socket, func(progress api.AnalysisProgress) bool { return progress.Status == "analysed" })
 
 		_, _, err := socket.ReadMessage()
 

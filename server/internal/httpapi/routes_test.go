@@ -3,7 +3,6 @@ package httpapi_test
 import (
 	"bytes"
 	"io"
-	"mime/multipart"
 	"net/http"
 	"sync"
 	"testing"
@@ -55,17 +54,12 @@ func getChargedCount(t *testing.T, client *apitest.Client) int {
 
 // sendInterruptedUpload breaks the connection after half of the file.
 func sendInterruptedUpload(t *testing.T, server *apitest.Server, client *apitest.Client, idempotencyKey string, ride track.Track) {
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	require.NoError(t, form.WriteField("bikeType", "road"))
-	_, err := form.CreateFormFile("file", "ride.gpx")
-	require.NoError(t, err)
-	content := apitest.EncodeGPX(t, ride)
-	source := io.MultiReader(&body, bytes.NewReader(content[:len(content)/2]), iotest.ErrReader(io.ErrClosedPipe))
+	contentType, body := apitest.EncodeUpload(t, "ride.gpx", apitest.EncodeGPX(t, ride), map[string]string{"bikeType": "road"})
+	source := io.MultiReader(bytes.NewReader(body[:len(body)/2]), iotest.ErrReader(io.ErrClosedPipe))
 	request, err := http.NewRequestWithContext(t.Context(), http.MethodPost, server.URL+"/routes", source)
 	require.NoError(t, err)
 	request.Header = http.Header{
-		"Authorization": {"Bearer " + client.Token}, "Content-Type": {form.FormDataContentType()}, "Idempotency-Key": {idempotencyKey},
+		"Authorization": {"Bearer " + client.Token}, "Content-Type": {contentType}, "Idempotency-Key": {idempotencyKey},
 	}
 	_, err = http.DefaultClient.Do(request) //nolint:bodyclose // The request fails, so there is no body.
 	require.ErrorIs(t, err, io.ErrClosedPipe)
