@@ -10,6 +10,7 @@ import (
 
 	"voral/server/internal/elevation"
 	"voral/server/internal/hazard"
+	"voral/server/internal/roadtest"
 	"voral/server/internal/track"
 	"voral/server/internal/track/tracktest"
 )
@@ -21,7 +22,7 @@ func (elevationFunc) Attribution() string { return "Test terrain" }
 
 func (f elevationFunc) AddElevations(line []track.Point) error {
 	for index, point := range line {
-		if elevationM := f(math.Round(track.MeasureDistanceM(tracktest.LocatePoint(0, 0), point))); !math.IsNaN(elevationM) {
+		if elevationM := f(math.Round(track.MeasureDistanceM(roadtest.At(0, 0), point))); !math.IsNaN(elevationM) {
 			line[index].ElevationM, line[index].HasElevation = elevationM, true
 		}
 	}

@@ -16,6 +16,7 @@ import (
 	"voral/server/internal/hazard"
 	"voral/server/internal/library"
 	"voral/server/internal/locale"
+	"voral/server/internal/roadtest"
 	"voral/server/internal/track"
 	"voral/server/internal/track/tracktest"
 )
@@ -59,7 +60,7 @@ func TestBuildCourseLocatesWaypoint(t *testing.T) {
 		"after the gap when the hazard is":  {gapM, 5000, 200, gpx.Waypoint{DistanceM: 1000}},
 	} {
 		t.Run(name, func(t *testing.T) {
-			start := tracktest.LocatePoint(testCase.northM, 0)
+			start := roadtest.At(0, testCase.northM)
 			extent := hazard.Extent{StartDistanceM: testCase.hazardM, Lat: start.Lat, Lon: start.Lon}
 			result := analysis.Result{Hazards: []hazard.Hazard{{Type: hazard.Tunnel, Cause: hazard.CauseTunnel, Extent: extent}}}
 

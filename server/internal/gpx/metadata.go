@@ -46,7 +46,7 @@ func chooseName(pathNames []string, documentName, fileName string) string {
 // CleanName returns name as one line of valid, composed Unicode within MaxNameLength.
 func CleanName(name string) string {
 	words := strings.FieldsFunc(strings.ToValidUTF8(name, ""), func(character rune) bool {
-		return unicode.IsSpace(character) || unicode.IsControl(character)
+		return unicode.In(character, unicode.White_Space, unicode.Cc, unicode.Bidi_Control)
 	})
 	return truncateText(norm.NFC.String(strings.Join(words, " ")), MaxNameLength)
 }

@@ -6,6 +6,7 @@ import (
 	"github.com/paulmach/orb"
 	"github.com/stretchr/testify/assert"
 
+	"voral/server/internal/roadtest"
 	"voral/server/internal/track"
 	"voral/server/internal/track/tracktest"
 )
@@ -43,13 +44,13 @@ func TestInterpolatePointCrossesAntimeridian(t *testing.T) {
 }
 
 func TestMeasureHeadingDegIs270Westwards(t *testing.T) {
-	route := track.New([]track.Point{tracktest.LocatePoint(0, 0), tracktest.LocatePoint(0, -1000)})
+	route := track.New([]track.Point{roadtest.At(0, 0), roadtest.At(-1000, 0)})
 
 	assert.InDelta(t, 270, route.MeasureHeadingDeg(route.LengthM()), 0.1)
 }
 
 func TestMeasureHeadingDegIgnoresGap(t *testing.T) {
-	route := track.New([]track.Point{tracktest.LocatePoint(0, 0), tracktest.LocatePoint(0, 1000)}, tracktest.BuildLine(5000, 6000, 500))
+	route := track.New([]track.Point{roadtest.At(0, 0), roadtest.At(1000, 0)}, tracktest.BuildLine(5000, 6000, 500))
 
 	assert.InDelta(t, 90, route.MeasureHeadingDeg(995), 0.1)
 }

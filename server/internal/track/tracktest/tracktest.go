@@ -2,28 +2,17 @@
 package tracktest
 
 import (
-	"math"
 	"math/rand/v2"
 
+	"voral/server/internal/roadtest"
 	"voral/server/internal/track"
 )
 
-var metresPerDegree = track.MeasureDistanceM(track.Point{}, track.Point{Lat: 1})
-
-// LocatePoint returns the point at an offset from 42.5°N 1.5°E.
-func LocatePoint(northM, eastM float64) track.Point {
-	const originLat, originLon = 42.5, 1.5
-	return track.Point{
-		Lat: originLat + northM/metresPerDegree,
-		Lon: originLon + eastM/metresPerDegree/math.Cos(originLat*math.Pi/180),
-	}
-}
-
-// BuildLine returns points without elevation, spacingM apart, from startM to endM north of the origin.
+// BuildLine returns points without elevation, spacingM apart, from startM to endM north of roadtest's origin.
 func BuildLine(startM, endM, spacingM float64) []track.Point {
 	var points []track.Point
 	for northM := startM; northM <= endM; northM += spacingM {
-		points = append(points, LocatePoint(northM, 0))
+		points = append(points, roadtest.At(0, northM))
 	}
 	return points
 }
