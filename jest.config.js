@@ -1,3 +1,6 @@
+// Tests expect literal local times, in a zone that differs from UTC.
+process.env.TZ = 'Europe/Andorra';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',

@@ -26,7 +26,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radii, spacing } from '../../styles';
 import { useBottomPadding } from './ScreenFooter';
-import { useSheetRegistration } from './SheetHost';
+import { useIsTopmostSheet } from './SheetHost';
 import { Text } from './Text';
 
 const SLIDE_ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
@@ -96,7 +96,7 @@ function SheetOverlay({
     onClose();
     return true;
   });
-  useSheetRegistration(isOpen);
+  const isTopmost = useIsTopmostSheet(isOpen);
 
   useEffect(() => {
     if (!isOpen) {
@@ -110,8 +110,7 @@ function SheetOverlay({
 
   return (
     <View
-      aria-modal={isOpen}
-      aria-hidden={!isOpen}
+      aria-hidden={!isTopmost}
       onAccessibilityEscape={onClose}
       style={[styles.overlay, !isOpen && styles.closingOverlay]}
     >

@@ -1,39 +1,33 @@
 import { PortalProvider } from '@gorhom/portal';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useState,
-  type Dispatch,
-  type PropsWithChildren,
-  type SetStateAction,
-} from 'react';
+import { useEffect, useId, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
 
-const SetOpenCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+/** The ids of the open sheets, the topmost last. */
+const useSheetStack = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /** Draws sheets above its children, and meanwhile hides those from screen readers. */
 export function SheetHost({ children }: PropsWithChildren) {
-  const [openCount, setOpenCount] = useState(0);
+  const isCovered = useSheetStack(({ ids }) => ids.length > 0);
   return (
-    <SetOpenCountContext value={setOpenCount}>
-      <PortalProvider>
-        <View aria-hidden={openCount > 0} collapsable={false} style={styles.content}>
-          {children}
-        </View>
-      </PortalProvider>
-    </SetOpenCountContext>
+    <PortalProvider>
+      <View aria-hidden={isCovered} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </PortalProvider>
   );
 }
 
-export function useSheetRegistration(isOpen: boolean) {
-  const setOpenCount = useContext(SetOpenCountContext);
+/** Keeps the calling sheet on the stack while `isOpen`. */
+export function useIsTopmostSheet(isOpen: boolean): boolean {
+  const sheetId = useId();
   useEffect(() => {
     if (isOpen) {
-      setOpenCount?.(count => count + 1);
-      return () => setOpenCount?.(count => count - 1);
+      useSheetStack.setState(({ ids }) => ({ ids: [...ids, sheetId] }));
+      return () => useSheetStack.setState(({ ids }) => ({ ids: ids.filter(id => id !== sheetId) }));
     }
-  }, [isOpen, setOpenCount]);
+  }, [isOpen, sheetId]);
+  return useSheetStack(({ ids }) => ids.at(-1) === sheetId);
 }
 
 const styles = StyleSheet.create({

@@ -64,6 +64,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   multiline: { minHeight: 112, maxHeight: 176, textAlignVertical: 'top' },
-  focused: { borderColor: colors.track, outlineColor: colors.track, outlineWidth: 1 },
-  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+  focused: { borderColor: colors.track, boxShadow: `0 0 0 1px ${colors.track}` },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
 }));

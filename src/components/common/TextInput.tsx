@@ -24,11 +24,5 @@ export function TextInput({ style, ...props }: TextInputProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  input: {
-    color: colors.text,
-    fontFamily: fonts.regular,
-    fontSize: 15,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { color: colors.text, fontFamily: fonts.regular, fontSize: 15 },
 }));

@@ -33,9 +33,8 @@ export function ScoreNotes({ summary, style }: ScoreNotesProps) {
   );
 }
 
-function WorstFindingNote({ hazardType, noticeKind, startDistanceM, text }: WorstFinding) {
+function WorstFindingNote({ hazardType, noticeKind, text }: WorstFinding) {
   const { hazardTextColors } = useTheme();
-  const { formatPosition } = useFormatter();
   const noticeIcon = noticeKind ? NOTICE_ICONS[noticeKind] : 'alert';
   return (
     <IconText
@@ -43,7 +42,7 @@ function WorstFindingNote({ hazardType, noticeKind, startDistanceM, text }: Wors
       color={hazardType ? hazardTextColors[hazardType] : 'danger'}
       variant="secondaryStrong"
     >
-      {text} · {formatPosition(startDistanceM)}
+      {text}
     </IconText>
   );
 }

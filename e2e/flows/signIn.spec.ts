@@ -1,0 +1,81 @@
+import {
+  createEmail,
+  createWrongCode,
+  readSignInCode,
+  requestCodeThroughUi,
+  signInThroughUi,
+  storeSession,
+} from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+
+test('a new rider signs in with the emailed code and stays signed in after a restart', async ({
+  page,
+}) => {
+  await page.goto('/');
+
+  await signInThroughUi(page, createEmail());
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+});
+
+test('the right code still works after a wrong one', async ({ page, request }) => {
+  const email = createEmail();
+  await page.goto('/');
+  await requestCodeThroughUi(page, email);
+  const code = await readSignInCode(request, email);
+
+  await page.keyboard.type(createWrongCode(code));
+  await expect(page.getByRole('alert')).toContainText('4');
+  await page.keyboard.type(code);
+
+  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+});
+
+test('the language chosen on Welcome reaches an existing account', async ({
+  page,
+  createRider,
+}) => {
+  const { user, api } = await createRider();
+  await page.goto('/');
+
+  await page.getByRole('radio', { name: 'Català' }).click();
+  await signInThroughUi(page, user.email);
+
+  await expect(page.getByRole('heading', { name: 'Biblioteca' })).toBeVisible();
+  await expect.poll(async () => (await api.get('me')).json()).toMatchObject({ language: 'ca' });
+});
+
+test('a rejected token returns to sign-in with the email filled in', async ({
+  page,
+  createRider,
+}) => {
+  const { user } = await createRider();
+  await storeSession(page, { token: 'rejected', user });
+
+  await page.goto('/');
+  await expect(page.getByText('Your session has expired')).toBeVisible();
+  await page.getByRole('button', { name: 'Sign in with email' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(user.email);
+});
+
+test('requesting a code offline says so beside the field', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Sign in with email' }).click();
+  await page.evaluate(() => window.voralPreview.setOffline(true));
+
+  await page.getByRole('textbox', { name: 'Email' }).fill(createEmail());
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('alert')).toHaveText("You're offline");
+});
+
+test('a restart offline opens the signed-in app', async ({ page, openApp }) => {
+  await openApp();
+
+  await page.evaluate(() => window.voralPreview.setOffline(true));
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+});

@@ -1,0 +1,31 @@
+import { defineConfig } from '@playwright/test';
+
+import { createWebServers, findChromium, previewUrl } from './support/environment';
+
+export default defineConfig({
+  outputDir: '../test-results',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  webServer: process.env.PREVIEW_URL ? [] : createWebServers(),
+  use: {
+    baseURL: previewUrl,
+    launchOptions: { executablePath: findChromium() },
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Andorra',
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'flows', testDir: 'flows' },
+    { name: 'screenshots-en', testDir: 'screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots-ca',
+      testDir: 'screenshots',
+      use: { deviceScaleFactor: 2, locale: 'ca-ES', viewport: { width: 320, height: 640 } },
+    },
+  ],
+});

@@ -1,0 +1,33 @@
+import { createEmail, createWrongCode, readSignInCode, storeSession } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+
+test('sign-in steps', async ({ page, request, captureScreen }) => {
+  const email = createEmail();
+  await page.goto('/');
+  await expect(page.getByTestId('welcome-screen')).toBeVisible();
+  await captureScreen('welcome');
+
+  await page.getByTestId('sign-in-button').click();
+  await captureScreen('email');
+
+  await page.getByTestId('email-input').fill('marta@voral');
+  await page.getByTestId('send-code-button').click();
+  await captureScreen('email-invalid');
+
+  await page.getByTestId('email-input').fill(email);
+  await page.getByTestId('send-code-button').click();
+  await page.getByTestId('code-input').fill('482');
+  await captureScreen('code');
+
+  await page.getByTestId('code-input').fill(createWrongCode(await readSignInCode(request, email)));
+  await expect(page.getByTestId('field-error')).toBeVisible();
+  await captureScreen('code-wrong');
+});
+
+test('expired session', async ({ page, createRider, captureScreen }) => {
+  const { user } = await createRider();
+  await storeSession(page, { token: 'rejected', user });
+  await page.goto('/');
+  await expect(page.getByTestId('session-expired')).toBeVisible();
+  await captureScreen('session-expired');
+});

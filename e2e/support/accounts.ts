@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, type APIRequestContext, type Page } from '@playwright/test';
+
+import type { Session } from '../../src/lib/api.gen';
+
+/** Seeded by the dev server and shared by all tests, so a test that changes data uses a new rider. */
+export const TEST_LOGINS = {
+  new: 'new@voral.test',
+  trial: 'trial@voral.test',
+  free: 'free@voral.test',
+  premium: 'premium@voral.test',
+  moderator: 'moderator@voral.test',
+};
+
+export function createEmail(): string {
+  return `rider-${randomUUID().slice(0, 8)}@voral.test`;
+}
+
+export async function readSignInCode(request: APIRequestContext, email: string): Promise<string> {
+  const response = await request.get('/api/dev/mail', { params: { to: email } });
+  const [newestMail] = await response.json();
+  return newestMail.subject.match(/\d{6}/)[0];
+}
+
+export function createWrongCode(code: string): string {
+  return code === '000000' ? '111111' : '000000';
+}
+
+export async function createSession(request: APIRequestContext, email: string, language: string) {
+  let session!: Session;
+  // Another worker can replace a test login's code between these requests.
+  await expect(async () => {
+    await request.post('/api/auth/code', { data: { email, language }, failOnStatusCode: true });
+    const code = await readSignInCode(request, email);
+    const response = await request.post('/api/auth/verify', {
+      data: { email, code },
+      failOnStatusCode: true,
+    });
+    session = await response.json();
+  }).toPass({ timeout: 20_000 });
+  return session;
+}
+
+/** Stores `session` as the app does. It applies at the next page load. */
+export async function storeSession(page: Page, session: Session) {
+  // Any document of the preview's origin gives access to its storage.
+  await page.goto('/favicon.svg');
+  await page.evaluate(
+    state => localStorage.setItem('secure:session', JSON.stringify({ state, version: 1 })),
+    session,
+  );
+}
+
+/** Starts on Welcome and ends on code entry. */
+export async function requestCodeThroughUi(page: Page, email: string) {
+  await page.getByTestId('sign-in-button').click();
+  await page.getByTestId('email-input').fill(email);
+  await page.getByTestId('send-code-button').click();
+  await expect(page.getByTestId('code-entry-screen')).toBeVisible();
+}
+
+/** Starts on Welcome. */
+export async function signInThroughUi(page: Page, email: string) {
+  await requestCodeThroughUi(page, email);
+  await page.getByTestId('code-input').fill(await readSignInCode(page.request, email));
+  await expect(page.getByTestId('code-entry-screen')).toBeHidden();
+}

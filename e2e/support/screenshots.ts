@@ -1,0 +1,44 @@
+import path from 'node:path';
+
+import { expect, type Page } from '@playwright/test';
+
+import { projectDirectory } from './environment';
+
+/** Longer than the slide of a sheet, which runs in JavaScript and so cannot be awaited. */
+const ANIMATION_DELAY_MS = 400;
+
+const textScale = Number(process.env.TEXT_SCALE ?? 1);
+
+/** Saves the page as screenshots/SUBJECT/NAME.LANGUAGE-SCHEME.png; English also in dark. */
+export async function saveScreenshots(page: Page, subject: string, name: string, language: string) {
+  const colorSchemes = language === 'en' ? (['dark', 'light'] as const) : (['light'] as const);
+  if (textScale !== 1) {
+    await page.waitForTimeout(ANIMATION_DELAY_MS);
+    await scaleText(page);
+  }
+  for (const colorScheme of colorSchemes) {
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => document.fonts.ready);
+    await page.waitForTimeout(ANIMATION_DELAY_MS);
+    await expect(page.locator('[data-map-state="busy"]:visible')).toHaveCount(0);
+    const fileName = `${name}.${language}-${colorScheme}.png`;
+    await page.screenshot({ path: path.join(projectDirectory, 'screenshots', subject, fileName) });
+  }
+}
+
+/** Imitates a phone's text size setting, which a browser lacks. Icons keep their size. */
+async function scaleText(page: Page) {
+  await page
+    .locator(':is([dir="auto"], [dir="auto"] span):not([data-scaled])')
+    .evaluateAll((elements, scale) => {
+      // Children come first, so that an inherited size is read before it is scaled.
+      for (const element of elements.reverse()) {
+        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+        if (!fontFamily.includes('MaterialDesignIcons')) {
+          element.style.fontSize = `calc(${fontSize} * ${scale})`;
+          element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+          element.dataset.scaled = '';
+        }
+      }
+    }, textScale);
+}

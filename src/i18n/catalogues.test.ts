@@ -1,0 +1,49 @@
+import { selectLanguage } from './languages';
+import { ca } from './locales/ca';
+import { en } from './locales/en';
+import { es } from './locales/es';
+
+function listMessages(node, path = []) {
+  return typeof node === 'string'
+    ? [{ key: path.join('.'), text: node }]
+    : Object.entries(node).flatMap(([name, child]) => listMessages(child, [...path, name]));
+}
+
+function getPlaceholdersByKey(catalogues) {
+  return Object.fromEntries(
+    listMessages(catalogues).map(({ key, text }) => [key, new Set(text.match(/{{.+?}}|<\w+>/g))]),
+  );
+}
+
+test.each(Object.entries({ es, ca }))(
+  '%s has the keys and placeholders of en',
+  (_language, catalogues) => {
+    expect(getPlaceholdersByKey(catalogues)).toEqual(getPlaceholdersByKey(en));
+  },
+);
+
+describe.each(Object.entries({ es, ca, en }))('%s', (_language, catalogues) => {
+  const messages = listMessages(catalogues);
+  const listPluralKeys = suffix =>
+    messages
+      .filter(({ key }) => key.endsWith(suffix))
+      .map(({ key }) => key.slice(0, -suffix.length))
+      .sort();
+
+  test('has no empty text', () => {
+    expect(messages.filter(({ text }) => text.trim() === '')).toEqual([]);
+  });
+
+  test('has both forms of every plural', () => {
+    expect(listPluralKeys('_one')).toEqual(listPluralKeys('_other'));
+  });
+});
+
+test.each([
+  [['ca-AD', 'es-ES'], 'ca'],
+  [['eu-ES', 'es-ES', 'en-GB'], 'es'],
+  [['fr-FR'], 'en'],
+  [[], 'en'],
+])('the phone languages %j select %s', (languageTags, expected) => {
+  expect(selectLanguage(languageTags)).toBe(expected);
+});
