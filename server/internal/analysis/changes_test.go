@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"voral/server/internal/hazard"
+	"voral/server/internal/roadtest"
 	"voral/server/internal/track"
 	"voral/server/internal/track/tracktest"
 )
@@ -19,7 +20,7 @@ var (
 	// detourTrack leaves straightTrack from km 2 to km 3, and is 1 km longer.
 	detourTrack = track.New(slices.Concat(
 		tracktest.BuildLine(0, 2000, 100),
-		[]track.Point{tracktest.LocatePoint(2000, 500), tracktest.LocatePoint(3000, 500)},
+		[]track.Point{roadtest.At(500, 2000), roadtest.At(500, 3000)},
 		tracktest.BuildLine(3000, 20_000, 100)))
 )
 
@@ -55,7 +56,7 @@ func TestFindChanges(t *testing.T) {
 	works := newHazard(hazard.Roadworks, 1, 5000, 5600)
 	wind, rain := newHazard(hazard.Weather, 1, 0, 3000), newHazard(hazard.Weather, 1, 0, 3000)
 	wind.Cause, rain.Cause = hazard.CauseWind, hazard.CauseRain
-	outAndBackTrack := track.New([]track.Point{tracktest.LocatePoint(0, 0), tracktest.LocatePoint(5000, 0), tracktest.LocatePoint(0, 0)})
+	outAndBackTrack := track.New([]track.Point{roadtest.At(0, 0), roadtest.At(0, 5000), roadtest.At(0, 0)})
 	for _, testCase := range []struct {
 		name              string
 		previous, current Version

@@ -18,6 +18,7 @@ import (
 	"voral/server/internal/roadgraph"
 	"voral/server/internal/roadtest"
 	"voral/server/internal/track"
+	"voral/server/internal/track/tracktest"
 )
 
 // buildTunnelRoad returns 10 km of quiet road that leads north, with a tunnel from km 4 to tunnelEndM.
@@ -37,11 +38,7 @@ func startTunnelServer(t *testing.T, overrides ...func(*app.Options)) *apitest.S
 
 // buildNorthRide returns a ride without elevation that starts with the tunnel road.
 func buildNorthRide(lengthM float64) track.Track {
-	var points []track.Point
-	for northM := 0.0; northM <= lengthM; northM += 50 {
-		points = append(points, roadtest.At(0, northM))
-	}
-	return track.New(points)
+	return track.New(tracktest.BuildLine(0, lengthM, 50))
 }
 
 func listRoutes(t testing.TB, client *apitest.Client, query string) api.RoutePage {

@@ -17,8 +17,8 @@ import (
 
 const (
 	routeColumns = `r.id, r.owner_id, r.name, r.bike_type, r.source, r.list_id, r.status, r.is_public, r.distance_m,
-		r.gain_m, r.score, r.start_lat, r.start_lon, r.geohash, r.planned_start_at, r.created_at, r.updated_at, r.track_id,
-		t.previous_track_id, t.outlines, a.summary AS analysis_summary`
+		r.gain_m, r.score, r.start_lat, r.start_lon, r.geohash, r.planned_start_at, r.created_at, r.updated_at,
+		t.id AS track_id, t.previous_track_id, t.outlines, a.summary AS analysis_summary`
 	routeJoins = `JOIN route_tracks t ON t.id = r.track_id LEFT JOIN analyses a ON a.id = r.analysis_id`
 )
 
