@@ -13,6 +13,8 @@ const (
 	// climbSecondsPerM adds one minute per 100 m of gain.
 	climbSecondsPerM     = 0.6
 	kmhPerMetrePerSecond = 3.6
+	// maxDurationS keeps a track that jumps between continents from overflowing time.Duration.
+	maxDurationS = 100 * 365 * 24 * 3600
 )
 
 // Pace is a rider's average speeds on one route. Both must be positive. It is stored as JSON, so field names are a
@@ -64,7 +66,7 @@ func (p Pace) EstimateDuration(lengths Lengths, gainM float64) time.Duration {
 	}
 	flatS := kmhPerMetrePerSecond *
 		(lengths.PavedM/p.RoadSpeedKmh + lengths.UnpavedM/p.GravelSpeedKmh + lengths.UncheckedM/uncheckedSpeedKmh)
-	return time.Duration((flatS + gainM*climbSecondsPerM) * float64(time.Second)).Round(time.Second)
+	return time.Duration(min(flatS+gainM*climbSecondsPerM, maxDurationS) * float64(time.Second)).Round(time.Second)
 }
 
 // Schedule gives the riding time to any position on a route.

@@ -34,6 +34,7 @@ func TestEstimateDuration(t *testing.T) {
 		"unchecked takes the road speed on a road bike":     {roadPace, pace.Lengths{UncheckedM: 25_000}, 0, time.Hour},
 		"unchecked takes the gravel speed on a gravel bike": {gravelPace, pace.Lengths{UncheckedM: 15_000}, 0, time.Hour},
 		"100 m of gain adds a minute":                       {roadPace, pace.Lengths{PavedM: 25_000}, 1000, 70 * time.Minute},
+		"is at most 100 years":                              {roadPace, pace.Lengths{UncheckedM: 2e11}, 0, 876_000 * time.Hour},
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, testCase.expected, testCase.pace.EstimateDuration(testCase.lengths, testCase.gainM))
