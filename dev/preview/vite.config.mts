@@ -44,5 +44,11 @@ export default defineConfig(({ command }) => ({
     proxy: { [`${API_PREFIX}/`]: createApiProxy(apiUrl) },
   },
   preview: { port },
-  build: { outDir: '../../build/preview', emptyOutDir: true, chunkSizeWarningLimit: 8_000 },
+  build: {
+    outDir: '../../build/preview',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 8_000,
+    // Libraries' 'use client' directives mean nothing without server components.
+    rolldownOptions: { checks: { moduleLevelDirective: false } },
+  },
 }));
