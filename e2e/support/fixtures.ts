@@ -29,18 +29,19 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  page: async ({ page }, use) => {
+  page: async ({ page }, provideFixture) => {
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', error => uncaughtErrors.push(error));
-    await use(page);
+    await provideFixture(page);
     expect(uncaughtErrors).toEqual([]);
   },
 
-  language: ({ locale }, use) => use(new Intl.Locale(locale ?? 'en').language),
+  language: ({ locale }, provideFixture) =>
+    provideFixture(new Intl.Locale(locale ?? 'en').language),
 
-  createRider: async ({ playwright, request, baseURL, language }, use) => {
+  createRider: async ({ playwright, request, baseURL, language }, provideFixture) => {
     const apiContexts: APIRequestContext[] = [];
-    await use(async ({ email = createEmail(), hasExpiredTrial = false } = {}) => {
+    await provideFixture(async ({ email = createEmail(), hasExpiredTrial = false } = {}) => {
       const { token } = await createSession(request, email, language);
       const api = await playwright.request.newContext({
         baseURL: `${baseURL}/api/`,
@@ -57,8 +58,8 @@ export const test = baseTest.extend<Fixtures>({
     await Promise.all(apiContexts.map(api => api.dispose()));
   },
 
-  openApp: ({ page, createRider }, use) =>
-    use(async givenRider => {
+  openApp: ({ page, createRider }, provideFixture) =>
+    provideFixture(async givenRider => {
       const rider = givenRider ?? (await createRider());
       await storeSession(page, { token: rider.token, user: rider.user });
       await page.goto('/');
@@ -66,6 +67,6 @@ export const test = baseTest.extend<Fixtures>({
       return rider;
     }),
 
-  captureScreen: ({ page, language }, use, { file }) =>
-    use(name => saveScreenshots(page, path.basename(file, '.spec.ts'), name, language)),
+  captureScreen: ({ page, language }, provideFixture, { file }) =>
+    provideFixture(name => saveScreenshots(page, path.basename(file, '.spec.ts'), name, language)),
 });

@@ -1,7 +1,7 @@
 import { selectLanguage } from './languages';
-import { ca } from './locales/ca';
-import { en } from './locales/en';
-import { es } from './locales/es';
+import * as ca from './locales/ca';
+import * as en from './locales/en';
+import * as es from './locales/es';
 
 function listMessages(node, path = []) {
   return typeof node === 'string'

@@ -6,9 +6,9 @@ import { initReactI18next } from 'react-i18next';
 
 import { useSettingsStore } from '../stores/settings';
 import { DEFAULT_LANGUAGE } from './languages';
-import { ca } from './locales/ca';
-import { en } from './locales/en';
-import { es } from './locales/es';
+import * as ca from './locales/ca';
+import * as en from './locales/en';
+import * as es from './locales/es';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -55,7 +55,9 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
       testID="code-entry-screen"
     >
       <SignInIntro title={t('code.title')}>
-        {t('code.message')} <Text variant="bodyStrong">{email}</Text>
+        {t('code.message')}
+        {'\n'}
+        <Text variant="bodyStrong">{email}</Text>
       </SignInIntro>
       <CodeField code={code} onChange={changeCode} error={errorMessage} />
       <ResendCodeButton

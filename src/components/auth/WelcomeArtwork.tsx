@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
@@ -21,7 +20,7 @@ const PINS = [
 ] as const;
 
 /** An imaginary mountain loop. It takes the free height, and crops the map around the track. */
-export const WelcomeArtwork = memo(function WelcomeArtwork() {
+export function WelcomeArtwork() {
   return (
     <View aria-hidden style={styles.frame}>
       <View style={styles.map}>
@@ -46,7 +45,7 @@ export const WelcomeArtwork = memo(function WelcomeArtwork() {
       <BottomFade />
     </View>
   );
-});
+}
 
 function Terrain() {
   const palette = terrainColors[useTheme().isDark ? 'dark' : 'light'];

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, typography, type ThemeColor } from '../../styles';
 import { Icon, type IconName } from './Icon';
-import { Text, type TextProps } from './Text';
+import { MAX_FONT_SCALE, Text, type TextProps } from './Text';
 
 interface IconTextProps extends Omit<TextProps, 'style'> {
   icon: IconName;
@@ -18,9 +18,14 @@ export function IconText({
   color = 'textMuted',
   ...props
 }: IconTextProps) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={typography[variant].lineHeight} color={iconColor ?? color} />
+      <Icon
+        name={icon}
+        size={typography[variant].lineHeight * fontScale}
+        color={iconColor ?? color}
+      />
       <Text variant={variant} color={color} style={styles.text} {...props} />
     </View>
   );

@@ -30,14 +30,15 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const chevron = props.onPress && <Icon name="chevron-right" color="textMuted" />;
+  const stateColor = props.disabled ? 'textMuted' : isDestructive && 'danger';
   const content = (
     <Row style={styles.row} testID={props.onPress ? undefined : props.testID}>
-      {icon && <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'link'} />}
+      {icon && <Icon name={icon} size={22} color={stateColor || 'link'} />}
       <LabelBlock
         title={title}
         description={description}
         titleVariant="body"
-        titleColor={isDestructive ? 'danger' : 'text'}
+        titleColor={stateColor || 'text'}
       />
       {value ? (
         <Text variant="secondary" color="textMuted" align="right" style={styles.value}>
@@ -47,7 +48,13 @@ export function ListRow({
       {accessory === undefined ? chevron : accessory}
     </Row>
   );
-  return props.onPress ? <Touchable {...props}>{content}</Touchable> : content;
+  return props.onPress ? (
+    <Touchable style={styles.target} {...props}>
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
 }
 
 /** A card of rows with a divider between each two. */
@@ -67,6 +74,8 @@ export function ListGroup({ children, style, ...props }: CardProps) {
 }
 
 const styles = StyleSheet.create({
+  // A disabled row is muted, not faded, so that the reason in its description stays legible.
+  target: { opacity: 1 },
   row: { minHeight: 48, paddingVertical: spacing.sm },
   value: { maxWidth: '45%' },
   group: { paddingHorizontal: spacing.lg },

@@ -57,5 +57,5 @@ export function OptionCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 14 },
-  tile: { flex: 1, gap: spacing.sm },
+  tile: { flex: 1, alignSelf: 'stretch', gap: spacing.sm },
 });

@@ -18,9 +18,9 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
-  interpolate,
   useAnimatedStyle,
   useSharedValue,
+  withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,7 +32,8 @@ import { Text } from './Text';
 const SLIDE_ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
 const BACKDROP_OPACITY = 0.5;
 
-export const IsInSheetContext = createContext(false);
+/** Null outside a sheet. */
+export const SheetContext = createContext<{ hasOpened: boolean } | null>(null);
 
 export interface SheetProps {
   isOpen: boolean;
@@ -88,15 +89,18 @@ function SheetOverlay({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  const animatedIndex = useSharedValue(-1);
-  const backdropStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, BACKDROP_OPACITY], 'clamp'),
-  }));
+  const [sheetState, setSheetState] = useState({ hasOpened: false });
+  const backdropOpacity = useSharedValue(0);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: backdropOpacity.get() }));
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
   });
   const isTopmost = useIsTopmostSheet(isOpen);
+
+  useEffect(() => {
+    backdropOpacity.set(withTiming(isOpen ? BACKDROP_OPACITY : 0, SLIDE_ANIMATION));
+  }, [isOpen, backdropOpacity]);
 
   useEffect(() => {
     if (!isOpen) {
@@ -128,58 +132,59 @@ function SheetOverlay({
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        animatedIndex={animatedIndex}
         animationConfigs={SLIDE_ANIMATION}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         enablePanDownToClose={canDragToClose}
         keyboardBlurBehavior="restore"
         topInset={insets.top + spacing.xl}
+        onChange={() => setSheetState({ hasOpened: true })}
         onClose={() => isOpen && onClose()}
       >
-        <SheetContent {...contentProps} />
+        <SheetContext value={sheetState}>
+          <RetainedSheetContent {...contentProps} />
+        </SheetContext>
       </BottomSheet>
     </View>
   );
 }
 
-/** Keeps its last content while closing, when the caller has usually cleared its state. */
-const SheetContent = memo(
-  function SheetContent({
-    title,
-    description,
-    testID,
-    children,
-  }: PropsWithChildren<Omit<SheetProps, 'onClose'>>) {
-    const styles = useStyles();
-    const paddingBottom = useBottomPadding();
-    return (
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          style={[styles.content, { paddingBottom }]}
-          testID={testID}
-        >
-          {title ? (
-            <View style={styles.heading}>
-              <Text role="heading" variant="title">
-                {title}
+function SheetContent({
+  title,
+  description,
+  testID,
+  children,
+}: PropsWithChildren<Omit<SheetProps, 'onClose'>>) {
+  const styles = useStyles();
+  const paddingBottom = useBottomPadding();
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View
+        role="dialog"
+        aria-label={title}
+        style={[styles.content, { paddingBottom }]}
+        testID={testID}
+      >
+        {title ? (
+          <View style={styles.heading}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {description ? (
+              <Text variant="secondary" color="textMuted">
+                {description}
               </Text>
-              {description ? (
-                <Text variant="secondary" color="textMuted">
-                  {description}
-                </Text>
-              ) : null}
-            </View>
-          ) : null}
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
-      </BottomSheetScrollView>
-    );
-  },
-  (_previousProps, nextProps) => !nextProps.isOpen,
-);
+            ) : null}
+          </View>
+        ) : null}
+        {children}
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
+/** Keeps its last content while closing, when the caller has usually cleared its state. */
+const RetainedSheetContent = memo(SheetContent, (_previousProps, nextProps) => !nextProps.isOpen);
 
 // The library's own background and handle are announced in English.
 function SheetBackground({ style }: BottomSheetBackgroundProps) {

@@ -12,7 +12,7 @@ interface StatFigureProps extends ViewProps {
   align?: 'left' | 'center';
 }
 
-/** Shares a row with its siblings. */
+/** Shares a wrapping `Row` with its siblings, so that large text never splits a figure. */
 export function StatFigure({ label, value, align, style, ...props }: StatFigureProps) {
   return (
     <View accessible style={[styles.figure, style]} {...props}>
@@ -50,5 +50,5 @@ function FigureValue({ value }: Pick<StatFigureProps, 'value'>) {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, flexShrink: 1, alignSelf: 'flex-start' },
+  figure: { flexGrow: 1, alignSelf: 'flex-start' },
 });

@@ -1,16 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { useTheme } from '../../styles';
+import { createStyles, radii, useTheme } from '../../styles';
 import { Icon, type IconName } from './Icon';
 
 const WIDTH = 200;
 const HEIGHT = 168;
-const ICON_SIZE = 46;
+const RIDER_SIZE = 46;
+const BADGE_SIZE = 60;
 
-/** Mountains and a dotted track, with `icon` riding on it. */
+/** Mountains and a dotted track, with a rider on it or any other `icon` in a badge. */
 export function StateDrawing({ icon }: { icon: IconName }) {
   const { colors, isDark } = useTheme();
+  const styles = useStyles();
   return (
     <View aria-hidden>
       <Svg width={WIDTH} height={HEIGHT}>
@@ -32,16 +34,35 @@ export function StateDrawing({ icon }: { icon: IconName }) {
         />
         <Circle cx={14} cy={139} r={4.5} fill={colors.text} />
       </Svg>
-      <Icon
-        name={icon}
-        size={ICON_SIZE}
-        color={isDark ? 'text' : 'onPrimary'}
-        style={styles.icon}
-      />
+      {icon === 'bike' ? (
+        <Icon
+          name={icon}
+          size={RIDER_SIZE}
+          color={isDark ? 'text' : 'onPrimary'}
+          style={styles.rider}
+        />
+      ) : (
+        <View style={styles.badge}>
+          <Icon name={icon} size={28} color="primary" />
+        </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  icon: { position: 'absolute', top: 72, left: (WIDTH - ICON_SIZE) / 2 },
-});
+const useStyles = createStyles(({ colors }) => ({
+  rider: { position: 'absolute', top: 72, left: (WIDTH - RIDER_SIZE) / 2 },
+  badge: {
+    position: 'absolute',
+    top: 94,
+    left: (WIDTH - BADGE_SIZE) / 2,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    borderColor: colors.background,
+    backgroundColor: colors.brandSurface,
+  },
+}));

@@ -3,6 +3,7 @@ export { Avatar } from './Avatar';
 export { BackButton } from './BackButton';
 export { Banner } from './Banner';
 export { Button, type ButtonProps } from './Button';
+export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';
 export { Chip, ChipRow, Pill, PillButton } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';

@@ -1,27 +1,12 @@
-import account from './account.json';
-import analysis from './analysis.json';
-import auth from './auth.json';
-import common from './common.json';
-import community from './community.json';
-import explore from './explore.json';
-import exportCatalogue from './export.json';
-import importCatalogue from './import.json';
-import library from './library.json';
-import route from './route.json';
-import score from './score.json';
-import weather from './weather.json';
-
-export const en = {
-  account,
-  analysis,
-  auth,
-  common,
-  community,
-  explore,
-  export: exportCatalogue,
-  import: importCatalogue,
-  library,
-  route,
-  score,
-  weather,
-};
+export { default as account } from './account.json';
+export { default as analysis } from './analysis.json';
+export { default as auth } from './auth.json';
+export { default as common } from './common.json';
+export { default as community } from './community.json';
+export { default as explore } from './explore.json';
+export { default as export } from './export.json';
+export { default as import } from './import.json';
+export { default as library } from './library.json';
+export { default as route } from './route.json';
+export { default as score } from './score.json';
+export { default as weather } from './weather.json';
