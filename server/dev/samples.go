@@ -10,11 +10,16 @@ import (
 	"voral/server/dev/sample"
 	"voral/server/internal/gpx"
 	"voral/server/internal/osmimport"
+	"voral/server/internal/roadgraph"
 )
+
+var loadBundledGraph = sync.OnceValues(func() (*roadgraph.Graph, error) {
+	return osmimport.ReadGraph(context.Background(), bundledExtractPath)
+})
 
 // loadSamples routes the sample rides at its first call, on the bundled extract whatever OSM_EXTRACT_PATH says.
 var loadSamples = sync.OnceValues(func() ([]sample.Route, error) {
-	graph, err := osmimport.ReadGraph(context.Background(), bundledExtractPath)
+	graph, err := loadBundledGraph()
 	if err != nil {
 		return nil, err
 	}

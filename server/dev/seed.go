@@ -17,6 +17,7 @@ type seedStep struct {
 var seedSteps = []seedStep{
 	{"logins", seedTestLogins},
 	{"libraries", seedLibraries},
+	{"community", seedCommunity},
 }
 
 func seedDatabase(ctx context.Context, settings devSettings, server *app.App) error {

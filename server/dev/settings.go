@@ -45,6 +45,7 @@ func parseSettings(environment map[string]string, mailboxPort int) (devSettings,
 		variables["CODES_PER_CLIENT_PER_HOUR"] = loadTestLimit
 		variables["CODES_PER_EMAIL_PER_HOUR"] = loadTestLimit
 		variables["WRITES_PER_USER_PER_MINUTE"] = loadTestLimit
+		variables["CONTRIBUTIONS_PER_USER_PER_MINUTE"] = loadTestLimit
 	}
 	for name, value := range environment {
 		if value != "" {

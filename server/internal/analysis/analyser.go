@@ -35,6 +35,8 @@ type Request struct {
 	BikeType BikeType
 	Speeds   account.Speeds
 	StartAt  time.Time
+	// SkipsWeather leaves SourceWeather unchecked.
+	SkipsWeather bool
 	// OnSourceChecked, when set, is called after each Source. Its error ends the analysis.
 	OnSourceChecked func(Source, SourceStatus) error
 }
@@ -51,6 +53,9 @@ func (a *Analyser) Analyse(ctx context.Context, request Request) (Result, error)
 		SourceRoads:     a.checkRoads,
 		SourceIncidents: a.checkIncidents,
 		SourceWeather:   a.checkWeather,
+	}
+	if request.SkipsWeather {
+		checkers[SourceWeather] = skipSource
 	}
 	for _, source := range Sources {
 		check, err := checkers[source](ctx, request.Track, &result)
@@ -126,6 +131,10 @@ func (a *Analyser) checkWeather(ctx context.Context, ride track.Track, result *R
 		check.Attributions = []string{report.Attribution.Text}
 	}
 	return check, nil
+}
+
+func skipSource(context.Context, track.Track, *Result) (SourceCheck, error) {
+	return SourceCheck{Status: StatusUnchecked}, nil
 }
 
 func (r *Result) addFindings(hazards []hazard.Hazard, notices []hazard.Notice) {

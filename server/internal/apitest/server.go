@@ -23,14 +23,15 @@ import (
 var StartTime = time.Date(2027, time.May, 12, 8, 0, 0, 0, time.UTC)
 
 var environment = map[string]string{
-	"DATABASE_URL":               "unused",
-	"SECRET_KEY":                 "secret-key-of-the-api-tests-0123456789",
-	"SMTP_HOST":                  "unused",
-	"MAIL_FROM":                  "voral@example.test",
-	"WRITES_PER_USER_PER_MINUTE": "100000",
+	"DATABASE_URL":                      "unused",
+	"SECRET_KEY":                        "secret-key-of-the-api-tests-0123456789",
+	"SMTP_HOST":                         "unused",
+	"MAIL_FROM":                         "voral@example.test",
+	"WRITES_PER_USER_PER_MINUTE":        "100000",
+	"CONTRIBUTIONS_PER_USER_PER_MINUTE": "100000",
 }
 
-// ParseConfig returns the default settings, with no outside service and a write limit that tests do not reach.
+// ParseConfig returns the default settings, with no outside service and write limits that tests do not reach.
 func ParseConfig(t testing.TB) config.Config {
 	t.Helper()
 	settings, err := config.Parse(environment)

@@ -53,14 +53,16 @@ func New(options Options) (*App, error) {
 		return nil, err
 	}
 	app.addLibrary(options)
+	app.addCommunity(options)
 	if err := app.addStrava(options); err != nil {
 		return nil, err
 	}
 
 	var err error
 	app.Handler, err = httpapi.NewHandler(app.Services, httpapi.Settings{
-		TrustedProxies:         options.Config.TrustedProxies,
-		WritesPerUserPerMinute: options.Config.WritesPerUserPerMinute,
+		TrustedProxies:                options.Config.TrustedProxies,
+		WritesPerUserPerMinute:        options.Config.WritesPerUserPerMinute,
+		ContributionsPerUserPerMinute: options.Config.ContributionsPerUserPerMinute,
 	})
 	return app, err
 }

@@ -2,6 +2,7 @@ package app
 
 import (
 	"voral/server/internal/account"
+	"voral/server/internal/community"
 	"voral/server/internal/library"
 	"voral/server/internal/strava"
 )
@@ -15,4 +16,14 @@ var exportSections = map[string]account.ExportSection{
 	"tracks":        library.ExportTracks,
 	"analyses":      library.ExportAnalyses,
 	"strava":        strava.ExportLink,
+	"publications":  community.ExportPublications,
+	"privacyZones":  community.ExportPrivacyZones,
+	"hiddenTracks":  community.ExportHiddenTracks,
+	"ratings":       community.ExportRatings,
+	"comments":      community.ExportComments,
+	"follows":       community.ExportFollows,
+	"blocks":        community.ExportBlocks,
+	"xpEvents":      community.ExportXPEvents,
+	"reports":       community.ExportReports,
+	"notifications": community.ExportNotifications,
 }

@@ -31,9 +31,10 @@ type Config struct {
 	// ElevationDirectory holds SRTM tiles. Empty means no terrain.
 	ElevationDirectory string `env:"ELEVATION_DIRECTORY"`
 
-	WritesPerUserPerMinute int `env:"WRITES_PER_USER_PER_MINUTE" envDefault:"120"`
-	CodesPerEmailPerHour   int `env:"CODES_PER_EMAIL_PER_HOUR" envDefault:"5"`
-	CodesPerClientPerHour  int `env:"CODES_PER_CLIENT_PER_HOUR" envDefault:"60"`
+	WritesPerUserPerMinute        int `env:"WRITES_PER_USER_PER_MINUTE" envDefault:"120"`
+	ContributionsPerUserPerMinute int `env:"CONTRIBUTIONS_PER_USER_PER_MINUTE" envDefault:"30"`
+	CodesPerEmailPerHour          int `env:"CODES_PER_EMAIL_PER_HOUR" envDefault:"5"`
+	CodesPerClientPerHour         int `env:"CODES_PER_CLIENT_PER_HOUR" envDefault:"60"`
 
 	Mail          mail.Config
 	Analysis      analysisjob.Config
@@ -65,6 +66,7 @@ func (c Config) validate() error {
 	return errors.Join(
 		validateSecretKey(c.SecretKey),
 		validatePositive("WRITES_PER_USER_PER_MINUTE", c.WritesPerUserPerMinute),
+		validatePositive("CONTRIBUTIONS_PER_USER_PER_MINUTE", c.ContributionsPerUserPerMinute),
 		validatePositive("CODES_PER_EMAIL_PER_HOUR", c.CodesPerEmailPerHour),
 		validatePositive("CODES_PER_CLIENT_PER_HOUR", c.CodesPerClientPerHour),
 		c.Mail.Validate(),

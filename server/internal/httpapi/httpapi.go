@@ -17,6 +17,7 @@ import (
 	"voral/server/internal/analysis"
 	"voral/server/internal/analysisjob"
 	"voral/server/internal/auth"
+	"voral/server/internal/community"
 	"voral/server/internal/elevation"
 	"voral/server/internal/incident"
 	"voral/server/internal/library"
@@ -39,13 +40,15 @@ type Services struct {
 	Library      *library.Store
 	Analyser     *analysis.Analyser
 	AnalysisJobs *analysisjob.Service
+	Community    *community.Service
 }
 
 // Settings holds the configuration of the middleware.
 type Settings struct {
 	// TrustedProxies are the networks whose X-Forwarded-For header is read.
-	TrustedProxies         []netip.Prefix
-	WritesPerUserPerMinute int
+	TrustedProxies                []netip.Prefix
+	WritesPerUserPerMinute        int
+	ContributionsPerUserPerMinute int
 }
 
 // handler implements api.StrictServerInterface.
@@ -60,7 +63,12 @@ func NewHandler(services Services, settings Settings) (http.Handler, error) {
 	if err != nil {
 		return nil, err
 	}
-	strictHandler := api.NewStrictHandlerWithOptions(&handler{Services: services}, nil, api.StrictHTTPServerOptions{
+	contributionLimiter, err := newUserRateLimiter(settings.ContributionsPerUserPerMinute, services.Now)
+	if err != nil {
+		return nil, err
+	}
+	middlewares := []api.StrictMiddlewareFunc{limitContributions(contributionLimiter)}
+	strictHandler := api.NewStrictHandlerWithOptions(&handler{Services: services}, middlewares, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeRequestError,
 		ResponseErrorHandlerFunc: writeError,
 	})

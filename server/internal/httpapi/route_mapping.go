@@ -55,5 +55,10 @@ func mapRouteSummary(reader locale.Locale, route library.Route) api.RouteSummary
 	if current := route.AnalysisSummary; current != nil {
 		summary.LastAnalysedAt, summary.AnalysisSummary = &current.CreatedAt, new(mapAnalysisSummary(reader, *current))
 	}
+	if publicCopy := route.PublicCopy; publicCopy != nil {
+		summary.PublicCopy = &api.PublicCopyReference{
+			ID: publicCopy.ID, Description: publicCopy.Description, HidesEnds: publicCopy.HidesEnds, IsHidden: publicCopy.IsHidden,
+		}
+	}
 	return summary
 }

@@ -2,9 +2,11 @@ package httpapi
 
 import (
 	"context"
+	"errors"
 
 	"voral/server/api"
 	"voral/server/internal/analysis"
+	"voral/server/internal/apperror"
 	"voral/server/internal/library"
 	"voral/server/internal/page"
 )
@@ -49,6 +51,10 @@ func (h *handler) ImportRoute(ctx context.Context, request api.ImportRouteReques
 
 func (h *handler) GetRoute(ctx context.Context, request api.GetRouteRequestObject) (api.GetRouteResponseObject, error) {
 	detail, err := h.Library.GetRoute(ctx, getUser(ctx).ID, request.ID)
+	if errors.Is(err, apperror.ErrNotFound) {
+		publicCopy, err := h.getPublicRoute(ctx, request.ID)
+		return api.GetRoute200JSONResponse(publicCopy), err
+	}
 	if err != nil {
 		return nil, err
 	}

@@ -74,7 +74,7 @@ func SaveAnalysis(ctx context.Context, tx pgx.Tx, route Route, newAnalysis NewAn
 	}
 	result, start := newAnalysis.Result, newAnalysis.Track.Points[0]
 	summary := AnalysisSummary{
-		ID:        createID(),
+		ID:        database.CreateID(),
 		RouteID:   route.ID,
 		Reason:    newAnalysis.Reason,
 		CreatedAt: newAnalysis.CreatedAt.UTC().Truncate(time.Millisecond),
@@ -132,7 +132,7 @@ func loadAnalysis(ctx context.Context, querier database.Querier, analysisID uuid
 		FROM analyses WHERE id = $1`, analysisID).
 		Scan(&stored.AnalysisSummary, &stored.Result, &stored.Changes, &stored.HazardIDs, &stored.IsCurrent)
 	if err != nil {
-		return Analysis{}, fmt.Errorf("load analysis id=%s: %w", analysisID, mapNoRows(err))
+		return Analysis{}, fmt.Errorf("load analysis id=%s: %w", analysisID, database.MapNoRows(err))
 	}
 	return stored, nil
 }

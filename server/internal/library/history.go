@@ -61,10 +61,10 @@ func (s *Store) queryHistory(ctx context.Context, column string, id uuid.UUID, r
 // GetRouteAtAnalysis returns a route with the track, bike type and score that it had in the analysis analysisID.
 func (s *Store) GetRouteAtAnalysis(ctx context.Context, ownerID, analysisID uuid.UUID) (RouteDetail, error) {
 	route, err := database.QueryOne(ctx, s.pool, pgx.RowToStructByName[Route], `
-		SELECT `+routeColumns+` FROM analyses a JOIN routes r ON r.id = a.route_id JOIN route_tracks t ON t.id = a.track_id
+		SELECT `+RouteColumns+` FROM analyses a JOIN routes r ON r.id = a.route_id JOIN route_tracks t ON t.id = a.track_id
 		WHERE a.id = $1 AND a.owner_id = $2`, analysisID, ownerID)
 	if err != nil {
-		return RouteDetail{}, fmt.Errorf("get analysis id=%s: %w", analysisID, mapNoRows(err))
+		return RouteDetail{}, fmt.Errorf("get analysis id=%s: %w", analysisID, database.MapNoRows(err))
 	}
 	detail, err := s.LoadDetail(ctx, route)
 	if err != nil {
@@ -84,7 +84,7 @@ func (s *Store) GetRouteAtHazard(ctx context.Context, ownerID, hazardID uuid.UUI
 	var analysisID uuid.UUID
 	err = s.pool.QueryRow(ctx, `SELECT analysis_id, hazard_index FROM hazards WHERE id = $1`, hazardID).Scan(&analysisID, &hazardIndex)
 	if err != nil {
-		return RouteDetail{}, 0, fmt.Errorf("get hazard id=%s: %w", hazardID, mapNoRows(err))
+		return RouteDetail{}, 0, fmt.Errorf("get hazard id=%s: %w", hazardID, database.MapNoRows(err))
 	}
 	detail, err = s.GetRouteAtAnalysis(ctx, ownerID, analysisID)
 	return detail, hazardIndex, err

@@ -44,9 +44,7 @@ func (s *Store) CreateRoute(ctx context.Context, newRoute NewRoute) (RouteDetail
 	var route Route
 	var isRepeated bool
 	err = RunLocked(ctx, s.pool, newRoute.OwnerID, func(tx pgx.Tx) error {
-		var routeID uuid.UUID
-		err := tx.QueryRow(ctx, `SELECT id FROM routes WHERE owner_id = $1 AND idempotency_key = $2`,
-			newRoute.OwnerID, newRoute.IdempotencyKey).Scan(&routeID)
+		routeID, err := findRepeatedImport(ctx, tx, newRoute)
 		isRepeated = err == nil
 		if errors.Is(err, pgx.ErrNoRows) {
 			routeID, err = s.insertRoute(ctx, tx, newRoute, profile.GainM())
@@ -66,12 +64,18 @@ func (s *Store) CreateRoute(ctx context.Context, newRoute NewRoute) (RouteDetail
 	return RouteDetail{Route: route, Track: newRoute.Track, Profile: profile}, nil
 }
 
+// findRepeatedImport returns the route that has newRoute's IdempotencyKey, or pgx.ErrNoRows.
+func findRepeatedImport(ctx context.Context, tx pgx.Tx, newRoute NewRoute) (uuid.UUID, error) {
+	return database.QueryOne(ctx, tx, pgx.RowTo[uuid.UUID], `SELECT id FROM routes WHERE owner_id = $1 AND idempotency_key = $2`,
+		newRoute.OwnerID, newRoute.IdempotencyKey)
+}
+
 func (s *Store) insertRoute(ctx context.Context, tx pgx.Tx, newRoute NewRoute, gainM *float64) (uuid.UUID, error) {
 	name, err := cleanName(newRoute.Name, gpx.MaxNameLength)
 	if err != nil {
 		return uuid.Nil, err
 	}
-	routeID, trackID, start := createID(), createID(), newRoute.Track.Points[0]
+	routeID, trackID, start := database.CreateID(), database.CreateID(), newRoute.Track.Points[0]
 	result, err := tx.Exec(ctx, `
 		INSERT INTO routes (id, owner_id, name, folded_name, bike_type, source, list_id, idempotency_key, track_id,
 			distance_m, gain_m, start_lat, start_lon, created_at)

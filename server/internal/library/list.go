@@ -42,7 +42,7 @@ func (s *Store) GetLists(ctx context.Context, ownerID uuid.UUID) ([]List, error)
 
 // CreateList adds a list after the others.
 func (s *Store) CreateList(ctx context.Context, ownerID uuid.UUID, name string) (List, error) {
-	list := List{ID: createID(), OwnerID: ownerID}
+	list := List{ID: database.CreateID(), OwnerID: ownerID}
 	err := s.editLists(ctx, ownerID, func(tx pgx.Tx, lists []List) (err error) {
 		if len(lists) >= maxListCount {
 			return ErrTooManyLists
@@ -145,7 +145,7 @@ func getLists(ctx context.Context, querier database.Querier, ownerID uuid.UUID) 
 func getList(ctx context.Context, querier database.Querier, ownerID, listID uuid.UUID) (List, error) {
 	list, err := database.QueryOne(ctx, querier, pgx.RowToStructByName[List], selectLists+` AND l.id = $2`, ownerID, listID)
 	if err != nil {
-		return List{}, fmt.Errorf("get list id=%s: %w", listID, mapNoRows(err))
+		return List{}, fmt.Errorf("get list id=%s: %w", listID, database.MapNoRows(err))
 	}
 	return list, nil
 }

@@ -62,6 +62,17 @@ type Route struct {
 	Outlines        []string
 	// AnalysisSummary is nil until the first analysis.
 	AnalysisSummary *AnalysisSummary
+	// PublicCopy is nil unless the route is published.
+	PublicCopy *PublicCopy
+}
+
+// PublicCopy is what the owner of a published route sees of its public copy.
+type PublicCopy struct {
+	ID          uuid.UUID `json:"id"`
+	Description string    `json:"description"`
+	HidesEnds   bool      `json:"hidesEnds"`
+	// IsHidden is true once a moderator has hidden the copy.
+	IsHidden bool `json:"isHidden"`
 }
 
 // RouteReference names a route.

@@ -78,9 +78,9 @@ func (s *Store) ListRoutes(ctx context.Context, ownerID uuid.UUID, query RouteQu
 		"distanceM": key.DistanceM, "gainM": key.GainM, "score": key.Score,
 	}
 	routes, err := database.QueryAll(ctx, s.pool, pgx.RowToStructByName[Route], `
-		SELECT `+routeColumns+`
+		SELECT `+RouteColumns+`
 		FROM (SELECT * FROM `+matchingRoutes+` AND (@isFirstPage OR `+clause.after+`) ORDER BY `+clause.order+` LIMIT @limit) r
-		`+routeJoins+` ORDER BY `+clause.order, arguments)
+		`+RouteJoins+` ORDER BY `+clause.order, arguments)
 	if err != nil {
 		return RoutePage{}, fmt.Errorf("list routes of user id=%s: %w", ownerID, err)
 	}

@@ -2,7 +2,6 @@ package library
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -10,16 +9,18 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
-	"voral/server/internal/apperror"
 	"voral/server/internal/database"
 	"voral/server/internal/elevation"
 )
 
+// The columns and joins that make a Route of the row r of routes.
 const (
-	routeColumns = `r.id, r.owner_id, r.name, r.bike_type, r.source, r.list_id, r.status, r.is_public, r.distance_m,
+	RouteColumns = `r.id, r.owner_id, r.name, r.bike_type, r.source, r.list_id, r.status, r.is_public, r.distance_m,
 		r.gain_m, r.score, r.start_lat, r.start_lon, r.geohash, r.planned_start_at, r.created_at, r.updated_at,
-		t.id AS track_id, t.previous_track_id, t.outlines, a.summary AS analysis_summary`
-	routeJoins = `JOIN route_tracks t ON t.id = r.track_id LEFT JOIN analyses a ON a.id = r.analysis_id`
+		t.id AS track_id, t.previous_track_id, t.outlines, a.summary AS analysis_summary,
+		(SELECT json_build_object('id', route_id, 'description', description, 'hidesEnds', hides_ends, 'isHidden', is_hidden)
+			FROM routes public_copy JOIN publications ON route_id = public_copy.id WHERE public_copy.source_route_id = r.id) AS public_copy`
+	RouteJoins = `JOIN route_tracks t ON t.id = r.track_id LEFT JOIN analyses a ON a.id = r.analysis_id`
 )
 
 // Store holds the operations of riders on their own libraries. For each, another rider's item or a public copy gives
@@ -49,10 +50,10 @@ func RunLocked(ctx context.Context, querier database.Querier, ownerID uuid.UUID,
 // GetOwnRoute returns a route of ownerID's library.
 func GetOwnRoute(ctx context.Context, querier database.Querier, ownerID, routeID uuid.UUID) (Route, error) {
 	route, err := database.QueryOne(ctx, querier, pgx.RowToStructByName[Route],
-		`SELECT `+routeColumns+` FROM routes r `+routeJoins+` WHERE r.id = $1 AND r.owner_id = $2 AND NOT r.is_public`,
+		`SELECT `+RouteColumns+` FROM routes r `+RouteJoins+` WHERE r.id = $1 AND r.owner_id = $2 AND NOT r.is_public`,
 		routeID, ownerID)
 	if err != nil {
-		return Route{}, fmt.Errorf("get route id=%s: %w", routeID, mapNoRows(err))
+		return Route{}, fmt.Errorf("get route id=%s: %w", routeID, database.MapNoRows(err))
 	}
 	return route, nil
 }
@@ -78,16 +79,4 @@ func (s *Store) LoadDetail(ctx context.Context, route Route) (RouteDetail, error
 	}
 	stored, err := loadAnalysis(ctx, s.pool, route.AnalysisSummary.ID)
 	return RouteDetail{Route: route, Track: routeTrack, Profile: stored.Result.Profile, Analysis: &stored}, err
-}
-
-func mapNoRows(err error) error {
-	if errors.Is(err, pgx.ErrNoRows) {
-		return apperror.ErrNotFound
-	}
-	return err
-}
-
-// createID returns a time-ordered id, so that rows with equal timestamps keep their order of creation.
-func createID() uuid.UUID {
-	return uuid.Must(uuid.NewV7())
 }

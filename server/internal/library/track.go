@@ -15,14 +15,14 @@ import (
 func LoadTrack(ctx context.Context, querier database.Querier, trackID uuid.UUID) (track.Track, error) {
 	var points []byte
 	if err := querier.QueryRow(ctx, `SELECT points FROM route_tracks WHERE id = $1`, trackID).Scan(&points); err != nil {
-		return track.Track{}, fmt.Errorf("load track id=%s: %w", trackID, mapNoRows(err))
+		return track.Track{}, fmt.Errorf("load track id=%s: %w", trackID, database.MapNoRows(err))
 	}
 	return track.Decode(points)
 }
 
 // AddTrackVersion stores version as the successor of route's track and returns its id. SaveAnalysis makes it current.
 func AddTrackVersion(ctx context.Context, tx pgx.Tx, route Route, version track.Track) (uuid.UUID, error) {
-	trackID := createID()
+	trackID := database.CreateID()
 	return trackID, insertTrack(ctx, tx, trackID, route.ID, &route.TrackID, version)
 }
 
