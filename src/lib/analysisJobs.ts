@@ -1,0 +1,67 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { useSessionStore } from '../stores/session';
+import type { AnalysisProgress, AnalysisRequest } from './api.gen';
+import { apiClient } from './client';
+import { IDEMPOTENCY_HEADER } from './idempotency';
+import { queryKeys } from './queryKeys';
+
+const BEARER_SUBPROTOCOL = 'bearer';
+
+/** Rejects with 402 `quota_exceeded`. A repeat of an accepted `idempotencyKey` costs nothing. */
+export async function requestAnalysis(
+  routeId: string,
+  idempotencyKey: string,
+  request: AnalysisRequest = {},
+): Promise<AnalysisProgress> {
+  const { data } = await apiClient.post<AnalysisProgress>(`/routes/${routeId}/analyse`, request, {
+    headers: { [IDEMPOTENCY_HEADER]: idempotencyKey },
+  });
+  return data;
+}
+
+export async function fetchProgress(
+  routeId: string,
+  signal?: AbortSignal,
+): Promise<AnalysisProgress> {
+  const { data } = await apiClient.get<AnalysisProgress>(`/routes/${routeId}/progress`, { signal });
+  return data;
+}
+
+interface ProgressListener {
+  onProgress: (progress: AnalysisProgress) => void;
+  /** Called when the socket fails, or when the server closes it after the last state. */
+  onClose: () => void;
+}
+
+/** Returns the unsubscribe function. */
+export function subscribeToProgress(
+  routeId: string,
+  { onProgress, onClose }: ProgressListener,
+): () => void {
+  const httpUrl = apiClient.getUri({ url: `/routes/${routeId}/progress/socket` });
+  const { token } = useSessionStore.getState();
+  const socket = new WebSocket(
+    httpUrl.replace(/^http/, 'ws'),
+    token ? [BEARER_SUBPROTOCOL, token] : [],
+  );
+  socket.onmessage = ({ data }) => onProgress(JSON.parse(data));
+  socket.onclose = onClose;
+  return () => {
+    socket.onmessage = null;
+    socket.onclose = null;
+    socket.close();
+  };
+}
+
+/** Refreshes what the start or the end of an analysis changes, the quota included. */
+export async function invalidateAnalysedRoute(queryClient: QueryClient, routeId: string) {
+  const staleKeys = [
+    queryKeys.me,
+    queryKeys.routes.lists,
+    queryKeys.routes.detail(routeId),
+    queryKeys.analyses.histories,
+    queryKeys.weather.route(routeId),
+  ];
+  await Promise.all(staleKeys.map(queryKey => queryClient.invalidateQueries({ queryKey })));
+}
