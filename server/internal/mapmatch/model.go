@@ -1,20 +1,11 @@
 package mapmatch
 
 import (
+	"math"
 	"slices"
 
 	"voral/server/internal/roadgraph"
 	"voral/server/internal/track"
-)
-
-const (
-	minNoiseM       = 1.0
-	maxNoiseM       = 15.0
-	baseRadiusM     = 22.0
-	radiusPerNoise  = 3.0
-	minSpacingM     = 12.0
-	spacingPerNoise = 3.5
-	retracePerNoise = 6.0
 )
 
 const (
@@ -23,8 +14,22 @@ const (
 	noiseSampleRadiusM = 30.0
 	// 68% of normal errors lie within one standard deviation.
 	noiseQuantile = 0.68
-	// A step this many times as long as the median one means that the receiver lost its signal.
-	outageStepRatio = 8
+	// Coordinates with five decimals have this much error.
+	minNoiseM = 0.5
+	maxNoiseM = 15.0
+	// Errors follow Student's t distribution, whose heavy tails tolerate a stretch of poor reception.
+	errorDegreesOfFreedom = 4.0
+
+	// Even an exact track needs a radius, because it may have been planned on another map.
+	baseRadiusM     = 24.0
+	radiusPerNoise  = 3.0
+	minSpacingM     = 15.0
+	spacingPerNoise = 3.0
+	retracePerNoise = 4.0
+
+	// Relative to the median step, a step this long is a leap to a stray fix, or a loss of signal.
+	spikeStepRatio  = 4.0
+	outageStepRatio = 8.0
 )
 
 // model holds the parameters that are estimated from each track.
@@ -34,8 +39,10 @@ type model struct {
 	// radiusM is the distance beyond which a road is no candidate.
 	radiusM float64
 	// spacingM is the least distance between observations. Closer points show noise rather than movement.
-	spacingM    float64
+	spacingM float64
+	// maxRetraceM is the longest out-and-back that noise explains.
 	maxRetraceM float64
+	spikeStepM  float64
 	outageStepM float64
 }
 
@@ -48,14 +55,21 @@ func estimateModel(graph *roadgraph.Graph, ride track.Track) model {
 		}
 	}
 	noiseM := min(max(findQuantile(roadDistancesM, noiseQuantile), minNoiseM), maxNoiseM)
-	spacingM := max(noiseM*spacingPerNoise, minSpacingM)
+	// Some planners write every point twice.
+	medianStepM := findQuantile(slices.DeleteFunc(stepsM, func(stepM float64) bool { return stepM == 0 }), 0.5)
 	return model{
 		noiseM:      noiseM,
 		radiusM:     baseRadiusM + noiseM*radiusPerNoise,
-		spacingM:    spacingM,
+		spacingM:    max(noiseM*spacingPerNoise, minSpacingM),
 		maxRetraceM: noiseM * retracePerNoise,
-		outageStepM: max(findQuantile(stepsM, 0.5), minSpacingM) * outageStepRatio,
+		spikeStepM:  max(medianStepM*spikeStepRatio, baseRadiusM),
+		outageStepM: max(medianStepM, minSpacingM) * outageStepRatio,
 	}
+}
+
+// calculateErrorCost returns the cost of a position error, given its square.
+func (m model) calculateErrorCost(squaredErrorM2 float64) float64 {
+	return (errorDegreesOfFreedom + 1) / 2 * math.Log(1+squaredErrorM2/(errorDegreesOfFreedom*m.noiseM*m.noiseM))
 }
 
 // findQuantile sorts values, and returns 0 when there are none.

@@ -1,41 +1,74 @@
 package mapmatch
 
-import "voral/server/internal/track"
+import (
+	"voral/server/internal/roadgraph"
+	"voral/server/internal/track"
+)
 
-// A track that runs this many times its net displacement is drifting around a stop.
-const stopSinuosity = 3.0
+const (
+	// A track that runs this many times its net displacement is drifting around a stop.
+	stopSinuosity = 3.0
+	// A corner is kept when cutting it would shorten the track by this many times the noise.
+	cornerPerNoise = 1.5
+)
 
 // observation is a track point that takes part in the model.
 type observation struct {
 	point     track.Point
 	distanceM float64
-	// stepM is the straight distance from the previous observation.
-	stepM float64
+	// movement leads here from the previous observation.
+	movement roadgraph.Vector
 }
 
-// selectObservations thins the points of one segment to the model's spacing, and keeps both ends.
-func selectObservations(points []track.Point, distancesM []float64, model model) []observation {
+// selectObservations thins the points of one segment to the model's spacing. It keeps both ends and sharp corners.
+func (m model) selectObservations(points []track.Point, distancesM []float64) []observation {
 	observations := []observation{{point: points[0], distanceM: distancesM[0]}}
+	keptIndex := 0
+	keepPoint := func(index int) {
+		movement := roadgraph.MeasureDisplacement(points[keptIndex], points[index])
+		observations, keptIndex = append(observations, observation{points[index], distancesM[index], movement}), index
+	}
 	for index := 1; index < len(points); index++ {
-		previous := observations[len(observations)-1]
-		alongTrackM, isLast := distancesM[index]-previous.distanceM, index == len(points)-1
-		if alongTrackM < model.spacingM && !isLast {
+		if index < len(points)-1 && (!m.hasMoved(points, distancesM, keptIndex, index) || m.isSpike(points, distancesM, index)) {
 			continue
 		}
-		stepM := track.MeasureDistanceM(previous.point, points[index])
-		isStopped := stepM < model.radiusM && alongTrackM > stepM*stopSinuosity
-		if isLast || stepM >= model.spacingM && !isStopped && !isSpike(points, distancesM, index, model) {
-			observations = append(observations, observation{points[index], distancesM[index], stepM})
+		if cornerIndex, isCorner := m.findCorner(points, distancesM, keptIndex, index); isCorner {
+			keepPoint(cornerIndex)
 		}
+		keepPoint(index)
 	}
 	return observations
 }
 
-// isSpike reports whether the inner point at index is one stray fix: the track leaps to it and straight back.
-func isSpike(points []track.Point, distancesM []float64, index int, model model) bool {
-	leapM := min(distancesM[index]-distancesM[index-1], distancesM[index+1]-distancesM[index])
-	if leapM < model.radiusM || model.noiseM == minNoiseM {
+func (m model) hasMoved(points []track.Point, distancesM []float64, fromIndex, toIndex int) bool {
+	alongTrackM := distancesM[toIndex] - distancesM[fromIndex]
+	if alongTrackM < m.spacingM {
 		return false
 	}
-	return leapM > model.outageStepM/2 && track.MeasureDistanceM(points[index-1], points[index+1]) < model.radiusM
+	chordM := measureChordM(points[fromIndex], points[toIndex])
+	return chordM >= m.radiusM || chordM >= m.spacingM && alongTrackM <= chordM*stopSinuosity
+}
+
+// findCorner returns the point between two indexes whose omission would shorten the track most.
+func (m model) findCorner(points []track.Point, distancesM []float64, fromIndex, toIndex int) (int, bool) {
+	cornerIndex, longestM := 0, measureChordM(points[fromIndex], points[toIndex])+m.noiseM*cornerPerNoise
+	for index := fromIndex + 1; index < toIndex && distancesM[toIndex]-distancesM[fromIndex] > longestM; index++ {
+		viaM := measureChordM(points[fromIndex], points[index]) + measureChordM(points[index], points[toIndex])
+		if viaM > longestM && !m.isSpike(points, distancesM, index) {
+			cornerIndex, longestM = index, viaM
+		}
+	}
+	return cornerIndex, cornerIndex > 0
+}
+
+// isSpike reports whether the inner point at index is one stray fix: the track leaps to it and straight back.
+func (m model) isSpike(points []track.Point, distancesM []float64, index int) bool {
+	leapM := min(distancesM[index]-distancesM[index-1], distancesM[index+1]-distancesM[index])
+	// A planner's U-turn returns to the very same point, which a receiver never does.
+	return leapM > m.spikeStepM && m.noiseM > minNoiseM && points[index-1] != points[index+1] &&
+		measureChordM(points[index-1], points[index+1]) < m.radiusM
+}
+
+func measureChordM(from, to track.Point) float64 {
+	return roadgraph.MeasureDisplacement(from, to).LengthM()
 }

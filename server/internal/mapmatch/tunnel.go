@@ -24,7 +24,7 @@ func findGapTunnel(graph *roadgraph.Graph, before, after Piece, gapM float64) (r
 			return nil, false
 		}
 	}
-	path, _ := graph.FindPath(from, to, getSearchCost, gapM*maxTunnelSinuosity)
+	path, _ := graph.FindPath(from, to, func(roadgraph.Arc) float64 { return 1 }, gapM*maxTunnelSinuosity)
 	firstIndex := slices.IndexFunc(path, isTunnelSpan)
 	if firstIndex < 0 {
 		return nil, false

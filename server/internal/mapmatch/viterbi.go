@@ -6,50 +6,22 @@ import (
 	"slices"
 
 	"voral/server/internal/roadgraph"
-	"voral/server/internal/track"
 )
 
 const (
-	beamWidth           = 16.0
-	tunnelBeamWidth     = 60.0
-	besideTunnelRadiusM = 200.0
+	// A state is dropped when it costs this much more than the cheapest one.
+	beamWidth = 16.0
+	// A line beside a tunnel may follow a road on the surface for a while, so a tunnel state is kept for longer.
+	tunnelBeamWidth = 80.0
 )
-
-// state is a hypothesis about where the rider was at one observation, with the cheapest way to have got there.
-type state struct {
-	// Projection has no edge in the off-network state.
-	roadgraph.Projection
-	// arrival is the last arc ridden.
-	arrival roadgraph.Arc
-	cost    float64
-	// parentIndex is the index of the previous observation's state in decoder.states.
-	parentIndex int32
-	// isConnected is true when a road leads here from the parent.
-	isConnected bool
-	// isBesideTunnel is true on a tunnel beyond the model's radius. Nobody surveys a tunnel by satellite, so a line
-	// may be drawn well beside it.
-	isBesideTunnel bool
-}
-
-// getNetworkChangeCost returns the cost of joining or leaving the network at the state.
-func (s *state) getNetworkChangeCost() float64 {
-	switch {
-	case s.Edge == nil:
-		return 0
-	case s.isBesideTunnel:
-		return math.Inf(1)
-	case s.Edge.Road.IsTunnel:
-		return tunnelWallCost
-	default:
-		return networkChangeCost
-	}
-}
 
 // decoder runs the Viterbi algorithm. It reuses its buffers from one segment to the next.
 type decoder struct {
 	graph  *roadgraph.Graph
 	model  model
 	search *roadgraph.Search
+	// step is the step being decoded, from which search takes its costs.
+	step step
 	// states holds the surviving states of each observation in turn, each group ordered by cost.
 	states      []state
 	candidates  []state
@@ -58,7 +30,10 @@ type decoder struct {
 }
 
 func newDecoder(graph *roadgraph.Graph, model model) *decoder {
-	return &decoder{graph: graph, model: model, search: roadgraph.NewSearch(graph, getSearchCost)}
+	decoder := &decoder{graph: graph, model: model}
+	decoder.search = roadgraph.NewSearch(graph, decoder.step.getSearchCost)
+	decoder.search.GetTurnCost = decoder.step.getSearchTurnCost
+	return decoder
 }
 
 // decodePieces returns the pieces of the most likely sequence of states.
@@ -66,57 +41,28 @@ func (d *decoder) decodePieces(observations []observation) []Piece {
 	d.states = d.states[:0]
 	d.findCandidates(observations[0].point, nil)
 	for index := range d.candidates {
-		d.candidates[index].cost = getEndCost(&d.candidates[index])
+		d.candidates[index].cost = d.candidates[index].getEndCost()
 	}
 	d.keepSurvivors(1)
 	firstIndex := 0
 	for index := 1; index < len(observations); index++ {
-		step := d.model.describeStep(observations, index)
-		d.findCandidates(observations[index].point, d.states[firstIndex:])
-		d.relaxJumps(firstIndex, step)
+		d.step = d.model.describeStep(observations, index)
+		d.findCandidates(d.step.end, d.states[firstIndex:])
+		d.relaxJumps(firstIndex)
 		for sourceIndex := firstIndex; sourceIndex < len(d.states); sourceIndex++ {
-			d.relaxPaths(sourceIndex, observations[index].point, step)
+			d.relaxPaths(sourceIndex)
 		}
 		firstIndex = len(d.states)
-		d.keepSurvivors(step.distanceWeight)
+		d.keepSurvivors(d.step.distanceWeight)
 	}
-	return d.tracePieces(observations, d.findCheapestState(firstIndex, getEndCost))
-}
-
-// getEndCost returns the cost of starting or finishing a segment at a state.
-func getEndCost(end *state) float64 {
-	return max(end.getNetworkChangeCost()-networkChangeCost, 0) / 4
-}
-
-// findCandidates fills d.candidates with the states of point, at infinite cost. The off-network state is the first.
-func (d *decoder) findCandidates(point track.Point, sources []state) {
-	d.projections = d.graph.AppendNearby(d.projections[:0], point, d.model.radiusM, nil)
-	nearCount := len(d.projections)
-	if nearCount == 0 || slices.ContainsFunc(sources, func(source state) bool { return source.Edge != nil && source.Edge.Road.IsTunnel }) {
-		d.projections = d.graph.AppendNearby(d.projections, point, besideTunnelRadiusM, isTunnelRoad)
-	}
-	d.candidates = append(d.candidates[:0], state{cost: math.Inf(1)})
-	for index, projection := range d.projections {
-		isBesideTunnel := index >= nearCount
-		if isBesideTunnel && projection.DistanceM <= d.model.radiusM || d.hasCandidateAtJunction(projection) {
-			continue
-		}
-		d.candidates = append(d.candidates, state{Projection: projection, cost: math.Inf(1), isBesideTunnel: isBesideTunnel})
-	}
-}
-
-// hasCandidateAtJunction reports whether projection lies on a junction that another edge already contributed.
-func (d *decoder) hasCandidateAtJunction(projection roadgraph.Projection) bool {
-	return projection.IsAtJunction() && slices.ContainsFunc(d.candidates[1:], func(candidate state) bool {
-		return candidate.Displacement == projection.Displacement && candidate.IsAtJunction()
-	})
+	return d.tracePieces(observations, d.findCheapestState(firstIndex, (*state).getEndCost))
 }
 
 // relaxJumps gives each candidate the cost of reaching it off the network.
-func (d *decoder) relaxJumps(firstIndex int, step step) {
+func (d *decoder) relaxJumps(firstIndex int) {
 	sourceIndex := d.findCheapestState(firstIndex, (*state).getNetworkChangeCost)
 	source := &d.states[sourceIndex]
-	cost := source.cost + source.getNetworkChangeCost() + step.lengthM*offNetworkCostPerM
+	cost := source.cost + source.getNetworkChangeCost() + d.step.lengthM*offNetworkCostPerM
 	for index := range d.candidates {
 		target := &d.candidates[index]
 		target.cost, target.parentIndex = cost+target.getNetworkChangeCost(), int32(sourceIndex)
@@ -124,62 +70,59 @@ func (d *decoder) relaxJumps(firstIndex int, step step) {
 }
 
 // relaxPaths lowers the cost of each candidate that is cheaper to reach by road from the state at sourceIndex.
-func (d *decoder) relaxPaths(sourceIndex int, point track.Point, step step) {
+func (d *decoder) relaxPaths(sourceIndex int) {
 	source := &d.states[sourceIndex]
-	if source.Edge == nil || step.lengthM > roadgraph.MaxStepM {
+	if source.isOffNetwork() || d.step.lengthM > roadgraph.MaxStepM {
 		return
 	}
-	isSearching := false
+	d.search.Start(source.Location, d.step.end, d.model.radiusM)
 	for index := 1; index < len(d.candidates); index++ {
-		target := &d.candidates[index]
-		if source.cost >= target.cost {
-			continue
-		}
-		drift := target.Displacement.Subtract(source.Displacement)
-		cost, chordM := source.cost, step.lengthM
-		if source.isBesideTunnel || target.isBesideTunnel {
-			cost += step.lengthM * besideTunnelCostPerM
-		} else {
-			cost += d.model.calculateErrorCost(drift.Dot(drift) * step.driftWeight)
-			chordM = step.movement.Add(drift).LengthM()
-		}
-		if cost >= target.cost {
-			continue
-		}
-		if !isSearching {
-			d.search.Start(source.Location, point, d.model.radiusM)
-			isSearching = true
-		}
-		var isFound bool
-		if d.path, isFound = d.search.AppendPath(d.path[:0], target.Location, step.maxPathM); !isFound {
-			continue
-		}
-		if cost += step.calculatePathCost(source.arrival, d.path, chordM); cost < target.cost {
-			target.cost, target.parentIndex, target.isConnected, target.arrival = cost, int32(sourceIndex), true, source.arrival
-			if len(d.path) > 0 {
-				target.arrival = d.path[len(d.path)-1].Arc()
-			}
+		if target := &d.candidates[index]; source.cost < target.cost && d.relaxPath(source, target) {
+			target.parentIndex, target.isConnected = int32(sourceIndex), true
 		}
 	}
 }
 
-// keepSurvivors adds the cost of each candidate's distance from the track, and keeps those within the beam.
+// relaxPath sets the cost and arrival of target to those via source, if that is cheaper, and reports whether it is.
+func (d *decoder) relaxPath(source, target *state) bool {
+	cost, chordM := source.cost, d.step.lengthM
+	if source.isBesideTunnel || target.isBesideTunnel {
+		cost += chordM * besideTunnelCostPerM
+	} else {
+		drift := target.Displacement.Subtract(source.Displacement)
+		cost += d.model.calculateErrorCost(drift.Dot(drift) * d.step.driftWeight)
+		chordM = d.step.movement.Add(drift).LengthM()
+	}
+	if cost >= target.cost {
+		return false
+	}
+	breakEvenM := chordM + (target.cost-cost)*d.step.detourM
+	var isFound bool
+	if d.path, isFound = d.search.AppendPath(d.path[:0], target.Location, min(breakEvenM, d.step.maxSearchCost)); !isFound {
+		return false
+	}
+	if cost += d.step.calculatePathCost(source.arrival, d.path, chordM); cost >= target.cost {
+		return false
+	}
+	target.cost, target.arrival = cost, source.arrival
+	if len(d.path) > 0 {
+		target.arrival = d.path[len(d.path)-1].Arc()
+	}
+	return true
+}
+
+// keepSurvivors adds the emission cost to each candidate, and appends those within the beam to d.states.
 func (d *decoder) keepSurvivors(distanceWeight float64) {
 	leastCost := math.Inf(1)
 	for index := range d.candidates {
 		candidate := &d.candidates[index]
-		switch {
-		case candidate.Edge == nil:
-			candidate.cost += offNetworkPointCost + distanceWeight*d.model.calculateErrorCost(d.model.radiusM*d.model.radiusM)
-		case !candidate.isBesideTunnel:
-			candidate.cost += distanceWeight * d.model.calculateErrorCost(candidate.DistanceM*candidate.DistanceM)
-		}
+		candidate.cost += d.model.calculateEmissionCost(candidate, distanceWeight)
 		leastCost = min(leastCost, candidate.cost)
 	}
 	firstIndex := len(d.states)
 	for _, candidate := range d.candidates {
 		excess := candidate.cost - leastCost
-		if candidate.Edge == nil || excess < beamWidth || candidate.isConnected && candidate.Edge.Road.IsTunnel && excess < tunnelBeamWidth {
+		if candidate.isOffNetwork() || excess < beamWidth || candidate.isInTunnel() && candidate.isConnected && excess < tunnelBeamWidth {
 			d.states = append(d.states, candidate)
 		}
 	}
@@ -210,13 +153,15 @@ func (d *decoder) tracePieces(observations []observation, lastIndex int) []Piece
 		endDistanceM, isConnected := observations[index].distanceM, sequence[index].isConnected
 		d.path = d.path[:0]
 		if isConnected {
-			d.search.Start(sequence[index-1].Location, observations[index].point, d.model.radiusM)
-			d.path, _ = d.search.AppendPath(d.path, sequence[index].Location, math.Inf(1))
+			d.step = d.model.describeStep(observations, index)
+			d.search.Start(sequence[index-1].Location, d.step.end, d.model.radiusM)
+			d.path, isConnected = d.search.AppendPath(d.path, sequence[index].Location, d.step.maxSearchCost)
 		}
 		switch {
 		case len(d.path) > 0:
 			pieces = appendPieces(pieces, d.path, startDistanceM, endDistanceM)
 		case len(pieces) > 0 && (isConnected || !pieces[len(pieces)-1].IsMatched()):
+			// The rider stood still, or is still off the network.
 			pieces[len(pieces)-1].EndDistanceM = endDistanceM
 		case endDistanceM > startDistanceM:
 			pieces = append(pieces, Piece{StartDistanceM: startDistanceM, EndDistanceM: endDistanceM})

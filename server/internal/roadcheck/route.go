@@ -80,6 +80,11 @@ func (r matchedRoute) buildHazard(hazardType hazard.Type, part hazard.Stretch) h
 	}
 }
 
+// findPiece returns the last piece that starts before axisM, or the first piece.
+func (r matchedRoute) findPiece(axisM float64) routePiece {
+	return r.pieces[sort.Search(len(r.pieces)-1, func(index int) bool { return r.pieces[index].endM >= axisM })]
+}
+
 // locateExtent converts an interval of the axis to a stretch of the track.
 func (r matchedRoute) locateExtent(startM, endM float64) hazard.Extent {
 	lastIndex := sort.Search(len(r.pieces)-1, func(index int) bool { return r.pieces[index].endM >= endM })

@@ -15,7 +15,7 @@ const (
 
 func findTunnels(route matchedRoute) []hazard.Hazard {
 	var hazards []hazard.Hazard
-	for _, run := range hazard.MergeStretches(route.listStretches(classifyTunnel), tunnelMergeGapM) {
+	for _, run := range listTunnelPasses(route) {
 		for index := range run {
 			run[index].Severity = rateTunnel(run[index].Cause, run.EndM()-run.StartM())
 		}
@@ -24,6 +24,24 @@ func findTunnels(route matchedRoute) []hazard.Hazard {
 		}
 	}
 	return hazards
+}
+
+// listTunnelPasses merges neighbouring tunnels, but starts a new run where the rider comes out and goes back in.
+func listTunnelPasses(route matchedRoute) []hazard.Run {
+	var passes []hazard.Run
+	for _, run := range hazard.MergeStretches(route.listStretches(classifyTunnel), tunnelMergeGapM) {
+		firstIndex, isRidden := 0, map[int64]bool{}
+		for index, stretch := range run {
+			wayID := route.findPiece(stretch.EndM).Edge.Road.WayID
+			if isRidden[wayID] && stretch.StartM > run[index-1].EndM {
+				passes, firstIndex = append(passes, run[firstIndex:index]), index
+				clear(isRidden)
+			}
+			isRidden[wayID] = true
+		}
+		passes = append(passes, run[firstIndex:])
+	}
+	return passes
 }
 
 // classifyTunnel leaves the severity unset, because it depends on the length of the whole run.

@@ -21,6 +21,10 @@ func (g *Graph) FindPath(from, to Location, getCost CostFunc, maxCost float64) (
 // Search is an A* search from one origin to any number of targets near one goal. It resumes for each target, and
 // reuses its memory from one origin to the next. It is not safe for concurrent use.
 type Search struct {
+	// GetTurnCost, when set, gives the cost of passing from one arc to the next. It must not be negative. The search
+	// keeps one arrival per junction, so with turn costs the path is not always the cheapest.
+	GetTurnCost func(from, to Arc) float64
+
 	graph       *Graph
 	getCost     CostFunc
 	origin      Location
@@ -75,7 +79,7 @@ func (s *Search) AppendPath(path Path, target Location, maxCost float64) (Path, 
 	entries := [...]Arc{{target.Edge, false}, {target.Edge, true}}
 	for _, entry := range entries {
 		if index, isReached := s.labelIndexByJunction[entry.StartVertex()]; isReached {
-			considerArrival(index, s.labels[index].cost, entry.ToSpan().FromM)
+			considerArrival(index, s.measureDepartureCost(s.labels[index], entry), entry.ToSpan().FromM)
 		}
 	}
 	for len(s.queue) > 0 && s.queue[0].estimatedCost < bestCost {
@@ -87,11 +91,14 @@ func (s *Search) AppendPath(path Path, target Location, maxCost float64) (Path, 
 		junction := settled.arc.EndVertex()
 		for _, entry := range entries {
 			if entry.StartVertex() == junction {
-				considerArrival(index, settled.cost, entry.ToSpan().FromM)
+				considerArrival(index, s.measureDepartureCost(settled, entry), entry.ToSpan().FromM)
 			}
 		}
 		for _, arc := range s.graph.ListArcs(junction) {
-			s.addLabel(label{arc: arc, cost: settled.cost + arc.Edge.LengthM*s.getCost(arc), parentIndex: index})
+			if arc.Edge.ID != settled.arc.Edge.ID {
+				cost := s.measureDepartureCost(settled, arc) + arc.Edge.LengthM*s.getCost(arc)
+				s.addLabel(label{arc: arc, cost: cost, parentIndex: index})
+			}
 		}
 	}
 	if lastSpan.Edge == nil {
@@ -139,6 +146,13 @@ func (s *Search) appendSpans(path Path, labelIndex int32, lastSpan Span) Path {
 
 func (s *Search) cutAtOrigin(arc Arc) Span {
 	return Span{arc.Edge, s.origin.OffsetM, arc.ToSpan().ToM}
+}
+
+func (s *Search) measureDepartureCost(arrival label, departure Arc) float64 {
+	if s.GetTurnCost == nil {
+		return arrival.cost
+	}
+	return arrival.cost + s.GetTurnCost(arrival.arc, departure)
 }
 
 func (s *Search) measureCost(span Span) float64 {

@@ -1,0 +1,170 @@
+package mapmatch
+
+import (
+	"math"
+
+	"voral/server/internal/roadgraph"
+	"voral/server/internal/track"
+)
+
+const (
+	// A receiver's error drifts: its autocorrelation falls to 1/e over this distance.
+	errorCorrelationM = 70.0
+
+	// A path costs 1 for each baseDetourM, plus detourPerStep of the step, by which it exceeds the chord.
+	baseDetourM   = 2.0
+	detourPerStep = 0.3
+	// The search for a path ends at this many times the step.
+	maxSearchCostPerStep = 4.0
+	// In the search, a cost of 1 is worth at most this length, so that a long step still finds its direct path.
+	maxPreferenceM = 20.0
+
+	// A longer step says too little about the road taken, unless it spans a tunnel or a road runs straight along it.
+	maxBlindStepM     = 1_000.0
+	maxBlindSinuosity = 1.01
+	// An outage outside a tunnel may be a straight line that the rider drew across open country. That is less likely
+	// when both its ends lie on the same road.
+	maxOutageSinuosity   = 1.25
+	maxSameRoadSinuosity = 2.0
+	openAirOutageCost    = 4.0
+
+	uTurnCost         = 6.0
+	observedUTurnCost = 2.0
+	wrongWayEntryCost = 3.0
+	pathChangeCost    = 1.5
+	classChangeCost   = 0.7
+
+	// Where the track cannot tell two ways apart, these decide for the road and for the legal direction.
+	wrongWayCostPerM      = 0.06
+	minorWrongWayCostPerM = 0.015
+	pathCostPerM          = 0.001
+	footwayCostPerM       = 0.02
+	stepsCostPerM         = 0.04
+)
+
+// step holds what the transitions between two consecutive observations have in common.
+type step struct {
+	end     track.Point
+	lengthM float64
+	// movement leads from the first observation to the second.
+	movement roadgraph.Vector
+	// distanceWeight and driftWeight divide the evidence between an error's size and its change, as a first-order
+	// autoregressive error implies. Ten close fixes on one side of a road thus count for little more than one.
+	distanceWeight float64
+	driftWeight    float64
+	// detourM is the excess length that costs 1.
+	detourM       float64
+	maxSearchCost float64
+	uTurnCost     float64
+	isOutage      bool
+}
+
+// describeStep describes the step that ends at observations[index].
+func (m model) describeStep(observations []observation, index int) step {
+	previous, current, next := observations[index-1], observations[index], observations[min(index+1, len(observations)-1)]
+	lengthM := current.movement.LengthM()
+	// The chord across a hairpin is much shorter than the road, so the neighbouring steps also set the scale.
+	neighbourM := max(previous.movement.LengthM(), next.movement.LengthM())
+	scaleM := max(lengthM, min(neighbourM, m.outageStepM, maxBlindStepM))
+	correlation := math.Exp(-max(lengthM, m.spacingM) / errorCorrelationM)
+	described := step{
+		end:            current.point,
+		lengthM:        lengthM,
+		movement:       current.movement,
+		distanceWeight: (1 - correlation) / (1 + correlation),
+		driftWeight:    correlation / (1 - correlation*correlation),
+		detourM:        baseDetourM + scaleM*detourPerStep,
+		maxSearchCost:  scaleM*maxSearchCostPerStep + m.radiusM,
+		uTurnCost:      uTurnCost,
+		isOutage:       lengthM > m.outageStepM,
+	}
+	if current.movement.Dot(previous.movement) < 0 || current.movement.Dot(next.movement) < 0 {
+		described.uTurnCost = observedUTurnCost
+	}
+	return described
+}
+
+// calculatePathCost returns the cost of riding path after arrival, where chordM is the length that the step explains.
+func (s *step) calculatePathCost(arrival roadgraph.Arc, path roadgraph.Path, chordM float64) float64 {
+	lengthM, tunnelM := path.LengthM(), measureTunnelLengthM(path)
+	if !s.admitsPath(path, lengthM, tunnelM, chordM) {
+		return math.Inf(1)
+	}
+	cost := math.Abs(lengthM-chordM) / s.detourM
+	if s.isOutage && tunnelM == 0 {
+		cost += openAirOutageCost
+	}
+	for _, span := range path {
+		arc := span.Arc()
+		cost += span.LengthM()*getRidingCostPerM(arc) + s.calculateTurnCost(arrival, arc)
+		arrival = arc
+	}
+	return cost
+}
+
+func (s *step) admitsPath(path roadgraph.Path, lengthM, tunnelM, chordM float64) bool {
+	switch {
+	case tunnelM > lengthM/2 && lengthM-tunnelM <= maxBlindStepM:
+		return true
+	case s.lengthM > maxBlindStepM:
+		return lengthM <= chordM*maxBlindSinuosity
+	case !s.isOutage || lengthM <= chordM*maxOutageSinuosity:
+		return true
+	default:
+		return lengthM <= chordM*maxSameRoadSinuosity && isSameRoad(path[0].Edge.Road, path[len(path)-1].Edge.Road)
+	}
+}
+
+func isSameRoad(a, b *roadgraph.Road) bool {
+	return a.WayID == b.WayID || a.Ref != "" && a.Ref == b.Ref
+}
+
+func (s *step) calculateTurnCost(from, to roadgraph.Arc) float64 {
+	switch {
+	case from.Edge == nil || from == to:
+		return 0
+	case isUTurn(from, to):
+		return s.uTurnCost
+	case to.Lane().IsWrongWay && !from.Lane().IsWrongWay:
+		return wrongWayEntryCost
+	case from.Edge.Road.Class.IsPath() != to.Edge.Road.Class.IsPath():
+		return pathChangeCost
+	case from.Edge.Road.Class != to.Edge.Road.Class:
+		return classChangeCost
+	default:
+		return 0
+	}
+}
+
+// getSearchCost expresses the riding costs as length, so that the search finds the path that calculatePathCost prefers.
+func (s *step) getSearchCost(arc roadgraph.Arc) float64 {
+	return 1 + getRidingCostPerM(arc)*min(s.detourM, maxPreferenceM)
+}
+
+func (s *step) getSearchTurnCost(from, to roadgraph.Arc) float64 {
+	return s.calculateTurnCost(from, to) * min(s.detourM, maxPreferenceM)
+}
+
+func isUTurn(from, to roadgraph.Arc) bool {
+	return from.Edge.ID == to.Edge.ID && from.IsReversed != to.IsReversed
+}
+
+func getRidingCostPerM(arc roadgraph.Arc) float64 {
+	var costPerM float64
+	switch arc.Edge.Road.Class {
+	case roadgraph.ClassCycleway, roadgraph.ClassPath:
+		costPerM = pathCostPerM
+	case roadgraph.ClassFootway:
+		costPerM = footwayCostPerM
+	case roadgraph.ClassSteps:
+		costPerM = stepsCostPerM
+	}
+	switch {
+	case !arc.Lane().IsWrongWay:
+		return costPerM
+	case arc.Edge.Road.Class >= roadgraph.ClassLocal:
+		return costPerM + minorWrongWayCostPerM
+	default:
+		return wrongWayCostPerM
+	}
+}
