@@ -1,0 +1,111 @@
+import { useImperativeHandle, useMemo, useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectDetailWindow } from '../../geometry/detailWindow';
+import type { DetailWindow } from '../../geometry/simplify';
+import { listHazardStretches, type ColoredStretch } from '../../geometry/stretches';
+import { getTrack, type Track } from '../../geometry/track';
+import type { Hazard, Route } from '../../lib/api.gen';
+import type { MapCamera, MapViewport, MapViewProps } from '../../services';
+import { getHazards } from '../hazards/hazardGroups';
+import { useHazardLineColors } from '../hazards/useHazardLineColors';
+import { BaseMap } from './BaseMap';
+import { useHazardMarkers, useTrackEndMarkers } from './useRouteMarkers';
+import { useTrackPolylines } from './useTrackPolylines';
+
+const ROUTE_PADDING = 28;
+
+export interface RouteMapHandle {
+  /** Draws for `viewport`. A map that follows a marker does not report its own. */
+  setViewport(viewport: MapViewport): void;
+}
+
+interface RouteMapProps extends Partial<Omit<MapViewProps, 'isDark'>> {
+  route: Pick<Route, 'name' | 'polylines' | 'stepLengthsDm' | 'analysis'>;
+  /** The hazards that get a pin. Defaults to those of the route's analysis. */
+  hazards?: readonly Hazard[];
+  /** Colours the track instead of the hazards. */
+  stretches?: readonly ColoredStretch[];
+  selectedHazardId?: string;
+  onHazardPress?: (hazard: Hazard) => void;
+  ref?: Ref<RouteMapHandle>;
+}
+
+export function createRouteCamera({ bounds }: Track): MapCamera {
+  return { bounds, padding: ROUTE_PADDING };
+}
+
+/** A route's track, ends and hazard pins, with `polylines` and `markers` added to them. */
+export function RouteMap({
+  route,
+  hazards = getHazards(route),
+  stretches,
+  selectedHazardId,
+  onHazardPress,
+  camera = createRouteCamera(getTrack(route)),
+  polylines,
+  markers = [],
+  onCameraSettle,
+  ref,
+  ...mapProps
+}: RouteMapProps) {
+  const { t } = useTranslation('route');
+  const track = getTrack(route);
+  const [zoom, setZoom] = useState<number | null>(null);
+  const [detailWindow, setDetailWindow] = useState<DetailWindow | null>(null);
+  const [shownCamera, overrideCamera] = useCameraOverride(camera);
+
+  function setViewport(viewport: MapViewport) {
+    setZoom(Math.round(viewport.zoom));
+    setDetailWindow(currentWindow => selectDetailWindow(track, viewport, currentWindow));
+  }
+  useImperativeHandle(ref, () => ({ setViewport }));
+
+  const lineColors = useHazardLineColors();
+  const coloredStretches = useMemo(
+    () => stretches ?? listHazardStretches(hazards, lineColors),
+    [stretches, hazards, lineColors],
+  );
+  const trackPolylines = useTrackPolylines(track, route.analysis, coloredStretches, detailWindow);
+  const allPolylines = useMemo(
+    () => [...trackPolylines, ...(polylines ?? [])],
+    [trackPolylines, polylines],
+  );
+  const endMarkers = useTrackEndMarkers(track);
+  const hazardMarkers = useHazardMarkers(hazards, {
+    zoom,
+    selectedHazardId,
+    onHazardPress,
+    onGroupPress: overrideCamera,
+  });
+
+  return (
+    <BaseMap
+      accessibilityLabel={t('map.label', { name: route.name })}
+      camera={shownCamera}
+      polylines={allPolylines}
+      markers={[...endMarkers, ...hazardMarkers, ...markers]}
+      onCameraSettle={(viewport, details) => {
+        setViewport(viewport);
+        onCameraSettle?.(viewport, details);
+      }}
+      {...mapProps}
+    />
+  );
+}
+
+/** Returns `camera`, or the last override that was set since `camera` changed. */
+function useCameraOverride(camera: MapCamera) {
+  const cameraKey = JSON.stringify(camera);
+  const [override, setOverride] = useState<{ cameraKey: string; camera: MapCamera } | null>(null);
+  if (override && override.cameraKey !== cameraKey) {
+    setOverride(null);
+  }
+
+  function overrideCamera(nextCamera: MapCamera) {
+    const revision = (override?.camera.revision ?? 0) + 1;
+    setOverride({ cameraKey, camera: { ...nextCamera, revision } });
+  }
+
+  return [override?.camera ?? camera, overrideCamera] as const;
+}

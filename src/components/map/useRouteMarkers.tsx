@@ -1,0 +1,90 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getCoordinateAt, getVertex, measureDistance, type Track } from '../../geometry/track';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { Hazard } from '../../lib/api.gen';
+import type { MapCamera, MapMarker } from '../../services';
+import { calculateBounds } from '../../utils/polyline';
+import { getNextHazard } from '../hazards/hazardGroups';
+import { HazardPin } from '../hazards/HazardPin';
+import { TrackEndDot } from './markerViews';
+import { createPinIndex } from './pinGroups';
+import { MARKER_Z_INDEXES } from './zIndexes';
+
+const MAP_PIN_SIZE = 30;
+/** A route that ends this near its start is a loop, and one marker stands for both ends. */
+const LOOP_RADIUS_M = 100;
+
+export function useTrackEndMarkers(track: Track): MapMarker[] {
+  const { t } = useTranslation('route');
+  const start = getVertex(track, 0);
+  const finish = getCoordinateAt(track, track.lengthM);
+  const ends =
+    measureDistance(start, finish) <= LOOP_RADIUS_M
+      ? ([{ id: 'startAndFinish', icon: 'play', coordinate: start }] as const)
+      : ([
+          { id: 'finish', icon: 'flag-checkered', coordinate: finish },
+          { id: 'start', icon: 'play', coordinate: start },
+        ] as const);
+  return ends.map(({ id, icon, coordinate }) => ({
+    id,
+    coordinate,
+    content: <TrackEndDot icon={icon} />,
+    contentKey: icon,
+    zIndex: MARKER_Z_INDEXES.trackEnd,
+    accessibilityLabel: t(`map.${id}`),
+  }));
+}
+
+interface HazardMarkerOptions {
+  /** An integer; null until the map has reported its viewport. */
+  zoom: number | null;
+  selectedHazardId?: string;
+  onHazardPress?: (hazard: Hazard) => void;
+  /** Called with a camera that separates the pins of a pressed group. */
+  onGroupPress: (camera: MapCamera) => void;
+}
+
+/** Without a zoom, only the hazards at one location share a pin. */
+export function useHazardMarkers(
+  routeHazards: readonly Hazard[],
+  { zoom, selectedHazardId, onHazardPress, onGroupPress }: HazardMarkerOptions,
+): MapMarker[] {
+  const { t } = useTranslation(['route', 'score']);
+  const { formatPosition } = useFormatter();
+  const listPins = useMemo(() => createPinIndex(routeHazards), [routeHazards]);
+  const pins = useMemo(() => listPins(zoom ?? Infinity), [listPins, zoom]);
+
+  return pins.map(({ hazards, separationZoom }) => {
+    const selectedHazard = hazards.find(({ id }) => id === selectedHazardId);
+    const hazard = selectedHazard ?? hazards[0]!;
+    const name = `${t(`score:hazardType.${hazard.type}`)}, ${formatPosition(hazard.startDistanceM)}`;
+
+    function handlePress() {
+      if (separationZoom === null) {
+        onHazardPress?.(getNextHazard(hazards, selectedHazardId));
+        return;
+      }
+      const { west, south, east, north } = calculateBounds(hazards);
+      const center = { lat: (south + north) / 2, lon: (west + east) / 2 };
+      onGroupPress({ center, zoom: separationZoom + 1 });
+    }
+
+    return {
+      id: hazard.id,
+      coordinate: { lat: hazard.lat, lon: hazard.lon },
+      content: (
+        <HazardPin hazards={hazards} size={MAP_PIN_SIZE} selectedHazardId={selectedHazardId} />
+      ),
+      contentKey: `${hazards.length}:${selectedHazard !== undefined}`,
+      zIndex: selectedHazard
+        ? MARKER_Z_INDEXES.selectedHazard
+        : MARKER_Z_INDEXES.hazard + hazard.severity,
+      accessibilityLabel:
+        hazards.length > 1 ? t('map.pinGroup', { name, count: hazards.length - 1 }) : name,
+      testID: `map-pin-${hazard.type}`,
+      onPress: handlePress,
+    };
+  });
+}
