@@ -191,7 +191,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, useStyles().background]} />;
 }
 
-function SheetHandle() {
+export function SheetHandle() {
   const styles = useStyles();
   return (
     <View style={styles.handle}>

@@ -32,7 +32,7 @@ export { ScreenHeader } from './ScreenHeader';
 export { SearchField } from './SearchField';
 export { SectionTitle } from './SectionTitle';
 export { SegmentedControl } from './SegmentedControl';
-export { Sheet, type SheetProps } from './Sheet';
+export { Sheet, SheetHandle, type SheetProps } from './Sheet';
 export { SheetHost } from './SheetHost';
 export { Skeleton, SkeletonGroup } from './Skeleton';
 export { StatFigure } from './StatFigure';
