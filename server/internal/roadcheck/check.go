@@ -21,16 +21,20 @@ type Result struct {
 	Hazards  []hazard.Hazard
 	Notices  []hazard.Notice
 	Coverage hazard.Coverage
+	// Pieces is the match that the other fields derive from.
+	Pieces []mapmatch.Piece
 }
 
 // CheckTrack matches ride to the roads of graph and finds its tunnels, dangerous roads and, for a road bike, unpaved
 // stretches.
 func CheckTrack(graph *roadgraph.Graph, ride track.Track, isRoadBike bool) Result {
-	route := newMatchedRoute(ride, mapmatch.MatchTrack(graph, ride))
+	pieces := mapmatch.MatchTrack(graph, ride)
+	route := newMatchedRoute(ride, pieces)
 	result := Result{
 		Segments: route.listSegments(),
 		Hazards:  slices.Concat(findDangerousRoads(graph, route), findTunnels(route)),
 		Notices:  findNotices(route),
+		Pieces:   pieces,
 	}
 	if isRoadBike {
 		result.Hazards = append(result.Hazards, findUnpavedStretches(route)...)

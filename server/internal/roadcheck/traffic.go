@@ -32,6 +32,14 @@ func findDangerousRoads(graph *roadgraph.Graph, route matchedRoute) []hazard.Haz
 	return hazards
 }
 
+// RateTraffic returns the severity of arc as a dangerous road, or 0 when it is none.
+func RateTraffic(arc roadgraph.Arc) hazard.Severity {
+	if stretch, applies := classifyTraffic(arc); applies {
+		return stretch.Severity
+	}
+	return 0
+}
+
 func classifyTraffic(arc roadgraph.Arc) (hazard.Stretch, bool) {
 	road, lane := arc.Edge.Road, arc.Lane()
 	hasShoulder := lane.Shoulder == roadgraph.ShoulderPresent
