@@ -15,9 +15,10 @@ const (
 	tunnelWallCost = 40.0
 	tunnelEndCost  = 5.0
 
-	// Riding off the network costs more than any road within the radius does.
-	offNetworkPointCost = 2.0
-	offNetworkCostPerM  = 0.1
+	// Riding off the network costs as much as a road at the radius whose error changes by offNetworkDriftShare of the
+	// radius at each step, plus a cost per metre above that of any way. A poor track on a real road costs less.
+	offNetworkDriftShare = 0.4
+	offNetworkCostPerM   = 0.1
 
 	// Aerial images do not show a tunnel, so a planner's line may run this far beside it.
 	besideTunnelRadiusM  = 200.0
@@ -74,14 +75,15 @@ func (s *state) getEndCost() float64 {
 }
 
 // calculateEmissionCost returns the cost of the distance between a state and its observation.
-func (m model) calculateEmissionCost(candidate *state, distanceWeight float64) float64 {
+func (m model) calculateEmissionCost(candidate *state, step *step) float64 {
 	switch {
 	case candidate.isOffNetwork():
-		return offNetworkPointCost + distanceWeight*m.calculateErrorCost(m.radiusM*m.radiusM)
+		driftM := m.radiusM * offNetworkDriftShare
+		return m.calculateErrorCost(driftM*driftM*step.driftWeight) + step.distanceWeight*m.calculateErrorCost(m.radiusM*m.radiusM)
 	case candidate.isBesideTunnel:
 		return 0
 	default:
-		return distanceWeight * m.calculateErrorCost(candidate.DistanceM*candidate.DistanceM)
+		return step.distanceWeight * m.calculateErrorCost(candidate.DistanceM*candidate.DistanceM)
 	}
 }
 

@@ -38,12 +38,12 @@ func newDecoder(graph *roadgraph.Graph, model model) *decoder {
 
 // decodePieces returns the pieces of the most likely sequence of states.
 func (d *decoder) decodePieces(observations []observation) []Piece {
-	d.states = d.states[:0]
+	d.states, d.step = d.states[:0], step{distanceWeight: 1}
 	d.findCandidates(observations[0].point, nil)
 	for index := range d.candidates {
 		d.candidates[index].cost = d.candidates[index].getEndCost()
 	}
-	d.keepSurvivors(1)
+	d.keepSurvivors()
 	firstIndex := 0
 	for index := 1; index < len(observations); index++ {
 		d.step = d.model.describeStep(observations, index)
@@ -53,7 +53,7 @@ func (d *decoder) decodePieces(observations []observation) []Piece {
 			d.relaxPaths(sourceIndex)
 		}
 		firstIndex = len(d.states)
-		d.keepSurvivors(d.step.distanceWeight)
+		d.keepSurvivors()
 	}
 	return d.tracePieces(observations, d.findCheapestState(firstIndex, (*state).getEndCost))
 }
@@ -112,11 +112,11 @@ func (d *decoder) relaxPath(source, target *state) bool {
 }
 
 // keepSurvivors adds the emission cost to each candidate, and appends those within the beam to d.states.
-func (d *decoder) keepSurvivors(distanceWeight float64) {
+func (d *decoder) keepSurvivors() {
 	leastCost := math.Inf(1)
 	for index := range d.candidates {
 		candidate := &d.candidates[index]
-		candidate.cost += d.model.calculateEmissionCost(candidate, distanceWeight)
+		candidate.cost += d.model.calculateEmissionCost(candidate, &d.step)
 		leastCost = min(leastCost, candidate.cost)
 	}
 	firstIndex := len(d.states)
