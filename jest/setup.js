@@ -1,6 +1,8 @@
 require('react-native-reanimated').setUpTests();
 require('@shopify/flash-list/jestSetup');
 
+global.WebSocket = require('./fakeWebSocket').FakeWebSocket;
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

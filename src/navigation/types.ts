@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ImportCandidate } from '../utils/importCandidate';
+
 /** What the rider was trying to use when Paywall opened. */
 export type PremiumFeature = 'analyses' | 'alternatives' | 'weather' | 'export' | 'layers' | 'pace';
 
@@ -19,9 +21,9 @@ export type TabParamList = {
 export type SignedInParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   History: { routeId?: string } | undefined;
-  Import: undefined;
-  StravaImport: undefined;
-  WikilocImport: undefined;
+  Import: { candidate?: ImportCandidate; listId?: string } | undefined;
+  StravaImport: { callbackUrl?: string } | undefined;
+  WikilocImport: { sharedText?: string; openedTrailId?: string } | undefined;
   AnalysisProgress: { routeId: string };
   RouteDetail: { routeId: string; analysisId?: string };
   Weather: { routeId: string; startAt?: string };

@@ -34,6 +34,8 @@ export interface WebViewProps {
   url: string;
   /** Called, instead of navigating, when the page redirects to a `voral://` URL. */
   onRedirect: (url: string) => void;
+  /** Called with the address of each page that the main frame opens. */
+  onNavigate?: (url: string) => void;
   onLoadEnd?: () => void;
   /** Called when a page cannot be loaded. */
   onError?: () => void;

@@ -3,11 +3,12 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import { DEFAULT_LANGUAGE, LANGUAGES, selectLanguage } from '../i18n/languages';
-import type { Language, Units } from '../lib/api.gen';
+import type { BikeType, Language, Units } from '../lib/api.gen';
 import type { Services } from '../services';
 import { createPersistOptions, hydrateStore } from './persistence';
 
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const satisfies Units[];
+export const BIKE_TYPES = ['road', 'gravel'] as const satisfies BikeType[];
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export type Appearance = (typeof APPEARANCES)[number];
@@ -16,6 +17,8 @@ const settingsSchema = v.object({
   language: v.picklist(LANGUAGES),
   units: v.picklist(UNIT_SYSTEMS),
   appearance: v.picklist(APPEARANCES),
+  /** That of the last import. */
+  bikeType: v.optional(v.picklist(BIKE_TYPES), 'road'),
   /** True from a change on this phone until the server confirms it. */
   hasUnsyncedUnits: v.boolean(),
 });
@@ -26,6 +29,7 @@ const DEFAULT_SETTINGS: Settings = {
   language: DEFAULT_LANGUAGE,
   units: 'metric',
   appearance: 'system',
+  bikeType: 'road',
   hasUnsyncedUnits: false,
 };
 
@@ -52,6 +56,10 @@ export function setLanguage(language: Language) {
 
 export function setAppearance(appearance: Appearance) {
   useSettingsStore.setState({ appearance });
+}
+
+export function setBikeType(bikeType: BikeType) {
+  useSettingsStore.setState({ bikeType });
 }
 
 export function setUnits(units: Units) {

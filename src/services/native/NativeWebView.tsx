@@ -10,6 +10,7 @@ const ALLOWED_ORIGINS = ['https://*', 'http://*', `${APP_URL_PREFIX}*`];
 export function NativeWebView({
   url,
   onRedirect,
+  onNavigate,
   onLoadEnd,
   onError,
   style,
@@ -40,6 +41,7 @@ export function NativeWebView({
       incognito
       originWhitelist={ALLOWED_ORIGINS}
       onShouldStartLoadWithRequest={shouldStartLoad}
+      onNavigationStateChange={navigation => onNavigate?.(navigation.url)}
       onLoadEnd={() => onLoadEnd?.()}
       onError={handleError}
       containerStyle={style}
