@@ -29,6 +29,7 @@ export const queryKeys = {
   },
   imports: {
     preview: (filePath: string) => ['imports', 'preview', filePath] as const,
+    localName: (filePath?: string) => ['imports', 'localName', filePath] as const,
   },
   weather: {
     all: ['weather'],

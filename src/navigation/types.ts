@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { AnalysisRequest } from '../lib/api.gen';
 import type { ImportCandidate } from '../utils/importCandidate';
 
 /** What the rider was trying to use when Paywall opened. */
@@ -24,7 +25,8 @@ export type SignedInParamList = {
   Import: { candidate?: ImportCandidate; listId?: string } | undefined;
   StravaImport: { callbackUrl?: string } | undefined;
   WikilocImport: { sharedText?: string; openedTrailId?: string } | undefined;
-  AnalysisProgress: { routeId: string };
+  /** `request` is what Retry sends after a failure. */
+  AnalysisProgress: { routeId: string; request?: AnalysisRequest };
   RouteDetail: { routeId: string; analysisId?: string };
   Weather: { routeId: string; startAt?: string };
   RideThrough: { routeId: string; analysisId?: string };
