@@ -89,7 +89,7 @@ func (a *Analyser) checkRoads(ctx context.Context, ride track.Track, result *Res
 	if result.Profile, err = elevation.BuildProfile(ride, a.Terrain, roads.Segments); err != nil {
 		return SourceCheck{}, err
 	}
-	result.Segments, result.Coverage = roads.Segments, roads.Coverage
+	result.Segments, result.Coverage, result.pieces = roads.Segments, roads.Coverage, roads.Pieces
 	result.addFindings(roads.Hazards, slices.Concat(roads.Notices, result.Profile.SteepDescents))
 	for _, region := range regions {
 		result.CoveredRegions = append(result.CoveredRegions, region.Name)
@@ -108,14 +108,19 @@ func (a *Analyser) checkIncidents(ctx context.Context, ride track.Track, result 
 	schedule := result.BuildSchedule()
 	incidents, err := a.Incidents.CheckRide(ctx, incident.Ride{
 		Track:       ride,
-		Segments:    result.Segments,
+		Pieces:      result.pieces,
 		GetPassTime: func(distanceM float64) time.Time { return result.StartAt.Add(schedule.EstimateElapsed(distanceM)) },
 	})
 	if err != nil {
 		return SourceCheck{}, err
 	}
 	result.addFindings(incidents.Hazards, incidents.Notices)
-	return SourceCheck{Status: SourceStatus(incidents.Status), DataAt: incidents.DataAt, Attributions: incidents.Attributions}, nil
+	return SourceCheck{
+		Status:             SourceStatus(incidents.Status),
+		DataAt:             incidents.DataAt,
+		Attributions:       incidents.Attributions,
+		UncheckedDistanceM: incidents.UncheckedDistanceM,
+	}, nil
 }
 
 func (a *Analyser) checkWeather(ctx context.Context, ride track.Track, result *Result) (SourceCheck, error) {

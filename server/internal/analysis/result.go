@@ -8,6 +8,7 @@ import (
 	"voral/server/internal/account"
 	"voral/server/internal/elevation"
 	"voral/server/internal/hazard"
+	"voral/server/internal/mapmatch"
 	"voral/server/internal/pace"
 	"voral/server/internal/weather"
 )
@@ -50,6 +51,8 @@ type SourceCheck struct {
 	// DataAt is the date of the oldest data used, when known.
 	DataAt       *time.Time `json:"dataAt,omitempty"`
 	Attributions []string   `json:"attributions,omitempty"`
+	// UncheckedDistanceM is set for SourceIncidents.
+	UncheckedDistanceM float64 `json:"uncheckedDistanceM,omitempty"`
 }
 
 // Result is the analysis of one track. It is stored as JSON, so field names are a storage format.
@@ -72,6 +75,9 @@ type Result struct {
 	Checks map[Source]SourceCheck `json:"checks"`
 	// CoveredRegions names the road regions that the server had.
 	CoveredRegions []string `json:"coveredRegions"`
+
+	// pieces carries the match from the road step to the incident step.
+	pieces []mapmatch.Piece
 }
 
 // Summary is a score with everything that is shown beside it. It is stored as JSON, so field names are a storage

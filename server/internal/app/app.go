@@ -54,6 +54,7 @@ func New(options Options) (*App, error) {
 	}
 	app.addLibrary(options)
 	app.addCommunity(options)
+	app.addAlternatives(options)
 	if err := app.addStrava(options); err != nil {
 		return nil, err
 	}

@@ -14,6 +14,7 @@ import (
 
 	"voral/server/api"
 	"voral/server/internal/account"
+	"voral/server/internal/alternative"
 	"voral/server/internal/analysis"
 	"voral/server/internal/analysisjob"
 	"voral/server/internal/auth"
@@ -37,6 +38,7 @@ type Services struct {
 	Terrain      elevation.Terrain
 	Roads        *roadstore.Store
 	Incidents    *incident.Store
+	Alternatives *alternative.Service
 	Library      *library.Store
 	Analyser     *analysis.Analyser
 	AnalysisJobs *analysisjob.Service

@@ -24,14 +24,6 @@ const (
 	maxCoverageStepCount = 1000
 )
 
-// Ride is a track with its matched roads and pass times.
-type Ride struct {
-	Track    track.Track
-	Segments []hazard.RoadSegment
-	// GetPassTime returns the time at which the rider reaches distanceM.
-	GetPassTime func(distanceM float64) time.Time
-}
-
 // Status tells how much of a ride lies in the coverage of fresh feeds. Its values are the API's SourceStatus.
 type Status string
 
@@ -47,6 +39,8 @@ type Result struct {
 	Hazards []hazard.Hazard
 	Notices []hazard.Notice
 	Status  Status
+	// UncheckedDistanceM estimates the length outside the coverage of fresh feeds.
+	UncheckedDistanceM float64
 	// DataAt is the time of the oldest feed data used, or nil when no feed was used.
 	DataAt       *time.Time
 	Attributions []string
@@ -74,7 +68,7 @@ func (s *Store) CheckRide(ctx context.Context, ride Ride) (Result, error) {
 	if err != nil {
 		return Result{}, err
 	}
-	return buildResult(MatchIncidents(ride, incidents), feeds, len(points), s.now()), nil
+	return buildResult(MatchIncidents(ride, incidents), feeds, len(points), ride.Track.LengthM(), s.now()), nil
 }
 
 func listCoveragePoints(route track.Track) orb.MultiPoint {
@@ -98,7 +92,7 @@ func (s *Store) listFeedStates(ctx context.Context, points orb.MultiPoint) ([]fe
 	return feeds, nil
 }
 
-func buildResult(findings Findings, feeds []feedState, pointCount int, now time.Time) Result {
+func buildResult(findings Findings, feeds []feedState, pointCount int, lengthM float64, now time.Time) Result {
 	result := Result{Hazards: findings.Hazards, Notices: findings.Notices}
 	var coveredIndexes []int
 	for _, feed := range feeds {
@@ -116,7 +110,9 @@ func buildResult(findings Findings, feeds []feedState, pointCount int, now time.
 		}
 	}
 	slices.Sort(coveredIndexes)
-	switch len(slices.Compact(coveredIndexes)) {
+	coveredCount := len(slices.Compact(coveredIndexes))
+	result.UncheckedDistanceM = lengthM * float64(pointCount-coveredCount) / float64(pointCount)
+	switch coveredCount {
 	case 0:
 		result.Status = StatusUnchecked
 	case pointCount:

@@ -1,8 +1,11 @@
 package incident
 
 import (
+	"os"
+	"path/filepath"
 	"testing"
 
+	"github.com/caarlos0/env/v11"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
@@ -21,6 +24,19 @@ func TestCoverageReadsEachGeoJSONForm(t *testing.T) {
 		require.NoError(t, actual.UnmarshalText([]byte(text)))
 
 		assert.Equal(t, Coverage{{{{1, 41}, {2, 41}, {2, 42}, {1, 41}}}}, actual)
+	}
+}
+
+func TestFeedReadsCoverageFromFileWhenPathIsSet(t *testing.T) {
+	coveragePath := filepath.Join(t.TempDir(), "coverage.geojson")
+	require.NoError(t, os.WriteFile(coveragePath, []byte(`{"type":"Polygon","coordinates":[[[1,41],[2,41],[2,42],[1,41]]]}`), 0o600))
+	for path, expectedPolygonCount := range map[string]int{coveragePath: 1, "": 0} {
+		variables := map[string]string{"NAME": "north", "FORMAT": "sct-gml", "URL": "https://feeds.example", "ATTRIBUTION": "SCT", "COVERAGE_PATH": path}
+
+		actual, err := env.ParseAsWithOptions[Feed](env.Options{Environment: variables})
+
+		require.NoError(t, err)
+		assert.Len(t, actual.Coverage, expectedPolygonCount)
 	}
 }
 

@@ -100,11 +100,6 @@ func (i Incident) Validate(now time.Time) error {
 	}
 }
 
-// isValidDuring reports whether the incident is valid at any time from start to end.
-func (i Incident) isValidDuring(start, end time.Time) bool {
-	return !i.hasEnded(start) && (i.StartsAt == nil || !i.StartsAt.After(end))
-}
-
 func (i Incident) hasEnded(at time.Time) bool {
 	return i.EndsAt != nil && !i.EndsAt.After(at)
 }
@@ -127,5 +122,5 @@ func listRoadKeys(osmRef string) []string {
 }
 
 func hasRoadRef(osmRef, ref string) bool {
-	return slices.Contains(listRoadKeys(osmRef), normalizeRoadRef(ref))
+	return osmRef != "" && slices.Contains(listRoadKeys(osmRef), normalizeRoadRef(ref))
 }

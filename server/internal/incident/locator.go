@@ -179,8 +179,7 @@ func listSideRoadIDs(graph *roadgraph.Graph, location Location) []int64 {
 	for _, point := range location.Points {
 		for _, snap := range graph.AppendNearby(nil, convertToTrackPoint(point), matchRadiusM, nil) {
 			road := snap.Edge.Road
-			isOneWay := road.Forward.IsWrongWay || road.Backward.IsWrongWay
-			if (isOneWay && !road.Class.IsPath() || road.Class == roadgraph.ClassService) && !hasRoadRef(road.Ref, location.RoadRef) {
+			if (isOneWayRoad(road) && !road.Class.IsPath() || road.Class == roadgraph.ClassService) && !hasRoadRef(road.Ref, location.RoadRef) {
 				wayIDs = append(wayIDs, road.WayID)
 			}
 		}

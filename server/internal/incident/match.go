@@ -30,16 +30,19 @@ type Findings struct {
 
 // MatchIncidents returns the incidents that ride meets while they are valid.
 func MatchIncidents(ride Ride, incidents []Incident) Findings {
-	matcher := matcher{Ride: ride, spans: listSpans(ride.Track)}
+	if len(incidents) == 0 {
+		return Findings{}
+	}
+	course := newCourse(ride)
 	var findings Findings
 	var encounters []encounter
 	for index, records := range groupSharedRecords(incidents) {
 		incident := combineRecords(records)
-		met := matcher.findEncounters(incident, index)
+		met := course.findEncounters(incident, index)
 		encounters = append(encounters, met...)
 		var notices []hazard.Notice
 		if len(met) == 0 {
-			notices = ride.findNotices(incident)
+			notices = course.findNotices(incident)
 		}
 		findings.Notices = append(findings.Notices, notices...)
 		if len(met) > 0 || len(notices) > 0 {
@@ -49,20 +52,20 @@ func MatchIncidents(ride Ride, incidents []Incident) Findings {
 		}
 	}
 	for _, current := range dropRedundantEncounters(mergeEncounters(encounters)) {
-		findings.Hazards = append(findings.Hazards, ride.buildHazard(current))
+		findings.Hazards = append(findings.Hazards, course.buildHazard(current))
 	}
 	findings.Notices = compactNotices(findings.Notices)
 	return findings
 }
 
-func (m matcher) findEncounters(incident Incident, incidentIndex int) []encounter {
+func (c course) findEncounters(incident Incident, incidentIndex int) []encounter {
 	if incident.Cause == hazard.CauseAlternatingTraffic {
 		// Both directions wait, whichever lane is closed.
 		incident.IsOneWay, incident.BearingDeg = false, nil
 	}
 	var encounters []encounter
-	for _, current := range m.findPasses(incident.Location) {
-		if !incident.isValidDuring(m.GetPassTime(current.startM), m.GetPassTime(current.endM)) {
+	for _, current := range c.findPasses(incident.Location) {
+		if !c.isValidOnPass(incident, current.span) {
 			continue
 		}
 		cause := incident.Cause
@@ -127,30 +130,18 @@ func (e encounter) getType() hazard.Type {
 	return hazard.Roadworks
 }
 
-func (r Ride) buildHazard(met encounter) hazard.Hazard {
+func (c course) buildHazard(met encounter) hazard.Hazard {
 	facts := hazard.Facts{RoadRef: met.roadRef}
-	if met.isRidden {
-		segment := r.findSegment((met.startM + met.endM) / 2)
-		facts = hazard.Facts{RoadRef: cmp.Or(segment.RoadRef, met.roadRef), RoadName: segment.RoadName}
+	if road := c.findRoad((met.startM + met.endM) / 2); road != nil && met.isRidden {
+		facts = hazard.Facts{RoadRef: cmp.Or(road.Ref, met.roadRef), RoadName: road.Name}
 	}
 	return hazard.Hazard{
 		Type:       met.getType(),
 		Severity:   severityByCause[met.cause],
-		Extent:     r.buildExtent(met.span),
+		Extent:     c.buildExtent(met.span),
 		Cause:      met.cause,
 		Facts:      facts,
 		ValidUntil: met.validUntil,
-	}
-}
-
-func (r Ride) buildExtent(interval span) hazard.Extent {
-	start := r.Track.InterpolatePoint(interval.startM)
-	return hazard.Extent{
-		StartDistanceM: interval.startM,
-		EndDistanceM:   interval.endM,
-		LengthM:        interval.endM - interval.startM,
-		Lat:            start.Lat,
-		Lon:            start.Lon,
 	}
 }
 

@@ -9,21 +9,24 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"voral/server/internal/hazard"
+	"voral/server/internal/mapmatch"
+	"voral/server/internal/roadgraph"
 	"voral/server/internal/roadtest"
 	"voral/server/internal/track"
 )
 
 var at = roadtest.At
 
-// testRoad is a matched road with the points that a ride has on it.
+// testRoad is the part of a way that a ride follows. Without a wayID it is unmatched.
 type testRoad struct {
-	hazard.RoadSegment
+	wayID  int64
+	tags   string
 	points []track.Point
 }
 
 var (
-	mainRoad = testRoad{RoadSegment: hazard.RoadSegment{OSMWayID: 1, RoadRef: "N-1;E-9"}}
-	sideRoad = testRoad{RoadSegment: hazard.RoadSegment{OSMWayID: 2}}
+	mainRoad = testRoad{wayID: 1, tags: "highway=secondary ref=N-1;E-9"}
+	sideRoad = testRoad{wayID: 2, tags: "highway=residential"}
 )
 
 func (r testRoad) withPoints(points ...track.Point) testRoad {
@@ -43,11 +46,23 @@ func (r testRoad) withEastings(eastingsM ...float64) testRoad {
 func buildRide(roads ...testRoad) Ride {
 	ride := Ride{GetPassTime: func(distanceM float64) time.Time { return testNow.Add(time.Duration(distanceM/5) * time.Second) }}
 	for _, road := range roads {
-		road.StartDistanceM = ride.Track.LengthM()
+		piece := mapmatch.Piece{StartDistanceM: ride.Track.LengthM()}
+		firstIndex := max(len(ride.Track.Points)-1, 0)
 		ride.Track = track.New(append(ride.Track.Points, road.points...))
-		road.EndDistanceM = ride.Track.LengthM()
-		ride.Segments = append(ride.Segments, road.RoadSegment)
+		piece.EndDistanceM = ride.Track.LengthM()
+		if road.wayID != 0 {
+			way := roadtest.NewWay(road.tags, ride.Track.Points[firstIndex:]...)
+			way.ID = road.wayID
+			piece.Span = roadtest.BuildGraph(way).ListArcs(way.Vertices[0])[0].ToSpan()
+		}
+		ride.Pieces = append(ride.Pieces, piece)
 	}
+	return ride
+}
+
+func matchRide(graph *roadgraph.Graph, route track.Track) Ride {
+	ride := buildRide()
+	ride.Track, ride.Pieces = route, mapmatch.MatchTrack(graph, route)
 	return ride
 }
 
@@ -56,7 +71,7 @@ func buildIncident(cause hazard.Cause, points ...track.Point) Incident {
 	line := convertToLineString(points)
 	location := Location{RoadRef: "N 1", Points: orb.MultiPoint(line)}
 	if len(line) > 0 {
-		location.OSMWayIDs = []int64{mainRoad.OSMWayID}
+		location.OSMWayIDs = []int64{mainRoad.wayID}
 	}
 	if len(line) > 1 {
 		location.Points, location.Path = orb.MultiPoint{line[0], line[len(line)-1]}, line
@@ -156,7 +171,7 @@ func TestLaneClosedOnCrossedRoadIsPlainRoadworks(t *testing.T) {
 
 func TestClosedSlipRoadDoesNotCloseMainRoad(t *testing.T) {
 	closure := buildClosure(at(1000, 0))
-	closure.IsOnSideRoad, closure.OSMWayIDs = true, []int64{sideRoad.OSMWayID}
+	closure.IsOnSideRoad, closure.OSMWayIDs = true, []int64{sideRoad.wayID}
 
 	assert.Equal(t, []hazard.Cause{"nearby_road_closed"}, listCauses(eastboundRide, closure))
 }
@@ -193,27 +208,37 @@ func TestOtherLegOfHairpinGivesNoSecondHazard(t *testing.T) {
 	}
 }
 
-func TestCutCornerDoesNotSplitHazard(t *testing.T) {
-	closure := buildClosure(at(500, 0), at(1000, 0), at(1100, 150), at(1200, 0), at(2000, 0))
+func TestPointOnBendCountsWhenSparseTrackCutsIt(t *testing.T) {
+	graph := roadtest.BuildGraph(roadtest.NewWay(mainRoad.tags, at(0, 0), at(100, 0), at(150, 45), at(200, 0), at(300, 0)))
+	ride := matchRide(graph, track.New(mainRoad.withEastings(0, 100, 200, 300).points))
 
-	assertExtent(t, 500, 2000, findOnlyHazard(t, eastboundRide, closure).Extent)
+	assert.Equal(t, []hazard.Cause{"road_closed"}, listCauses(ride, buildClosure(at(150, 45))))
 }
 
 func TestGapBetweenTrackSegmentsHoldsNoHazard(t *testing.T) {
-	ride := eastboundRide
-	ride.Track = track.New([]track.Point{at(0, 0), at(1000, 0)}, []track.Point{at(2000, 0), at(3000, 0)})
+	graph := roadtest.BuildGraph(roadtest.NewWay(mainRoad.tags, at(0, 0), at(3000, 0)))
+	ride := matchRide(graph, track.New([]track.Point{at(0, 0), at(500, 0)}, []track.Point{at(2000, 0), at(2500, 0)}))
 
 	actual := findOnlyHazard(t, ride, buildClosure(at(1500, 0)), buildClosure(at(2100, 0)))
 
-	assertExtent(t, 1100, 1100, actual.Extent)
+	assertExtent(t, 600, 600, actual.Extent)
 }
 
-func TestClosedTunnelCountsWhenTrackIsDrawnBesideIt(t *testing.T) {
-	tunnel := mainRoad.withEastings(2000)
-	tunnel.IsTunnel = true
-	ride := buildRide(sideRoad.withEastings(0, 1000), tunnel, sideRoad.withEastings(3000))
+func TestClosureInCurvedTunnelCountsWhenTrackHasNoFixesThere(t *testing.T) {
+	graph := roadtest.BuildGraph(
+		roadtest.NewWay(mainRoad.tags+" tunnel=yes", at(200, 0), at(700, 130), at(1200, 0)),
+		roadtest.NewWay(mainRoad.tags, at(0, 0), at(200, 0)),
+		roadtest.NewWay(mainRoad.tags, at(1200, 0), at(1400, 0)),
+	)
+	ride := matchRide(graph, track.New(mainRoad.withEastings(0, 100, 195, 1205, 1300, 1400).points))
 
-	assert.Equal(t, []hazard.Cause{"road_closed"}, listCauses(ride, buildClosure(at(1500, 130))))
+	assert.Equal(t, []hazard.Cause{"road_closed"}, listCauses(ride, buildClosure(at(700, 130))))
+}
+
+func TestClosureOfBothDirectionsClosesOtherCarriageway(t *testing.T) {
+	ride := buildRide(testRoad{wayID: 3, tags: mainRoad.tags + " oneway=yes"}.withPoints(at(3000, 20), at(0, 20)))
+
+	assert.Equal(t, []hazard.Cause{"road_closed"}, listCauses(ride, buildClosure(at(1000, 0), at(1500, 0))))
 }
 
 func TestIncidentOutsideRoadGraphFollowsRideBetweenItsEnds(t *testing.T) {

@@ -14,23 +14,24 @@ import (
 const maxNoticeGapM = 1000.0
 
 // findNotices returns a notice for each stretch of the ride on the road of an incident whose extent is unknown.
-func (r Ride) findNotices(incident Incident) []hazard.Notice {
+func (c course) findNotices(incident Incident) []hazard.Notice {
 	isExtentKnown := len(incident.Path) > 0 || len(incident.Points) == 1 && incident.LengthM == 0
 	if isExtentKnown || incident.IsOnSideRoad {
 		return nil
 	}
 	var stretches []hazard.Stretch
-	for _, segment := range r.Segments {
-		if segment.RoadRef != "" && hasRoadRef(segment.RoadRef, incident.RoadRef) && r.canReach(incident.Location, segment) {
-			stretches = append(stretches, hazard.Stretch{StartM: segment.StartDistanceM, EndM: segment.EndDistanceM})
+	for index, piece := range c.ride.Pieces {
+		interval := c.pieceSpans[index]
+		if piece.IsMatched() && hasRoadRef(piece.Edge.Road.Ref, incident.RoadRef) && c.canReach(incident.Location, interval) {
+			stretches = append(stretches, hazard.Stretch{StartM: interval.startM, EndM: interval.endM})
 		}
 	}
 	var notices []hazard.Notice
 	for _, run := range hazard.MergeStretches(stretches, maxNoticeGapM) {
-		if incident.isValidDuring(r.GetPassTime(run.StartM()), r.GetPassTime(run.EndM())) {
+		if interval := (span{run.StartM(), run.EndM()}); c.isValidOnPass(incident, interval) {
 			notices = append(notices, hazard.Notice{
 				Kind:   hazard.NoticeUnlocatedIncident,
-				Extent: r.buildExtent(span{run.StartM(), run.EndM()}),
+				Extent: c.buildExtent(interval),
 				Cause:  incident.Cause,
 				Facts:  hazard.Facts{RoadRef: incident.RoadRef},
 			})
@@ -39,9 +40,9 @@ func (r Ride) findNotices(incident Incident) []hazard.Notice {
 	return notices
 }
 
-// canReach reports whether location, which extends by its length in an unknown direction, can include segment.
-func (r Ride) canReach(location Location, segment hazard.RoadSegment) bool {
-	start, end := r.Track.InterpolatePoint(segment.StartDistanceM), r.Track.InterpolatePoint(segment.EndDistanceM)
+// canReach reports whether location, which extends by its length in an unknown direction, can include interval.
+func (c course) canReach(location Location, interval span) bool {
+	start, end := c.line.InterpolatePoint(interval.startM), c.line.InterpolatePoint(interval.endM)
 	return len(location.Points) == 0 || slices.ContainsFunc(location.Points, func(point orb.Point) bool {
 		return min(geo.Distance(point, start.ToOrb()), geo.Distance(point, end.ToOrb())) <= location.estimateLengthM()
 	})

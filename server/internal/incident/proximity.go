@@ -25,8 +25,8 @@ type span struct{ startM, endM float64 }
 
 // sample is a position on a track, with its relation to an incident's line.
 type sample struct {
-	// distanceM is measured along the track, offsetM along the line, and separationM between the two.
-	distanceM, offsetM, separationM float64
+	// positionM is measured along the track, offsetM along the line, and separationM between the two.
+	positionM, offsetM, separationM float64
 }
 
 // planarLine is an incident's geometry in metres on a local plane. A single position is a line without length.
@@ -54,10 +54,10 @@ func (l planarLine) projectPoint(point orb.Point) orb.Point {
 	return orb.Point{point.Lon() * l.lonScale * metresPerDegree, point.Lat() * metresPerDegree}
 }
 
-// takeSample relates the track at distanceM to the nearest position of the line. maxSeparationM is an upper bound of
+// takeSample relates the track at positionM to the nearest position of the line. maxSeparationM is an upper bound of
 // the result, by which the search skips the distant parts of the line.
-func (l planarLine) takeSample(route track.Track, distanceM, maxSeparationM float64) sample {
-	point := l.projectPoint(route.InterpolatePoint(distanceM).ToOrb())
+func (l planarLine) takeSample(route track.Track, positionM, maxSeparationM float64) sample {
+	point := l.projectPoint(route.InterpolatePoint(positionM).ToOrb())
 	nearestIndex, nearestM := 0, math.Inf(1)
 	for index := 0; index < len(l.points)-1; index++ {
 		separationM := planar.DistanceFromSegment(l.points[index], l.points[index+1], point)
@@ -67,9 +67,10 @@ func (l planarLine) takeSample(route track.Track, distanceM, maxSeparationM floa
 		skippedM := separationM - min(nearestM, maxSeparationM)
 		index = max(index, sort.SearchFloat64s(l.offsetsM, l.offsetsM[index+1]+skippedM)-2)
 	}
-	alongM := math.Sqrt(max(planar.DistanceSquared(l.points[nearestIndex], point)-nearestM*nearestM, 0))
+	start, end := l.points[nearestIndex], l.points[nearestIndex+1]
+	alongM := math.Sqrt(max(planar.DistanceSquared(start, point)-planar.DistanceFromSegmentSquared(start, end, point), 0))
 	offsetM := min(l.offsetsM[nearestIndex]+alongM, l.offsetsM[nearestIndex+1])
-	return sample{distanceM: distanceM, offsetM: offsetM, separationM: nearestM}
+	return sample{positionM: positionM, offsetM: offsetM, separationM: nearestM}
 }
 
 // listNearSamples returns a sample every sampleSpacingM wherever spans of route are within matchRadiusM of the line.
@@ -77,13 +78,13 @@ func (l planarLine) listNearSamples(route track.Track, spans []span) []sample {
 	var samples []sample
 	for _, span := range spans {
 		maxSeparationM := math.Inf(1)
-		for distanceM := span.startM; distanceM < span.endM; {
-			current := l.takeSample(route, distanceM, maxSeparationM)
+		for positionM := span.startM; positionM < span.endM; {
+			current := l.takeSample(route, positionM, maxSeparationM)
 			if current.separationM <= matchRadiusM {
 				samples = append(samples, current)
 			}
 			advanceM := max((current.separationM-matchRadiusM)*advanceShare, sampleSpacingM)
-			distanceM += advanceM
+			positionM += advanceM
 			maxSeparationM = current.separationM + advanceM/advanceShare
 		}
 	}

@@ -71,8 +71,10 @@ func (s *Store) ListIncidents(ctx context.Context, feedName string) ([]Incident,
 // listRideIncidents returns the incidents in the ride's bounding box, and those without coordinates on its roads.
 func (s *Store) listRideIncidents(ctx context.Context, ride Ride) ([]Incident, error) {
 	var roadKeys []string
-	for _, segment := range ride.Segments {
-		roadKeys = append(roadKeys, listRoadKeys(segment.RoadRef)...)
+	for _, piece := range ride.Pieces {
+		if piece.IsMatched() {
+			roadKeys = append(roadKeys, listRoadKeys(piece.Edge.Road.Ref)...)
+		}
 	}
 	bound := geo.BoundPad(ride.Track.CalculateBound(), maxTunnelSeparationM)
 	incidents, err := database.QueryAll(ctx, s.pool, scanIncident, selectIncidents+`
