@@ -186,7 +186,9 @@ func TestFeedRemovedFromConfigurationIsDeleted(t *testing.T) {
 
 	require.NoError(t, f.refreshWith())
 
-	assert.Equal(t, Result{Status: StatusUnchecked}, f.checkRide(documentRide))
+	actual := f.checkRide(documentRide)
+	assert.Equal(t, StatusUnchecked, actual.Status)
+	assert.Empty(t, actual.Hazards)
 }
 
 func TestRefreshAfterRoadImportResolvesPath(t *testing.T) {
