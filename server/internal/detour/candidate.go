@@ -94,11 +94,15 @@ func countMissingForecasts(report *weather.Report) int {
 	return missingCount
 }
 
-// compareCandidates puts the safest candidate first, and then the one that changes the distance least.
+// compareCandidates puts the safest candidate first, and then the one that changes the ride least.
 func compareCandidates(a, b Candidate) int {
 	return cmp.Or(
 		cmp.Compare(b.Result.Score.Value, a.Result.Score.Value),
 		cmp.Compare(a.Result.Score.WeightedSum, b.Result.Score.WeightedSum),
-		cmp.Compare(math.Abs(a.AddedDistanceM), math.Abs(b.AddedDistanceM)),
+		cmp.Compare(a.measureChangeM(), b.measureChangeM()),
 	)
+}
+
+func (c Candidate) measureChangeM() float64 {
+	return c.EndDistanceM - c.StartDistanceM + math.Abs(c.AddedDistanceM)
 }

@@ -5,6 +5,7 @@ import (
 
 	"voral/server/internal/analysis"
 	"voral/server/internal/hazard"
+	"voral/server/internal/mapmatch"
 	"voral/server/internal/roadcheck"
 	"voral/server/internal/roadgraph"
 )
@@ -14,7 +15,6 @@ const (
 	// maxMeanCost, per metre of the section, ends a search.
 	maxMeanCost = 4.0
 
-	// trackFactor makes a detour leave early and rejoin late, so that a wider section gives a different one.
 	trackFactor = 2.0
 	reuseFactor = 1.7
 	// avoidedFactor allows only a few metres, such as the crossing of a dangerous road.
@@ -39,11 +39,27 @@ var factorByClass = [...]float64{
 	roadgraph.ClassSteps:     math.Inf(1),
 }
 
+// strategy is the kind of detour that a search looks for.
+type strategy int
+
+// Strategies, in the order in which they are tried.
+const (
+	// strategyLeastChange follows the track for as long as that is the cheapest way.
+	strategyLeastChange strategy = iota
+	// strategyParallel leaves early and rejoins late, so that the section allows more added distance.
+	strategyParallel
+	// strategyDirect also gives up the preference for quiet roads.
+	strategyDirect
+)
+
 // costModel prices the arcs of a search.
 type costModel struct {
 	isRoadBike bool
 	target     hazard.Hazard
-	// factorByEdge holds the factors above 1 that the track and earlier detours give to edges.
+	// passesByEdge holds the distances at which the track rides each of its edges.
+	passesByEdge map[roadgraph.EdgeID][]float64
+	strategy     strategy
+	// factorByEdge holds the factors above 1 that hazards and earlier detours give to edges.
 	factorByEdge map[roadgraph.EdgeID]float64
 }
 
@@ -51,18 +67,25 @@ func newCostModel(problem Problem) costModel {
 	return costModel{
 		isRoadBike:   problem.Result.BikeType == analysis.BikeRoad,
 		target:       problem.Target,
+		passesByEdge: map[roadgraph.EdgeID][]float64{},
 		factorByEdge: map[roadgraph.EdgeID]float64{},
 	}
 }
 
-func (m costModel) getCost(arc roadgraph.Arc) float64 {
+func (m *costModel) getCost(arc roadgraph.Arc) float64 {
 	road := arc.Edge.Road
 	if !arc.IsRideable() || road.IsSeasonal || road.IsFord || len(arc.Edge.FordOffsetsM) > 0 || isTrail(road) {
 		return math.Inf(1)
 	}
-	cost := factorByClass[road.Class] * m.getTrafficFactor(arc) * m.getSurfaceFactor(road.Surface) * max(m.factorByEdge[arc.Edge.ID], 1)
+	cost := m.getTrafficFactor(arc) * m.getSurfaceFactor(road.Surface) * max(m.factorByEdge[arc.Edge.ID], 1)
 	if road.IsTunnel {
 		cost *= tunnelFactor
+	}
+	if m.strategy != strategyDirect {
+		cost *= factorByClass[road.Class]
+	}
+	if m.strategy != strategyLeastChange && len(m.passesByEdge[arc.Edge.ID]) > 0 {
+		cost *= trackFactor
 	}
 	return cost
 }
@@ -73,7 +96,7 @@ func isTrail(road *roadgraph.Road) bool {
 		road.Surface != roadgraph.SurfaceCompacted && road.Surface != roadgraph.SurfaceGravel
 }
 
-func (m costModel) getTrafficFactor(arc roadgraph.Arc) float64 {
+func (m *costModel) getTrafficFactor(arc roadgraph.Arc) float64 {
 	severity := roadcheck.RateTraffic(arc)
 	if m.target.Type == hazard.DangerousRoad && severity >= m.target.Severity {
 		return avoidedFactor
@@ -81,7 +104,7 @@ func (m costModel) getTrafficFactor(arc roadgraph.Arc) float64 {
 	return 1 + float64(severity)
 }
 
-func (m costModel) getSurfaceFactor(surface roadgraph.Surface) float64 {
+func (m *costModel) getSurfaceFactor(surface roadgraph.Surface) float64 {
 	switch {
 	case surface == roadgraph.SurfaceCobbles:
 		return cobblesFactor
@@ -94,18 +117,20 @@ func (m costModel) getSurfaceFactor(surface roadgraph.Surface) float64 {
 	}
 }
 
-// avoidHazard forbids an arc within the extent of found. Traffic and surface need no such record, because getCost
-// reads them from the road.
-func (m costModel) avoidHazard(arc roadgraph.Arc, found hazard.Hazard) {
-	if found.Type == hazard.Closure || found.Type == hazard.Roadworks || found.Type == hazard.Tunnel && arc.Edge.Road.IsTunnel {
-		m.raiseFactor(arc.Edge, math.Inf(1))
+// avoidHazards forbids the edge of piece if one of hazards lies on it. Traffic and surface need no such record, because
+// getCost reads them from the road.
+func (m *costModel) avoidHazards(piece mapmatch.Piece, hazards []hazard.Hazard) {
+	for _, found := range hazards {
+		isForbidden := found.Type == hazard.Closure || found.Type == hazard.Roadworks || found.Type == hazard.Tunnel && piece.Edge.Road.IsTunnel
+		if isForbidden && overlapsInterval(found.Extent, piece.StartDistanceM, piece.EndDistanceM) {
+			m.factorByEdge[piece.Edge.ID] = math.Inf(1)
+		}
 	}
 }
 
-func (m costModel) raiseFactor(edge *roadgraph.Edge, factor float64) {
-	m.factorByEdge[edge.ID] = max(m.factorByEdge[edge.ID], factor)
-}
-
-func (m costModel) multiplyFactor(edge *roadgraph.Edge, factor float64) {
-	m.factorByEdge[edge.ID] = max(m.factorByEdge[edge.ID], 1) * factor
+// penalisePath makes the next search prefer other edges.
+func (m *costModel) penalisePath(path roadgraph.Path) {
+	for _, span := range path {
+		m.factorByEdge[span.Edge.ID] = max(m.factorByEdge[span.Edge.ID], 1) * reuseFactor
+	}
 }

@@ -9,7 +9,8 @@ import (
 )
 
 const (
-	maxLengthRatio = 1.3
+	// A detour may be maxAddedShare longer than the section that it replaces.
+	maxAddedShare = 0.3
 	// A detour may shorten a route by maxShortcutM or by maxShortcutShare of its length, whichever is more.
 	maxShortcutM     = 2000.0
 	maxShortcutShare = 0.1
@@ -26,14 +27,16 @@ type Detour struct {
 	EndDistanceM   float64
 }
 
-// isLengthAcceptable reports whether the detour may change a route of routeLengthM by addedDistanceM.
-func (d Detour) isLengthAcceptable(addedDistanceM, routeLengthM float64) bool {
-	return addedDistanceM <= d.measureSectionM()*(maxLengthRatio-1) &&
-		-addedDistanceM <= max(maxShortcutM, routeLengthM*maxShortcutShare)
+func (d Detour) estimateAddedDistanceM() float64 {
+	return d.Path.LengthM() - (d.EndDistanceM - d.StartDistanceM)
 }
 
-func (d Detour) measureSectionM() float64 {
-	return d.EndDistanceM - d.StartDistanceM
+func (d Detour) isTooLong(addedDistanceM float64) bool {
+	return addedDistanceM > (d.EndDistanceM-d.StartDistanceM)*maxAddedShare
+}
+
+func (p Problem) isTooShort(addedDistanceM float64) bool {
+	return -addedDistanceM > max(maxShortcutM, p.Track.LengthM()*maxShortcutShare)
 }
 
 // measureSharedShare returns the length that two detours have in common, as a share of the shorter one.

@@ -16,10 +16,10 @@ import (
 const (
 	maxCandidateCount = 3
 	// These limits bound the work for one hazard.
-	maxSearchesPerSection = 4
+	maxSearchesPerSection = 5
 	maxAnalysisCount      = 8
 	// extraSectionCount wider sections are tried after the first that gives a candidate.
-	extraSectionCount = 1
+	extraSectionCount = 2
 )
 
 // Finder finds detours with the data that its functions supply.
@@ -41,17 +41,16 @@ type search struct {
 
 // FindCandidates returns up to 3 distinct detours around the hazard of problem, the best first.
 func (f Finder) FindCandidates(ctx context.Context, problem Problem) ([]Candidate, error) {
-	window, windowStartM := problem.cutWindow()
-	if problem.Result.Score == nil || len(window.Points) == 0 {
+	if problem.Result.Score == nil {
 		return nil, nil
 	}
-	graph, err := f.LoadAlongTrack(ctx, window)
+	graph, err := f.LoadAlongTrack(ctx, problem.Track)
 	if err != nil {
 		return nil, err
 	}
-	s := search{Finder: f, planner: newPlanner(problem, mapmatch.MatchTrack(graph, window), windowStartM)}
+	s := search{Finder: f, planner: newPlanner(problem, mapmatch.MatchTrack(graph, problem.Track))}
 	remainingCount := extraSectionCount
-	for _, current := range s.listSections() {
+	for _, current := range s.listSections(s.anchors) {
 		if err := s.searchSection(ctx, current); err != nil {
 			return nil, err
 		}
@@ -75,11 +74,14 @@ func (s *search) searchSection(ctx context.Context, searched section) error {
 	if err != nil {
 		return err
 	}
-	for searchCount := 0; searchCount < maxSearchesPerSection && !s.isFinished(); searchCount++ {
+	s.costs.strategy = strategyLeastChange
+	for searchCount := 0; searchCount < maxSearchesPerSection && s.costs.strategy <= strategyDirect && !s.isFinished(); searchCount++ {
 		proposed, isFound := s.proposeDetour(graph, searched)
-		if !isFound {
-			return nil
+		if !isFound || proposed.isTooLong(proposed.estimateAddedDistanceM()) {
+			s.costs.strategy++
+			continue
 		}
+		s.costs.penalisePath(proposed.Path)
 		if !s.screenDetour(graph, proposed) {
 			continue
 		}
@@ -95,8 +97,7 @@ func (s *search) screenDetour(graph *roadgraph.Graph, proposed Detour) bool {
 	isRepeated := slices.ContainsFunc(s.proposed, proposed.hasSamePath)
 	s.proposed = append(s.proposed, proposed)
 	isSimilar := func(other Candidate) bool { return proposed.measureSharedShare(other.Detour) > maxSharedShare }
-	if isRepeated || slices.ContainsFunc(s.accepted, isSimilar) ||
-		!proposed.isLengthAcceptable(proposed.Path.LengthM()-proposed.measureSectionM(), s.Track.LengthM()) {
+	if isRepeated || slices.ContainsFunc(s.accepted, isSimilar) || s.formsSpur(proposed) || s.isTooShort(proposed.estimateAddedDistanceM()) {
 		return false
 	}
 	roads := roadcheck.CheckTrack(graph, track.New(proposed.listTrackPoints()), s.costs.isRoadBike)
@@ -115,7 +116,8 @@ func (s *search) evaluateDetour(ctx context.Context, proposed Detour) error {
 	candidate := Candidate{proposed, analysis.Version{Track: route, Result: result}, route.LengthM() - s.Track.LengthM()}
 	disqualifying := s.listDisqualifyingHazards(candidate)
 	s.avoidHazards(proposed.Path, proposed.StartDistanceM, disqualifying)
-	if len(disqualifying) == 0 && s.isNoWorse(candidate) && proposed.isLengthAcceptable(candidate.AddedDistanceM, s.Track.LengthM()) {
+	if len(disqualifying) == 0 && s.isNoWorse(candidate) &&
+		!proposed.isTooLong(candidate.AddedDistanceM) && !s.isTooShort(candidate.AddedDistanceM) {
 		s.accepted = append(s.accepted, candidate)
 	}
 	return nil

@@ -2,7 +2,6 @@ package detour_test
 
 import (
 	"math"
-	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -125,12 +124,8 @@ func TestClosureFromJunctionToJunctionHasDetour(t *testing.T) {
 func TestDetourMustNotCutRideShort(t *testing.T) {
 	for northM, expectedCount := range map[float64]int{900: 1, 1100: 0} {
 		roads := buildNetwork(quietRoad, buildBypass("highway=primary", 2000, 3000, northM))
-		points := listEastboundPoints(0, 2000)
-		loop := track.New([]track.Point{at(2000, 0), at(2000, northM), at(3000, northM), at(3000, 0)})
-		for distanceM := 25.0; distanceM < loop.LengthM(); distanceM += 25 {
-			points = append(points, loop.InterpolatePoint(distanceM))
-		}
-		current := roads.analyseTrack(track.New(append(points, listEastboundPoints(3000, 5000)...)))
+		points := listPointsThrough(at(0, 0), at(2000, 0), at(2000, northM), at(3000, northM), at(3000, 0), at(5000, 0))
+		current := roads.analyseTrack(track.New(points))
 
 		assert.Len(t, roads.findCandidates(t, current, 0), expectedCount)
 	}
@@ -138,11 +133,29 @@ func TestDetourMustNotCutRideShort(t *testing.T) {
 
 func TestOutAndBackDetourReplacesOnlyItsOwnPass(t *testing.T) {
 	roads := buildNetwork(tunnelRoad, buildBypass(quietRoad, 2000, 3000, 100))
-	returnPoints := listEastboundPoints(0, 4975)
-	slices.Reverse(returnPoints)
-	current := roads.analyseTrack(track.New(append(listEastboundPoints(0, 5000), returnPoints...)))
+	current := roads.analyseTrack(track.New(listPointsThrough(at(0, 0), at(5000, 0), at(0, 0))))
 
 	assert.Equal(t, []outline{{7000, 8000, 200}}, listOutlines(roads.findCandidates(t, current, 1)))
+}
+
+func TestWayBackCanTakeDetourOfWayOut(t *testing.T) {
+	roads := buildNetwork(tunnelRoad,
+		roadtest.NewWay(quietRoad, at(2000, 0), at(2000, 100), at(2500, 100)),
+		roadtest.NewWay(quietRoad, at(2500, 100), at(3000, 100), at(3000, 0)))
+	current := roads.analyseTrack(track.New(listPointsThrough(at(0, 0), at(3500, 0), at(0, 0))))
+
+	actual := roads.findCandidates(t, roads.findCandidates(t, current, 0)[0].Version, 0)
+
+	assert.Equal(t, []outline{{4200, 5200, 200}}, listOutlines(actual))
+}
+
+func TestDetourDoesNotRideLoopBackwardsAndTurn(t *testing.T) {
+	loop := []track.Point{at(3000, 0), at(3000, -5000), at(2500, -5000), at(2500, -4000), at(2000, -4000), at(2000, 0)}
+	tunnel := buildBypass(tunnelRoad, 2000, 3000, 4000)
+	roads := &network{graph: roadtest.BuildGraph(tunnel, roadtest.NewWay(quietRoad, loop...))}
+	corners := append([]track.Point{at(2000, 0), at(2000, 4000), at(3000, 4000)}, loop...)
+
+	assert.Empty(t, listOutlines(roads.findCandidates(t, roads.analyseTrack(track.New(listPointsThrough(corners...))), 0)))
 }
 
 func TestDetourKeepsGapsOfTrack(t *testing.T) {

@@ -48,12 +48,18 @@ func buildBypass(tags string, startEastM, endEastM, northM float64) roadgraph.Wa
 	return roadtest.NewWay(tags, at(startEastM, 0), at(startEastM, northM), at(endEastM, northM), at(endEastM, 0))
 }
 
-func listEastboundPoints(startEastM, endEastM float64) []track.Point {
+// listPointsThrough returns a point every 25 m along a line.
+func listPointsThrough(corners ...track.Point) []track.Point {
+	line := track.New(corners)
 	var points []track.Point
-	for eastM := startEastM; eastM <= endEastM; eastM += 25 {
-		points = append(points, at(eastM, 0))
+	for distanceM := 0.0; distanceM < line.LengthM(); distanceM += 25 {
+		points = append(points, line.InterpolatePoint(distanceM))
 	}
-	return points
+	return append(points, corners[len(corners)-1])
+}
+
+func listEastboundPoints(startEastM, endEastM float64) []track.Point {
+	return listPointsThrough(at(startEastM, 0), at(endEastM, 0))
 }
 
 func (n *network) addIncident(cause hazard.Cause, points ...track.Point) {

@@ -2,7 +2,6 @@
 package detour
 
 import (
-	"math"
 	"slices"
 
 	"github.com/paulmach/orb"
@@ -12,20 +11,15 @@ import (
 	"voral/server/internal/hazard"
 	"voral/server/internal/mapmatch"
 	"voral/server/internal/roadgraph"
-	"voral/server/internal/track"
 )
 
-// sectionMarginsM are the steps in which the replaced section grows on each side of the hazard.
-var sectionMarginsM = []float64{100, 400, 1000, 2500, 6000}
-
 const (
-	// windowMarginM exceeds the widest section, whose ends move outwards to the next junction.
-	windowMarginM = 8000.0
 	// A detour is sought within areaMarginShare of a section's length around it, up to maxAreaMarginM.
 	areaMarginShare = 0.4
 	maxAreaMarginM  = 3000.0
-	// junctionToleranceM lets a track that starts or ends beside a junction count as passing it.
-	junctionToleranceM = 10.0
+	// The way out and the way back of a spur may differ in length by spurToleranceM, as they do through a lay-by.
+	spurToleranceM = 200.0
+	maxSpurLengthM = 100.0
 )
 
 // Problem is an analysed route and the hazard to avoid, which is one of Result.Hazards.
@@ -34,152 +28,106 @@ type Problem struct {
 	Target hazard.Hazard
 }
 
-// anchor is a junction that the track passes, at which a detour can leave or rejoin it.
-type anchor struct {
-	location  roadgraph.Location
-	distanceM float64
-}
-
-// section is a part of the track that contains the hazard.
-type section struct{ start, end anchor }
-
 // planner proposes detours one by one, and learns from each which edges to avoid.
 type planner struct {
 	Problem
-	costs costModel
-	// anchorByJunction holds the pass of each junction that is nearest to the hazard.
-	anchorByJunction map[roadgraph.Vertex]anchor
-	// anchorsBefore and anchorsAfter are ordered away from the hazard.
-	anchorsBefore, anchorsAfter []anchor
+	costs   costModel
+	anchors []anchor
 }
 
-// cutWindow returns the continuous part of the track around the hazard, and the distance at which it starts.
-func (p Problem) cutWindow() (window track.Track, startM float64) {
-	firstIndex, _ := p.Track.FindSegmentRange(p.Track.FindIndex(p.Target.StartDistanceM))
-	_, lastIndex := p.Track.FindSegmentRange(p.Track.FindEndIndex(p.Target.EndDistanceM))
-	startM = max(p.Target.StartDistanceM-windowMarginM, p.Track.DistancesM[firstIndex])
-	return p.Track.Slice(startM, min(p.Target.EndDistanceM+windowMarginM, p.Track.DistancesM[lastIndex])), startM
-}
-
-// newPlanner takes the match of the window that starts at windowStartM.
-func newPlanner(problem Problem, pieces []mapmatch.Piece, windowStartM float64) *planner {
-	p := &planner{Problem: problem, costs: newCostModel(problem), anchorByJunction: map[roadgraph.Vertex]anchor{}}
+// newPlanner takes the match of the whole track.
+func newPlanner(problem Problem, pieces []mapmatch.Piece) *planner {
+	p := &planner{Problem: problem, costs: newCostModel(problem), anchors: problem.listAnchors(pieces)}
+	avoided := slices.DeleteFunc(slices.Clone(problem.Result.Hazards), func(found hazard.Hazard) bool {
+		return found.Cause != hazard.CauseRoadClosed
+	})
+	avoided = append(avoided, problem.Target)
 	for _, piece := range pieces {
-		if !piece.IsMatched() {
-			continue
-		}
-		startM, endM := piece.StartDistanceM+windowStartM, piece.EndDistanceM+windowStartM
-		p.addAnchor(piece.Arc(), piece.FromM, startM)
-		p.addAnchor(piece.Arc().Reverse(), piece.ToM, endM)
-		p.costs.raiseFactor(piece.Edge, trackFactor)
-		for _, found := range problem.Result.Hazards {
-			if overlapsInterval(found.Extent, startM, endM) && (found.Cause == hazard.CauseRoadClosed || isSameHazard(found, p.Target)) {
-				p.costs.avoidHazard(piece.Arc(), found)
-			}
+		if piece.IsMatched() {
+			p.costs.passesByEdge[piece.Edge.ID] = append(p.costs.passesByEdge[piece.Edge.ID], (piece.StartDistanceM+piece.EndDistanceM)/2)
+			p.costs.avoidHazards(piece, avoided)
 		}
 	}
-	slices.Reverse(p.anchorsBefore)
 	return p
 }
 
-// addAnchor records the junction that arc leaves, if the track is at it when it is at offsetM on the edge.
-func (p *planner) addAnchor(arc roadgraph.Arc, offsetM, distanceM float64) {
-	added := anchor{arc.ToSpan().InterpolateLocation(0), distanceM}
-	if math.Abs(offsetM-added.location.OffsetM) > junctionToleranceM || p.measureMarginM(added) < -overlapToleranceM {
-		return
-	}
-	if p.isBeforeHazard(added) {
-		p.anchorsBefore = append(p.anchorsBefore, added)
-	} else {
-		p.anchorsAfter = append(p.anchorsAfter, added)
-	}
-	if existing, exists := p.anchorByJunction[arc.StartVertex()]; !exists || p.measureMarginM(added) < p.measureMarginM(existing) {
-		p.anchorByJunction[arc.StartVertex()] = added
-	}
-}
-
-// measureMarginM returns the distance between an anchor and the hazard, which is negative within the hazard.
-func (p Problem) measureMarginM(at anchor) float64 {
-	return max(p.Target.StartDistanceM-at.distanceM, at.distanceM-p.Target.EndDistanceM)
-}
-
-func (p Problem) isBeforeHazard(at anchor) bool {
-	return at.distanceM < (p.Target.StartDistanceM+p.Target.EndDistanceM)/2
-}
-
-// listSections returns the distinct sections, from the narrowest to the widest.
-func (p *planner) listSections() []section {
-	if len(p.anchorsBefore) == 0 || len(p.anchorsAfter) == 0 {
-		return nil
-	}
-	sections := make([]section, len(sectionMarginsM))
-	for index, marginM := range sectionMarginsM {
-		sections[index] = section{p.selectAnchor(p.anchorsBefore, marginM), p.selectAnchor(p.anchorsAfter, marginM)}
-	}
-	return slices.Compact(sections)
-}
-
-// selectAnchor returns the first of anchors that is at least marginM from the hazard, or else the last.
-func (p *planner) selectAnchor(anchors []anchor, marginM float64) anchor {
-	for _, current := range anchors {
-		if p.measureMarginM(current) >= marginM {
-			return current
-		}
-	}
-	return anchors[len(anchors)-1]
-}
-
 func (p *planner) calculateSearchBound(searched section) orb.Bound {
-	bound := p.Track.Slice(searched.start.distanceM, searched.end.distanceM).CalculateBound()
-	return geo.BoundPad(bound, min(searched.lengthM()*areaMarginShare, maxAreaMarginM))
+	startM, endM := p.anchors[searched.startIndex].distanceM, p.anchors[searched.endIndex].distanceM
+	return geo.BoundPad(p.Track.Slice(startM, endM).CalculateBound(), min((endM-startM)*areaMarginShare, maxAreaMarginM))
 }
 
-// proposeDetour returns the cheapest detour for a section, and makes its edges dearer so that the next one differs.
+// proposeDetour returns the cheapest path through a section, from where it last touches the section before the hazard
+// to where it first touches it after.
 func (p *planner) proposeDetour(graph *roadgraph.Graph, searched section) (Detour, bool) {
-	path, isFound := graph.FindPath(searched.start.location, searched.end.location, p.costs.getCost, searched.lengthM()*maxMeanCost)
-	if !isFound {
+	start, end := p.anchors[searched.startIndex], p.anchors[searched.endIndex]
+	path, _ := graph.FindPath(start.location, end.location, p.costs.getCost, (end.distanceM-start.distanceM)*maxMeanCost)
+	anchorIndexByJunction := p.indexJunctions(searched)
+	startIndex, firstSpanIndex := anchorIndexByJunction[start.junction], 0
+	if p.isAfterHazard(p.anchors[startIndex]) {
 		return Detour{}, false
 	}
-	proposed, isFound := p.trimPath(path)
-	for _, span := range proposed.Path {
-		p.costs.multiplyFactor(span.Edge, reuseFactor)
-	}
-	return proposed, isFound
-}
-
-// trimPath returns the part of path from where it last touches the track before the hazard to where it first touches
-// it after. This also removes any stretch on which the path doubles back along the track.
-func (p *planner) trimPath(path roadgraph.Path) (Detour, bool) {
-	var start anchor
-	startIndex := -1
-	for index, span := range path {
-		if touched, isTouched := p.anchorByJunction[span.Arc().StartVertex()]; isTouched && p.isBeforeHazard(touched) {
-			start, startIndex = touched, index
+	for spanIndex, span := range path {
+		anchorIndex, isTouched := anchorIndexByJunction[span.Arc().EndVertex()]
+		if isTouched && p.isAfterHazard(p.anchors[anchorIndex]) {
+			return p.removeUTurns(path[firstSpanIndex:spanIndex+1], section{startIndex, anchorIndex})
 		}
-		if touched, isTouched := p.anchorByJunction[span.Arc().EndVertex()]; isTouched && !p.isBeforeHazard(touched) && startIndex >= 0 {
-			return Detour{Path: path[startIndex : index+1], StartDistanceM: start.distanceM, EndDistanceM: touched.distanceM}, true
+		if isTouched {
+			startIndex, firstSpanIndex = anchorIndex, spanIndex+1
 		}
 	}
 	return Detour{}, false
 }
 
+// indexJunctions returns, for each junction of a section, the index of its anchor that is nearest to the hazard.
+func (p *planner) indexJunctions(searched section) map[roadgraph.Vertex]int {
+	indexByJunction := map[roadgraph.Vertex]int{}
+	for index := searched.startIndex; index <= searched.endIndex; index++ {
+		current := p.anchors[index]
+		if otherIndex, exists := indexByJunction[current.junction]; !exists || p.measureMarginM(current) < p.measureMarginM(p.anchors[otherIndex]) {
+			indexByJunction[current.junction] = index
+		}
+	}
+	return indexByJunction
+}
+
+// removeUTurns widens the replaced section over the spans on which path doubles back along the track.
+func (p *planner) removeUTurns(path roadgraph.Path, replaced section) (Detour, bool) {
+	for len(path) > 0 && replaced.startIndex >= 0 && path[0].Edge.ID == p.anchors[replaced.startIndex].arrivalEdgeID {
+		path, replaced.startIndex = path[1:], replaced.startIndex-1
+	}
+	for len(path) > 0 && replaced.endIndex < len(p.anchors) && path[len(path)-1].Edge.ID == p.anchors[replaced.endIndex].departureEdgeID {
+		path, replaced.endIndex = path[:len(path)-1], replaced.endIndex+1
+	}
+	if len(path) == 0 || replaced.startIndex < 0 || replaced.endIndex == len(p.anchors) {
+		return Detour{}, false
+	}
+	start, end := p.anchors[replaced.startIndex], p.anchors[replaced.endIndex]
+	isJoined := start.junction == path[0].Arc().StartVertex() && end.junction == path[len(path)-1].Arc().EndVertex()
+	return Detour{Path: path, StartDistanceM: start.distanceM, EndDistanceM: end.distanceM}, isJoined
+}
+
+// formsSpur reports whether the ride would go out and straight back along one road where it meets the detour.
+func (p *planner) formsSpur(proposed Detour) bool {
+	var travelledM, spurM float64
+	lengthM := proposed.Path.LengthM()
+	for _, span := range proposed.Path {
+		middleM := travelledM + span.LengthM()/2
+		isMirrored := func(passM float64) bool {
+			beforeM, afterM := proposed.StartDistanceM-passM, passM-proposed.EndDistanceM
+			return beforeM > 0 && beforeM < middleM+spurToleranceM || afterM > 0 && afterM < lengthM-middleM+spurToleranceM
+		}
+		if slices.ContainsFunc(p.costs.passesByEdge[span.Edge.ID], isMirrored) {
+			spurM += span.LengthM()
+		}
+		travelledM += span.LengthM()
+	}
+	return spurM > maxSpurLengthM
+}
+
 // avoidHazards steers later searches away from hazards that were found on a detour that starts at startM.
 func (p *planner) avoidHazards(path roadgraph.Path, startM float64, hazards []hazard.Hazard) {
 	for _, span := range path {
-		endM := startM + span.LengthM()
-		for _, found := range hazards {
-			if overlapsInterval(found.Extent, startM, endM) {
-				p.costs.avoidHazard(span.Arc(), found)
-			}
-		}
-		startM = endM
+		p.costs.avoidHazards(mapmatch.Piece{Span: span, StartDistanceM: startM, EndDistanceM: startM + span.LengthM()}, hazards)
+		startM += span.LengthM()
 	}
-}
-
-func (s section) lengthM() float64 {
-	return s.end.distanceM - s.start.distanceM
-}
-
-func isSameHazard(a, b hazard.Hazard) bool {
-	return a.Type == b.Type && a.Extent == b.Extent
 }
