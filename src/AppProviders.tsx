@@ -7,6 +7,7 @@ import { useAppStartup } from './hooks/useAppStartup';
 import type { ApiError } from './lib/errors';
 import { createQueryClient } from './lib/queryClient';
 import { navigationRef } from './navigation/navigationRef';
+import { OfflineProvider } from './offline/OfflineProvider';
 import { ServicesProvider, useServices, type Services } from './services';
 import { useSessionStore } from './stores/session';
 import { createStyles } from './styles';
@@ -49,7 +50,11 @@ function AccountScope({ userId, children }: PropsWithChildren<{ userId: string |
   useEffect(() => crashReporter.setUserId(userId), [crashReporter, userId]);
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  return (
+    <QueryClientProvider client={queryClient}>
+      {userId ? <OfflineProvider userId={userId}>{children}</OfflineProvider> : children}
+    </QueryClientProvider>
+  );
 }
 
 function openPaywall({ code }: ApiError) {

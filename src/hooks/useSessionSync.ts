@@ -7,7 +7,7 @@ import { fetchUser } from '../lib/user';
 import { replaceToken, storeUser, useSessionStore } from '../stores/session';
 import { useSettingsStore } from '../stores/settings';
 import { useIsOnline } from './useIsOnline';
-import { useUpdateUser, useUser } from './useUser';
+import { useUpdateUser, useUser, useUserFingerprint } from './useUser';
 
 const USER_REFRESH_INTERVAL_MS = 60 * 60 * 1000;
 
@@ -61,17 +61,9 @@ function useSettingsUpload() {
   }, [isOnline, language, units, hasUnsyncedLanguage, hasUnsyncedUnits, uploadSettings]);
 }
 
-/** The server derives texts, durations and premium fields from the user on every read. */
 function useInvalidationOnUserChange() {
   const queryClient = useQueryClient();
-  const { language, units, entitlement, appliedPace } = useUser();
-  const fingerprint = JSON.stringify([
-    language,
-    units,
-    entitlement,
-    appliedPace.roadSpeedKmh,
-    appliedPace.gravelSpeedKmh,
-  ]);
+  const fingerprint = useUserFingerprint();
   const previousFingerprint = useRef(fingerprint);
 
   useEffect(() => {

@@ -14,6 +14,18 @@ export function useUser(): User {
   return user;
 }
 
+/** Changes with each user field from which the server derives texts, durations and premium data. */
+export function useUserFingerprint(): string {
+  const { language, units, entitlement, appliedPace } = useUser();
+  return [
+    language,
+    units,
+    entitlement,
+    appliedPace.roadSpeedKmh,
+    appliedPace.gravelSpeedKmh,
+  ].join();
+}
+
 export function useUpdateUser(meta?: MutationMeta) {
   const queryClient = useQueryClient();
   return useMutation({

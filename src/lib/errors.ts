@@ -1,3 +1,5 @@
+import { HttpStatusCode } from 'axios';
+
 import { i18n } from '../i18n';
 import type { Error as ErrorBody } from './api.gen';
 
@@ -34,6 +36,25 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
 
 export function hasErrorStatus(error: unknown, status: number): error is ApiError {
   return error instanceof ApiError && error.status === status;
+}
+
+/** True when the failure says nothing about the request, so that a repeat may succeed. */
+export function isTransientError(error: unknown): boolean {
+  if (error instanceof ApiError) {
+    return (
+      error.status >= HttpStatusCode.InternalServerError ||
+      error.status === HttpStatusCode.TooManyRequests ||
+      error.code === 'unexpected_reply'
+    );
+  }
+  return error instanceof ConnectionError;
+}
+
+/** A rejection handler for a deletion, which has its effect also when the item is already gone. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) {
+    throw error;
+  }
 }
 
 /** Returns text that can be shown to the rider, whatever was thrown. */

@@ -14,6 +14,8 @@ export const queryKeys = {
   notifications: ['notifications'],
   routeLists: ['routeLists'],
   reports: ['reports'],
+  pendingImports: ['pendingImports'],
+  cacheSync: ['cacheSync'],
   routes: {
     all: ['routes'],
     lists: ['routes', 'list'],

@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { SheetHost } from '../components/common';
 import { useSessionSync } from '../hooks/useSessionSync';
+import { useCacheSync } from '../offline/useCacheSync';
+import { usePendingImportUpload } from '../offline/usePendingImportUpload';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AlternativesScreen } from '../screens/AlternativesScreen';
 import { AnalysisProgressScreen } from '../screens/AnalysisProgressScreen';
@@ -28,6 +30,8 @@ const MODAL_OPTIONS = { animation: 'slide_from_bottom' } as const;
 
 export function SignedInNavigator() {
   useSessionSync();
+  useCacheSync();
+  usePendingImportUpload();
   return (
     <SheetHost>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

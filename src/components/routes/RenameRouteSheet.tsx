@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRenameRoute } from '../../hooks/useRouteMutations';
+import type { RouteSummary } from '../../lib/api.gen';
+import { showToast } from '../../stores/toast';
+import type { SheetProps } from '../common';
+import { NameSheet } from './NameSheet';
+
+const MAX_ROUTE_NAME_LENGTH = 120;
+
+export function RenameRouteSheet({ route, ...sheetProps }: SheetProps & { route: RouteSummary }) {
+  const { t } = useTranslation('library');
+  const renameRoute = useRenameRoute(route.id);
+  return (
+    <NameSheet
+      {...sheetProps}
+      title={t('renameRoute.title')}
+      initialValue={route.name}
+      maxLength={MAX_ROUTE_NAME_LENGTH}
+      mutation={renameRoute}
+      onSaved={() => showToast({ message: t('renameRoute.done') })}
+      testID="rename-route-sheet"
+    />
+  );
+}

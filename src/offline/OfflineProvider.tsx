@@ -1,0 +1,47 @@
+import { createContext, useContext, useEffect, useState, type PropsWithChildren } from 'react';
+
+import { useServices } from '../services';
+import { useSessionStore } from '../stores/session';
+import { createFileCache, type FileCache } from './fileCache';
+import { createImportQueue, type ImportQueue } from './importQueue';
+
+interface OfflineStorage {
+  cache: FileCache;
+  importQueue: ImportQueue;
+}
+
+const OfflineContext = createContext<OfflineStorage | null>(null);
+
+/**
+ * Provides what the phone stores for `userId`, and erases it on sign-out and account deletion. A
+ * session that the server rejected keeps its user, and therefore its data.
+ */
+export function OfflineProvider({ userId, children }: PropsWithChildren<{ userId: string }>) {
+  const services = useServices();
+  const [storage] = useState(() => ({
+    cache: createFileCache(services, userId),
+    importQueue: createImportQueue(services, userId),
+  }));
+
+  useEffect(
+    () =>
+      useSessionStore.subscribe(({ user }) => {
+        if (!user) {
+          Promise.all([storage.cache.clear(), storage.importQueue.clear()]).catch(error =>
+            services.crashReporter.captureError(error),
+          );
+        }
+      }),
+    [services, storage],
+  );
+
+  return <OfflineContext value={storage}>{children}</OfflineContext>;
+}
+
+export function useOfflineStorage(): OfflineStorage {
+  const storage = useContext(OfflineContext);
+  if (!storage) {
+    throw new Error('useOfflineStorage was called outside an OfflineProvider');
+  }
+  return storage;
+}

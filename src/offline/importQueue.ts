@@ -1,0 +1,112 @@
+import * as v from 'valibot';
+
+import type { FileImport } from '../lib/imports';
+import type { FilePath, Services } from '../services';
+import { parseValue, serializeValue, type StoredFormat } from './storedFormat';
+import { createTaskQueue } from './taskQueue';
+
+const RECORD_EXTENSION = '.json';
+
+export interface PendingImport extends FileImport {
+  createdAtMs: number;
+  /** Set once the server has the file, when only the analysis request is left. */
+  routeId?: string;
+  /** The server's refusal of the file. A rejected import is not sent again by itself. */
+  rejection?: { code: string; message: string; detail?: string };
+}
+
+const RECORD_FORMAT: StoredFormat<PendingImport> = {
+  schema: v.object({
+    idempotencyKey: v.string(),
+    file: v.object({
+      path: v.custom<FilePath>(path => typeof path === 'string'),
+      name: v.string(),
+      sizeBytes: v.number(),
+    }),
+    bikeType: v.picklist(['road', 'gravel']),
+    name: v.optional(v.string()),
+    listId: v.optional(v.string()),
+    createdAtMs: v.number(),
+    routeId: v.optional(v.string()),
+    rejection: v.optional(
+      v.object({ code: v.string(), message: v.string(), detail: v.optional(v.string()) }),
+    ),
+  }),
+  migrations: [],
+};
+
+export type ImportQueue = ReturnType<typeof createImportQueue>;
+
+/**
+ * The imports of `userId` that the server has not accepted yet. Each is a copy of the rider's file
+ * and a record beside it, so damage to one record leaves the others readable.
+ */
+export function createImportQueue(
+  { files, crashReporter }: Pick<Services, 'files' | 'crashReporter'>,
+  userId: string,
+) {
+  const directory: FilePath = `documents/pending-imports/${userId}`;
+  const enqueueTask = createTaskQueue();
+
+  function getRecordPath({ idempotencyKey }: FileImport): FilePath {
+    return `${directory}/${idempotencyKey}${RECORD_EXTENSION}`;
+  }
+
+  function hasImport(fileImport: FileImport): Promise<boolean> {
+    return files.exists(getRecordPath(fileImport));
+  }
+
+  function writeRecord(record: PendingImport): Promise<void> {
+    return files.writeText(getRecordPath(record), serializeValue(RECORD_FORMAT, record));
+  }
+
+  async function readRecords(): Promise<PendingImport[]> {
+    const records: PendingImport[] = [];
+    const storedFiles = await files.list(directory);
+    for (const { path } of storedFiles.filter(({ name }) => name.endsWith(RECORD_EXTENSION))) {
+      try {
+        records.push(parseValue(RECORD_FORMAT, await files.readText(path)));
+      } catch (error) {
+        crashReporter.captureError(error);
+      }
+    }
+    return records.sort((first, second) => first.createdAtMs - second.createdAtMs);
+  }
+
+  return {
+    userId,
+    hasImport,
+
+    /** Oldest first. */
+    listImports: () => enqueueTask(readRecords),
+
+    /** Replaces the import that has the same `idempotencyKey`. */
+    addImport: (fileImport: FileImport) =>
+      enqueueTask(async () => {
+        const path: FilePath = `${directory}/${fileImport.idempotencyKey}.gpx`;
+        await files.copy(fileImport.file.path, path);
+        const file = { ...fileImport.file, path };
+        await writeRecord({ ...fileImport, file, createdAtMs: Date.now() });
+      }),
+
+    /** Has no effect on an import that was removed meanwhile. */
+    updateImport: (pendingImport: PendingImport) =>
+      enqueueTask(async () => {
+        if (await hasImport(pendingImport)) {
+          await writeRecord(pendingImport);
+        }
+      }),
+
+    removeImport: (pendingImport: PendingImport) =>
+      enqueueTask(async () => {
+        await files.remove(getRecordPath(pendingImport));
+        await files.remove(pendingImport.file.path);
+      }),
+
+    clear: () => enqueueTask(() => files.remove(directory)),
+  };
+}
+
+export function getImportName({ name, file }: PendingImport): string {
+  return name ?? file.name;
+}

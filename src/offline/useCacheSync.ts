@@ -1,0 +1,60 @@
+import { matchQuery, queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useUserFingerprint } from '../hooks/useUser';
+import { queryKeys } from '../lib/queryKeys';
+import { useOfflineStorage } from './OfflineProvider';
+import { syncCache, type SyncResult } from './syncCache';
+
+const SYNC_STALE_TIME_MS = 5 * 60 * 1000;
+const RUNNING_ANALYSIS_SYNC_INTERVAL_MS = 5000;
+
+const CACHED_QUERY_KEYS = [queryKeys.routes.lists, queryKeys.routeLists];
+
+/**
+ * Syncs the offline cache at start, on reconnection, on return to the app and whenever the library's
+ * queries are invalidated. Mounted once.
+ */
+export function useCacheSync() {
+  const queryClient = useQueryClient();
+  useQuery({
+    ...useSyncQueryOptions(),
+    staleTime: SYNC_STALE_TIME_MS,
+    refetchOnReconnect: 'always',
+    refetchInterval: ({ state }) =>
+      !state.error && state.data?.hasRunningAnalysis ? RUNNING_ANALYSIS_SYNC_INTERVAL_MS : false,
+    notifyOnChangeProps: [],
+  });
+
+  // Not a key below the library's: whoever awaits an invalidation would wait for the downloads.
+  useEffect(
+    () =>
+      queryClient.getQueryCache().subscribe(event => {
+        if (
+          event.type === 'updated' &&
+          event.action.type === 'invalidate' &&
+          CACHED_QUERY_KEYS.some(queryKey => matchQuery({ queryKey }, event.query))
+        ) {
+          void queryClient.invalidateQueries({ queryKey: queryKeys.cacheSync });
+        }
+      }),
+    [queryClient],
+  );
+}
+
+/** Observes the sync without starting one. `data` is null until the first has finished. */
+export function useCacheSyncState() {
+  return useQuery({ ...useSyncQueryOptions(), enabled: false });
+}
+
+function useSyncQueryOptions() {
+  const { cache } = useOfflineStorage();
+  const userFingerprint = useUserFingerprint();
+  return queryOptions<SyncResult | null>({
+    queryKey: queryKeys.cacheSync,
+    queryFn: ({ signal }) => syncCache(cache, { userFingerprint, signal }),
+    // An invalidation restarts a running query only when that query has data.
+    initialData: null,
+    initialDataUpdatedAt: 0,
+  });
+}
