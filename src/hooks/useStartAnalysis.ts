@@ -32,7 +32,7 @@ export function useStartAnalysis() {
     mutate(start, {
       onSuccess({ routeId }) {
         if (navigation.isFocused()) {
-          navigation.navigate('AnalysisProgress', { routeId });
+          navigation.navigate('AnalysisProgress', { routeId, request: start.request });
         }
       },
       onSettled: () => setUnconfirmedStart(null),

@@ -61,6 +61,7 @@ export async function invalidateAnalysedRoute(queryClient: QueryClient, routeId:
     queryKeys.routes.lists,
     queryKeys.routes.detail(routeId),
     queryKeys.analyses.histories,
+    queryKeys.analyses.progress(routeId),
     queryKeys.weather.route(routeId),
   ];
   await Promise.all(staleKeys.map(queryKey => queryClient.invalidateQueries({ queryKey })));
