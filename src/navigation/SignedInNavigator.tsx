@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { SheetHost } from '../components/common';
+import { useIncomingItems } from '../hooks/useIncomingItems';
 import { useSessionSync } from '../hooks/useSessionSync';
 import { useCacheSync } from '../offline/useCacheSync';
 import { usePendingImportUpload } from '../offline/usePendingImportUpload';
@@ -32,6 +33,7 @@ export function SignedInNavigator() {
   useSessionSync();
   useCacheSync();
   usePendingImportUpload();
+  useIncomingItems();
   return (
     <SheetHost>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -14,6 +14,10 @@ export function getCandidateId(candidate: ImportCandidate): string {
   return candidate.kind === 'file' ? candidate.file.path : candidate.route.id;
 }
 
+export function getCandidateName(candidate: ImportCandidate): string {
+  return candidate.kind === 'file' ? candidate.file.name : candidate.route.name;
+}
+
 /** The only faults that the app judges by itself. The server judges the content. */
 export function findSizeFault({ sizeBytes }: LocalFile): 'empty' | 'tooLarge' | null {
   if (sizeBytes === 0) {

@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { AnalysisProgress, StepState } from '../../lib/api.gen';
+import type { AnalysisProgress } from '../../lib/api.gen';
 import { spacing, useThemeColor, type ColorName } from '../../styles';
 import { Icon, ListGroup, Row, Text, type IconName } from '../common';
 import { listProgressSteps, type ProgressStep } from './progressSteps';
 
 const ICON_SIZE = 28;
 
-const STEP_ICONS: Record<Exclude<StepState, 'running'>, { name: IconName; color: ColorName }> = {
+const STEP_ICONS = {
   waiting: { name: 'circle-outline', color: 'border' },
   checked: { name: 'check-circle', color: 'link' },
   partial: { name: 'circle-half-full', color: 'warning' },
   unchecked: { name: 'alert-circle-outline', color: 'warning' },
-};
+  notRun: { name: 'minus-circle-outline', color: 'unchecked' },
+} satisfies Record<string, { name: IconName; color: ColorName }>;
 
 export function ProgressStepList({ progress }: { progress: AnalysisProgress }) {
   return (
@@ -35,6 +36,7 @@ function StepRow({ source, state }: ProgressStep) {
     checked: t(`steps.${source}.description`),
     partial: t('stepState.partial'),
     unchecked: t(`steps.${source}.unchecked`),
+    notRun: t('stepState.notRun'),
   };
   const isIncomplete = state === 'partial' || state === 'unchecked';
   return (

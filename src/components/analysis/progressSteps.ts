@@ -13,13 +13,13 @@ const STEP_FRACTIONS: Record<StepState, number> = {
 
 export interface ProgressStep {
   source: Source;
-  state: StepState;
+  state: StepState | 'notRun';
 }
 
 /** A failed or never started analysis has checked nothing, whatever its steps reached. */
 export function listProgressSteps(progress: AnalysisProgress): ProgressStep[] {
   const hasResult = progress.status === 'analysing' || progress.status === 'analysed';
-  return SOURCES.map(source => ({ source, state: hasResult ? progress[source] : 'unchecked' }));
+  return SOURCES.map(source => ({ source, state: hasResult ? progress[source] : 'notRun' }));
 }
 
 /** From 0 to 1. */

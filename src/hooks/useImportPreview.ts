@@ -1,0 +1,84 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { ImportPreview } from '../lib/api.gen';
+import { ConnectionError, getErrorMessage, hasErrorCode } from '../lib/errors';
+import { fetchFilePreview } from '../lib/imports';
+import { queryKeys } from '../lib/queryKeys';
+import { fetchStravaPreview, isStravaAccessError } from '../lib/strava';
+import { useServices, type LocalFile } from '../services';
+import { parseGpxName } from '../utils/gpxName';
+import { findSizeFault, type ImportCandidate } from '../utils/importCandidate';
+
+/** xmldom blocks the JavaScript thread for over a second per megabyte on Hermes. */
+const MAX_LOCAL_PARSE_BYTES = 256 * 1024;
+
+export type PreviewState =
+  | { status: 'loading'; name?: undefined }
+  | { status: 'ready'; name: string; preview: ImportPreview }
+  /** The server has not seen the file. `name` is absent when the phone could not read one. */
+  | { status: 'offline'; name?: string }
+  | { status: 'rejected'; message: string }
+  | { status: 'failed'; message: string; onRetry?: () => void };
+
+export function useImportPreview(candidate: ImportCandidate): PreviewState {
+  const { t } = useTranslation(['import', 'common']);
+  const { files } = useServices();
+  const file = candidate.kind === 'file' ? candidate.file : null;
+  const sizeFault = file && findSizeFault(file);
+  const { data, error, isPaused, refetch } = useQuery({
+    queryKey:
+      candidate.kind === 'file'
+        ? queryKeys.imports.preview(candidate.file.path)
+        : queryKeys.strava.preview(candidate.route.id),
+    queryFn: ({ signal }) =>
+      candidate.kind === 'file'
+        ? fetchFilePreview(files, candidate.file, signal)
+        : fetchStravaPreview(candidate.route.id, signal),
+    enabled: !sizeFault,
+    // `duplicate` changes with the library, but a refetch costs an upload or a Strava request.
+    gcTime: 0,
+    staleTime: Infinity,
+    refetchOnWindowFocus: false,
+  });
+  const isOffline = !data && (isPaused || error instanceof ConnectionError);
+  const localName = useLocalRouteName(isOffline ? file : null);
+
+  if (sizeFault) {
+    return { status: 'rejected', message: t(`file.${sizeFault}`) };
+  }
+  if (data) {
+    return { status: 'ready', name: data.name, preview: data };
+  }
+  if (isOffline) {
+    return file
+      ? { status: 'offline', name: localName }
+      : { status: 'failed', message: t('common:offline.message') };
+  }
+  if (!error) {
+    return { status: 'loading' };
+  }
+  if (hasErrorCode(error, 'file_not_recognised')) {
+    return { status: 'rejected', message: error.detail ?? error.message };
+  }
+  const isPermanent = isStravaAccessError(error) || hasErrorCode(error, 'strava_route_not_found');
+  return {
+    status: 'failed',
+    message: getErrorMessage(error),
+    onRetry: isPermanent ? undefined : () => refetch(),
+  };
+}
+
+function useLocalRouteName(file: LocalFile | null): string | undefined {
+  const { files } = useServices();
+  const { data } = useQuery({
+    queryKey: queryKeys.imports.localName(file?.path),
+    queryFn:
+      file && file.sizeBytes <= MAX_LOCAL_PARSE_BYTES
+        ? async () => parseGpxName(await files.readText(file.path))
+        : skipToken,
+    networkMode: 'always',
+    staleTime: Infinity,
+  });
+  return data ?? undefined;
+}

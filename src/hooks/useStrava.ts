@@ -1,0 +1,64 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { cursorPagination, flattenPages } from '../lib/pagination';
+import { queryKeys } from '../lib/queryKeys';
+import {
+  disconnectStrava,
+  fetchStravaConnection,
+  fetchStravaRoutes,
+  isStravaAccessError,
+} from '../lib/strava';
+
+export function useStravaConnection() {
+  return useQuery({
+    queryKey: queryKeys.strava.connection,
+    queryFn: ({ signal }) => fetchStravaConnection(signal),
+    // importedRouteCount changes with every import and deletion.
+    staleTime: 0,
+  });
+}
+
+export function useStravaRoutes(search: string, isLinked: boolean) {
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: queryKeys.strava.routes(search),
+    queryFn: ({ pageParam, signal }) =>
+      fetchStravaRoutes({ search: search || undefined, cursor: pageParam }, signal),
+    select: flattenPages,
+    enabled: isLinked,
+    placeholderData: keepPreviousData,
+    // Each visit shows what Strava has now, but all riders share one rate limit.
+    gcTime: 0,
+    refetchOnWindowFocus: false,
+  });
+  const hasLostAccess = isStravaAccessError(query.error);
+
+  useEffect(() => {
+    if (hasLostAccess) {
+      void queryClient.invalidateQueries({ queryKey: queryKeys.strava.connection });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.me });
+    }
+  }, [hasLostAccess, queryClient]);
+
+  return query;
+}
+
+export function useDisconnectStrava() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: disconnectStrava,
+    async onSuccess(_result, { deleteRoutes }) {
+      const libraryKeys = [queryKeys.routes.all, queryKeys.routeLists, queryKeys.analyses.all];
+      const staleKeys = [queryKeys.me, queryKeys.strava.all, ...(deleteRoutes ? libraryKeys : [])];
+      await Promise.all(staleKeys.map(queryKey => queryClient.invalidateQueries({ queryKey })));
+    },
+  });
+}
