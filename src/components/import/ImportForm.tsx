@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFilePicker } from '../../hooks/useFilePicker';
+import { useImportPreview } from '../../hooks/useImportPreview';
+import { useImportSubmission } from '../../hooks/useImportSubmission';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSettingsStore } from '../../stores/settings';
+import {
+  getCandidateName,
+  MAX_ROUTE_NAME_LENGTH,
+  type ImportCandidate,
+} from '../../utils/importCandidate';
+import { TextFieldSheet } from '../common';
+import { BikeTypePicker } from './BikeTypePicker';
+import { CandidateCard } from './CandidateCard';
+import { ImportButton } from './ImportButton';
+import { ImportFailure } from './ImportFailure';
+import { ImportLayout } from './ImportLayout';
+import { PreviewNotices } from './PreviewNotices';
+import { SourceList } from './SourceList';
+
+interface ImportFormProps {
+  candidate: ImportCandidate;
+  listId?: string;
+}
+
+export function ImportForm({ candidate, listId }: ImportFormProps) {
+  const { t } = useTranslation('import');
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { pickFile } = useFilePicker();
+  const state = useImportPreview(candidate);
+  const { submitImport, isSubmitting } = useImportSubmission(candidate);
+  const lastBikeType = useSettingsStore(settings => settings.bikeType);
+  const isFile = candidate.kind === 'file';
+  const [bikeType, setBikeType] = useState(isFile ? lastBikeType : candidate.route.bikeType);
+  const [customName, setCustomName] = useState<string>();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const changeCandidate = isFile ? pickFile : () => navigation.navigate('StravaImport');
+
+  if (state.status === 'rejected' || state.status === 'failed') {
+    return <ImportFailure candidate={candidate} state={state} onChange={changeCandidate} />;
+  }
+
+  // Without a name, the server takes the one in the file.
+  const name = customName ?? state.name;
+  const shownName = name ?? getCandidateName(candidate);
+
+  function renameRoute(newName: string) {
+    setCustomName(newName);
+    setIsRenaming(false);
+  }
+
+  return (
+    <ImportLayout
+      footer={
+        <ImportButton
+          isQueued={isFile && !isOnline}
+          disabled={state.status === 'loading'}
+          isLoading={isSubmitting}
+          onPress={() => submitImport({ name, bikeType, listId })}
+        />
+      }
+    >
+      <CandidateCard
+        candidate={candidate}
+        state={state}
+        name={shownName}
+        onRename={() => setIsRenaming(true)}
+        onChange={changeCandidate}
+      />
+      {state.status === 'ready' && !isSubmitting && (
+        <PreviewNotices candidate={candidate} preview={state.preview} />
+      )}
+      <BikeTypePicker value={bikeType} onChange={setBikeType} />
+      <SourceList title={t('otherSources')} chosenSource={candidate.kind} />
+      <TextFieldSheet
+        isOpen={isRenaming}
+        onClose={() => setIsRenaming(false)}
+        title={t('rename.title')}
+        field={{ label: t('rename.label'), maxLength: MAX_ROUTE_NAME_LENGTH }}
+        initialValue={shownName}
+        onSubmit={renameRoute}
+      />
+    </ImportLayout>
+  );
+}
