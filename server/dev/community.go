@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"voral/server/dev/sample"
 	"voral/server/internal/account"
@@ -36,12 +37,16 @@ func seedCommunity(ctx context.Context, server *app.App) error {
 			}
 		}
 	}
+	group, ctx := errgroup.WithContext(ctx)
 	for _, publication := range samplePublications {
-		if err := seeder.addPublication(ctx, publication); err != nil {
-			return fmt.Errorf("publish %q for %s: %w", cmp.Or(publication.fileName, publication.name), publication.authorEmail, err)
-		}
+		group.Go(func() error {
+			if err := seeder.addPublication(ctx, publication); err != nil {
+				return fmt.Errorf("publish %q for %s: %w", cmp.Or(publication.fileName, publication.name), publication.authorEmail, err)
+			}
+			return nil
+		})
 	}
-	return nil
+	return group.Wait()
 }
 
 func (s communitySeeder) addRiders(ctx context.Context) (err error) {

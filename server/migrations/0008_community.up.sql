@@ -1,4 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS btree_gist;
 CREATE EXTENSION IF NOT EXISTS cube;
 
 -- The distance between two unit vectors grows with the great-circle distance, so it gives the same order. Unlike that
@@ -6,9 +5,16 @@ CREATE EXTENSION IF NOT EXISTS cube;
 CREATE FUNCTION to_unit_vector(lat double precision, lon double precision) RETURNS cube LANGUAGE sql IMMUTABLE
 RETURN cube(ARRAY[cosd(lat) * cosd(lon), cosd(lat) * sind(lon), sind(lat)]);
 
--- Holds every filter of Discover, so that a nearest-first scan rejects a route without reading its row.
+-- Gives each filter of Discover a dimension, so that any combination of filters is one containment test. An unknown
+-- gain or score lies below every known one.
+CREATE FUNCTION to_filter_point(
+    lat double precision, lon double precision, distance_m double precision, gain_m double precision, score integer, bike_type text
+) RETURNS cube LANGUAGE sql IMMUTABLE
+RETURN cube(ARRAY[distance_m, coalesce(gain_m, -1), coalesce(score, 0), (bike_type = 'gravel')::integer, lat, lon]);
+
+-- The first column gives the routes nearest first. The second rejects a route without reading its row.
 CREATE INDEX routes_discover_index ON routes
-USING gist (to_unit_vector(start_lat, start_lon), start_lat, start_lon, distance_m, gain_m, score, bike_type)
+USING gist (to_unit_vector(start_lat, start_lon), to_filter_point(start_lat, start_lon, distance_m, gain_m, score, bike_type))
 WHERE is_public;
 
 CREATE TABLE privacy_zones (
@@ -27,6 +33,8 @@ CREATE TABLE publications (
     import_fingerprint bytea NOT NULL,
     is_hidden          boolean NOT NULL DEFAULT false
 );
+
+CREATE INDEX publications_hidden_index ON publications (route_id) WHERE is_hidden;
 
 -- The tracks of the routes that a moderator hid. They outlive the routes, so that a new import cannot restore one.
 CREATE TABLE hidden_tracks (

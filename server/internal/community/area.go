@@ -28,7 +28,7 @@ func (a Area) measureWidthDeg() float64 {
 }
 
 func (a Area) findCentre() track.Point {
-	return track.Point{Lat: (a.South + a.North) / 2, Lon: a.West + a.measureWidthDeg()/2}
+	return track.Point{Lat: (a.South + a.North) / 2, Lon: math.Remainder(a.West+a.measureWidthDeg()/2, 360)}
 }
 
 // splitLongitudes returns the bounds of one or two disjoint ranges within ±180 that cover the area.

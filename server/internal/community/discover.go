@@ -4,10 +4,10 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"maps"
-	"strings"
+	"math"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 
 	"voral/server/internal/analysis"
@@ -18,8 +18,15 @@ import (
 )
 
 const (
-	// chordLength is the sort key of routes_discover_index: the distance from the origin through the unit sphere.
+	// filterPoint and chordLength use the two columns of routes_discover_index.
+	filterPoint = `to_filter_point(r.start_lat, r.start_lon, r.distance_m, r.gain_m, r.score, r.bike_type)`
 	chordLength = `to_unit_vector(r.start_lat, r.start_lon) <-> (SELECT to_unit_vector(@originLat, @originLon))`
+
+	// filterBoxes contain the filterPoint of every match. There is one for each range of longitudes.
+	filterBoxes = `ARRAY(SELECT cube_union(
+			to_filter_point(@south, west, @minDistanceM, @minGainM, @minScore, @minBikeType),
+			to_filter_point(@north, east, @maxDistanceM, @maxGainM, @maxScore, @maxBikeType))
+		FROM unnest(@wests::float8[], @easts::float8[]) AS longitudes(west, east))`
 
 	// followedRoutes reads by author. OFFSET 0 keeps the planner from scanning every route by distance instead.
 	followedRoutes = `(SELECT * FROM routes
@@ -48,6 +55,7 @@ type DiscoverQuery struct {
 // DiscoveredRoute is a public copy with the distance from the origin to its start.
 type DiscoveredRoute struct {
 	PublicRoute
+	// ChordLength is the sort key: the same distance, in a straight line through the unit sphere.
 	ChordLength   float64
 	DistanceAwayM float64 `db:"-"`
 }
@@ -67,8 +75,20 @@ func (s *Service) DiscoverRoutes(ctx context.Context, readerID uuid.UUID, query 
 	if err != nil {
 		return page.Page[DiscoveredRoute]{}, err
 	}
-	sql, arguments := query.buildSQL(readerID, lastKey)
-	routes, err := database.QueryAll(ctx, s.Pool, pgx.RowToStructByName[DiscoveredRoute], sql, arguments)
+	var routes []DiscoveredRoute
+	var batch pgx.Batch
+	// The planner cannot estimate the matches of a box. When it expects few, it fetches and sorts them all instead of
+	// stopping after the nearest, and when it expects many, it compiles the query. The settings end with the batch.
+	batch.Queue(`SELECT set_config('enable_bitmapscan', 'off', true), set_config('jit', 'off', true)`)
+	batch.Queue(query.buildSQL(), query.buildArguments(readerID, lastKey)).Query(func(rows pgx.Rows) (err error) {
+		routes, err = pgx.CollectRows(rows, pgx.RowToStructByName[DiscoveredRoute])
+		return err
+	})
+	err = s.Pool.SendBatch(ctx, &batch).Close()
+	if database.HasErrorCode(err, pgerrcode.NumericValueOutOfRange) {
+		// A longitude such as 1e-321 underflows in PostgreSQL's arithmetic.
+		err = apperror.ErrInvalidRequest
+	}
 	if err != nil {
 		return page.Page[DiscoveredRoute]{}, fmt.Errorf("discover routes: %w", err)
 	}
@@ -79,45 +99,17 @@ func (s *Service) DiscoverRoutes(ctx context.Context, readerID uuid.UUID, query 
 }
 
 func (q DiscoverQuery) validate() error {
-	isRangeValid := func(bounds *Range) bool { return bounds == nil || bounds.Min <= bounds.Max }
+	isRangeValid := func(bounds *Range) bool { return bounds == nil || 0 <= bounds.Min && bounds.Min <= bounds.Max }
 	switch {
 	case !q.Area.isValid() || !isPositionValid(q.Origin.Lat, q.Origin.Lon):
 		return fmt.Errorf("%w: area=%v or origin=%v is out of range", apperror.ErrInvalidRequest, q.Area, *q.Origin)
 	case !isRangeValid(q.DistanceM) || !isRangeValid(q.GainM):
-		return fmt.Errorf("%w: distanceM=%v or gainM=%v is not ascending", apperror.ErrInvalidRequest, q.DistanceM, q.GainM)
+		return fmt.Errorf("%w: distanceM=%v or gainM=%v is negative or descending", apperror.ErrInvalidRequest, q.DistanceM, q.GainM)
 	}
 	return nil
 }
 
-// buildSQL includes only the filters in use, because an index cannot evaluate "parameter IS NULL OR condition".
-func (q DiscoverQuery) buildSQL(readerID uuid.UUID, lastKey *discoverKey) (string, pgx.NamedArgs) {
-	wests, easts := q.Area.splitLongitudes()
-	arguments := pgx.NamedArgs{
-		"readerID": readerID, "originLat": q.Origin.Lat, "originLon": q.Origin.Lon, "limit": q.Page.QueryLimit(),
-		"south": q.Area.South, "north": q.Area.North, "wests": wests, "easts": easts,
-	}
-	conditions := []string{`r.start_lat BETWEEN @south AND @north`, `r.start_lon BETWEEN box.west AND box.east`, isRouteVisible}
-	addCondition := func(condition string, values pgx.NamedArgs) {
-		conditions = append(conditions, condition)
-		maps.Copy(arguments, values)
-	}
-	if q.DistanceM != nil {
-		addCondition(`r.distance_m BETWEEN @minDistanceM AND @maxDistanceM`,
-			pgx.NamedArgs{"minDistanceM": q.DistanceM.Min, "maxDistanceM": q.DistanceM.Max})
-	}
-	if q.GainM != nil {
-		addCondition(`r.gain_m BETWEEN @minGainM AND @maxGainM`, pgx.NamedArgs{"minGainM": q.GainM.Min, "maxGainM": q.GainM.Max})
-	}
-	if q.MinScore != 0 {
-		addCondition(`r.score >= @minScore`, pgx.NamedArgs{"minScore": q.MinScore})
-	}
-	if q.BikeType != "" {
-		addCondition(`r.bike_type = @bikeType`, pgx.NamedArgs{"bikeType": q.BikeType})
-	}
-	if lastKey != nil {
-		addCondition(`(`+chordLength+`, r.id) > (@lastChordLength, @lastID)`,
-			pgx.NamedArgs{"lastChordLength": lastKey.ChordLength, "lastID": lastKey.ID})
-	}
+func (q DiscoverQuery) buildSQL() string {
 	candidates := `routes`
 	if q.IsFollowedOnly {
 		candidates = followedRoutes
@@ -125,10 +117,25 @@ func (q DiscoverQuery) buildSQL(readerID uuid.UUID, lastKey *discoverKey) (strin
 	// The index orders by distance alone, so the scan keeps ties and the enclosing query orders them by id.
 	return `
 		SELECT ` + publicRouteColumns + `, r.chord_length FROM (
-			SELECT nearest.* FROM unnest(@wests::float8[], @easts::float8[]) AS box(west, east), LATERAL (
+			SELECT nearest.* FROM unnest(` + filterBoxes + `) AS filter_box, LATERAL (
 				SELECT r.*, ` + chordLength + ` AS chord_length FROM ` + candidates + ` r
-				WHERE ` + strings.Join(conditions, ` AND `) + `
+				WHERE ` + filterPoint + ` <@ filter_box AND (` + chordLength + `, r.id) > (@lastChordLength, @lastID) AND ` + isRouteVisible + `
 				ORDER BY chord_length FETCH FIRST (@limit) ROWS WITH TIES) nearest
 			ORDER BY chord_length, id LIMIT @limit) r
-		` + publicRouteJoins + ` ORDER BY r.chord_length, r.id`, arguments
+		` + publicRouteJoins + ` ORDER BY r.chord_length, r.id`
+}
+
+func (q DiscoverQuery) buildArguments(readerID uuid.UUID, lastKey *discoverKey) pgx.NamedArgs {
+	unbounded := &Range{math.Inf(-1), math.Inf(1)}
+	distanceM, gainM := cmp.Or(q.DistanceM, unbounded), cmp.Or(q.GainM, unbounded)
+	wests, easts := q.Area.splitLongitudes()
+	lastKey = cmp.Or(lastKey, &discoverKey{ChordLength: -1})
+	return pgx.NamedArgs{
+		"readerID": readerID, "originLat": q.Origin.Lat, "originLon": q.Origin.Lon,
+		"south": q.Area.South, "north": q.Area.North, "wests": wests, "easts": easts,
+		"minDistanceM": distanceM.Min, "maxDistanceM": distanceM.Max, "minGainM": gainM.Min, "maxGainM": gainM.Max,
+		"minScore": q.MinScore, "maxScore": math.MaxInt32,
+		"minBikeType": cmp.Or(q.BikeType, analysis.BikeRoad), "maxBikeType": cmp.Or(q.BikeType, analysis.BikeGravel),
+		"lastChordLength": lastKey.ChordLength, "lastID": lastKey.ID, "limit": q.Page.QueryLimit(),
+	}
 }

@@ -91,7 +91,7 @@ func TestDiscoverRoutes(t *testing.T) {
 
 	for _, query := range []string{
 		"bbox=1,42,2,41", "bbox=1,41,2,91", "bbox=1,41,2", "bbox=NaN,41,2,42", localQuery + "&near=1,Inf",
-		localQuery + "&distance=5000,1000", localQuery + "&cursor=unknown",
+		localQuery + "&distance=5000,1000", localQuery + "&near=1e-321,89.9", localQuery + "&cursor=unknown",
 	} {
 		t.Run("refuses "+query, func(t *testing.T) {
 			reader.Get(t, "/discover?"+query).RequireError(t, http.StatusBadRequest, "invalid_request")

@@ -48,13 +48,20 @@ const (
 
 // GetPublicRoute returns a public copy with its track and analysis.
 func (s *Service) GetPublicRoute(ctx context.Context, readerID, routeID uuid.UUID) (library.RouteDetail, Publication, error) {
-	route, err := database.QueryOne(ctx, s.Pool, pgx.RowToStructByName[PublicRoute],
-		`SELECT `+publicRouteColumns+` FROM routes r `+publicRouteJoins+` WHERE r.id = @routeID AND `+isRouteVisible,
-		pgx.NamedArgs{"readerID": readerID, "routeID": routeID})
-	if err != nil {
-		return library.RouteDetail{}, Publication{}, fmt.Errorf("get public route id=%s: %w", routeID, database.MapNoRows(err))
-	}
-	detail, err := s.Library.LoadDetail(ctx, route.Route)
+	var route PublicRoute
+	var detail library.RouteDetail
+	// An update deletes the track and analysis that it replaces, so the reads share a snapshot.
+	snapshot := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
+	err := pgx.BeginTxFunc(ctx, s.Pool, snapshot, func(tx pgx.Tx) (err error) {
+		route, err = database.QueryOne(ctx, tx, pgx.RowToStructByName[PublicRoute],
+			`SELECT `+publicRouteColumns+` FROM routes r `+publicRouteJoins+` WHERE r.id = @routeID AND `+isRouteVisible,
+			pgx.NamedArgs{"readerID": readerID, "routeID": routeID})
+		if err != nil {
+			return fmt.Errorf("get public route id=%s: %w", routeID, database.MapNoRows(err))
+		}
+		detail, err = s.Library.LoadDetailFrom(ctx, tx, route.Route)
+		return err
+	})
 	return detail, route.Publication, err
 }
 

@@ -11,7 +11,7 @@ const (
 
 	// isRouteVisible tests the row r of routes.
 	isRouteVisible = `r.is_public AND r.owner_id NOT IN ` + excludedRiderIDs + `
-		AND NOT (SELECT is_hidden FROM publications WHERE route_id = r.id)`
+		AND r.id NOT IN (SELECT route_id FROM publications WHERE is_hidden)`
 
 	// isCommentVisible tests the row c of comments.
 	isCommentVisible = `NOT c.is_hidden AND (c.user_id IS NULL OR c.user_id NOT IN ` + excludedRiderIDs + `)

@@ -5,9 +5,13 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"voral/server/internal/apitest"
+	"voral/server/internal/library"
+	"voral/server/internal/track"
 )
 
 func TestSimultaneousActionsAwardXPOnce(t *testing.T) {
@@ -51,11 +55,28 @@ func TestSimultaneousActionsAwardXPOnce(t *testing.T) {
 	})
 }
 
+// replaceTrack gives the source a new track version, as a detour does.
+func replaceTrack(t *testing.T, server *apitest.Server, route publishedRoute, version track.Track) {
+	source, err := server.Services.Library.GetRoute(t.Context(), route.OwnerID, route.sourceID)
+	require.NoError(t, err)
+	require.NoError(t, library.RunLocked(t.Context(), server.Pool, route.OwnerID, func(tx pgx.Tx) error {
+		trackID, err := library.AddTrackVersion(t.Context(), tx, source.Route, version)
+		require.NoError(t, err)
+		return library.SaveAnalysis(t.Context(), tx, source.Route,
+			library.NewAnalysis{TrackID: trackID, Track: version, Result: source.Analysis.Result, Reason: library.ReasonDetour})
+	}))
+}
+
 func TestRepublishingAwardsNobodyMoreXP(t *testing.T) {
 	server := startServer(t)
 	withdrawByName := map[string]func(*testing.T, publishedRoute) (sourceID uuid.UUID){
 		"after unpublishing": func(t *testing.T, route publishedRoute) uuid.UUID {
 			deleteResource(t, route.author, getPublishPath(route.ID))
+			return route.sourceID
+		},
+		"after unpublishing and changing the track": func(t *testing.T, route publishedRoute) uuid.UUID {
+			deleteResource(t, route.author, getPublishPath(route.ID))
+			replaceTrack(t, server, route, northRide.Slice(0, 9000))
 			return route.sourceID
 		},
 		"after deleting and importing again": func(t *testing.T, route publishedRoute) uuid.UUID {

@@ -69,7 +69,12 @@ func (s *Store) GetRoute(ctx context.Context, ownerID, routeID uuid.UUID) (Route
 
 // LoadDetail adds the track and the analysis that route refers to.
 func (s *Store) LoadDetail(ctx context.Context, route Route) (RouteDetail, error) {
-	routeTrack, err := LoadTrack(ctx, s.pool, route.TrackID)
+	return s.LoadDetailFrom(ctx, s.pool, route)
+}
+
+// LoadDetailFrom is LoadDetail within a transaction.
+func (s *Store) LoadDetailFrom(ctx context.Context, querier database.Querier, route Route) (RouteDetail, error) {
+	routeTrack, err := LoadTrack(ctx, querier, route.TrackID)
 	if err != nil {
 		return RouteDetail{}, err
 	}
@@ -77,6 +82,6 @@ func (s *Store) LoadDetail(ctx context.Context, route Route) (RouteDetail, error
 		profile, err := elevation.BuildProfile(routeTrack, s.terrain, nil)
 		return RouteDetail{Route: route, Track: routeTrack, Profile: profile}, err
 	}
-	stored, err := loadAnalysis(ctx, s.pool, route.AnalysisSummary.ID)
+	stored, err := loadAnalysis(ctx, querier, route.AnalysisSummary.ID)
 	return RouteDetail{Route: route, Track: routeTrack, Profile: stored.Result.Profile, Analysis: &stored}, err
 }
