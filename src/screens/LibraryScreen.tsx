@@ -1,8 +1,159 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen } from '../components/common';
+import { AnalysisConfirmSheet } from '../components/analysis/AnalysisConfirmSheet';
+import {
+  Button,
+  OfflineBanner,
+  PagedList,
+  PillButton,
+  Screen,
+  SearchField,
+  type ButtonProps,
+} from '../components/common';
+import { CacheStatus } from '../components/library/CacheStatus';
+import { EditListsSheet } from '../components/library/EditListsSheet';
+import { LibraryEmptyState } from '../components/library/LibraryEmptyState';
+import { LibraryRouteCard } from '../components/library/LibraryRouteCard';
+import { LibraryToolbar, SortSheet } from '../components/library/LibraryToolbar';
+import { ListChips } from '../components/library/ListChips';
+import { PendingImportList } from '../components/library/PendingImportList';
+import { RouteMenu, type RouteMenuState } from '../components/library/RouteMenu';
+import { RouteCardSkeleton } from '../components/routes/RouteCard';
+import { useLibraryRoutes, useRefreshLibrary, useRouteCount } from '../hooks/useLibrary';
+import { useLibraryFilter } from '../hooks/useLibraryFilter';
+import { usePendingImports } from '../hooks/usePendingImports';
+import { useRouteLists } from '../hooks/useRouteLists';
+import { useStartAnalysis } from '../hooks/useStartAnalysis';
+import { selectVisibleImports } from '../offline/routeFilter';
+import { sizes, spacing } from '../styles';
+
+const SKELETON_CARD_COUNT = 4;
+const FLOATING_BUTTON_CLEARANCE = sizes.button + 2 * spacing.lg;
 
 export function LibraryScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('screens.library')} testID="library-screen" />;
+  const { t } = useTranslation(['library', 'common']);
+  const navigation = useNavigation();
+  const lists = useRouteLists().data ?? [];
+  const { filter, searchText, setSearchText, setListId, setSort } = useLibraryFilter(lists);
+  const query = useLibraryRoutes(filter);
+  const routes = query.data ?? [];
+  const routeCount = useRouteCount();
+  const pendingImports = selectVisibleImports(usePendingImports(), routes, filter);
+  const refreshLibrary = useRefreshLibrary();
+  const { startAnalysis, isStarting, confirmation } = useStartAnalysis();
+  const [routeMenu, setRouteMenu] = useState<RouteMenuState>();
+  const [openSheet, setOpenSheet] = useState<'sort' | 'lists' | null>(null);
+
+  if (openSheet === 'lists' && lists.length === 0) {
+    setOpenSheet(null);
+  }
+
+  const hasFilters = routeCount !== 0 || lists.length > 0 || searchText !== '';
+  const isEmpty = query.data?.length === 0 && pendingImports.length === 0;
+  const importAction: ButtonProps = {
+    label: t('actions.import'),
+    icon: 'plus',
+    onPress: () => navigation.navigate('Import', { listId: filter.listId }),
+    testID: 'import-button',
+  };
+
+  return (
+    <Screen
+      title={t('common:screens.library')}
+      layout="fixed"
+      headerAccessory={
+        <PillButton
+          label={t('common:screens.history')}
+          icon="history"
+          onPress={() => navigation.navigate('History')}
+          testID="history-button"
+        />
+      }
+      testID="library-screen"
+    >
+      {hasFilters && (
+        <View style={styles.filters}>
+          <SearchField
+            placeholder={t('search.placeholder')}
+            value={searchText}
+            onChangeText={setSearchText}
+            testID="library-search"
+          />
+          <ListChips
+            lists={lists}
+            routeCount={routeCount}
+            selectedListId={filter.listId}
+            onSelect={setListId}
+          />
+        </View>
+      )}
+      <PagedList
+        // A new filter starts at the top.
+        key={JSON.stringify(filter)}
+        query={query}
+        keyExtractor={route => route.id}
+        renderItem={({ item: route }) => (
+          <LibraryRouteCard
+            route={route}
+            onOpenMenu={() => setRouteMenu({ route, openSheet: 'actions' })}
+            onAnalyse={() => startAnalysis(route)}
+            isAnalyseDisabled={isStarting}
+          />
+        )}
+        header={
+          <>
+            <OfflineBanner message={t('offlineMessage')} style={styles.banner} />
+            {hasFilters && (
+              <LibraryToolbar
+                sort={filter.sort}
+                hasLists={lists.length > 0}
+                onOpenSheet={setOpenSheet}
+              />
+            )}
+            <PendingImportList pendingImports={pendingImports} />
+          </>
+        }
+        footer={<CacheStatus />}
+        skeleton={Array.from({ length: SKELETON_CARD_COUNT }, (_value, index) => (
+          <RouteCardSkeleton key={index} />
+        ))}
+        emptyState={
+          isEmpty && (
+            <LibraryEmptyState
+              filter={filter}
+              importAction={importAction}
+              onClearSearch={() => setSearchText('')}
+              onClearList={() => setListId(undefined)}
+            />
+          )
+        }
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        onRefresh={refreshLibrary}
+        testID="library-list"
+      />
+      {!isEmpty && <Button {...importAction} isFloating style={styles.importButton} />}
+      {routeMenu && <RouteMenu {...routeMenu} onChange={setRouteMenu} />}
+      <SortSheet
+        isOpen={openSheet === 'sort'}
+        onClose={() => setOpenSheet(null)}
+        value={filter.sort}
+        onChange={setSort}
+      />
+      <EditListsSheet
+        lists={lists}
+        isOpen={openSheet === 'lists'}
+        onClose={() => setOpenSheet(null)}
+      />
+      <AnalysisConfirmSheet {...confirmation} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  filters: { gap: spacing.sm, paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
+  banner: { marginVertical: spacing.sm },
+  importButton: { position: 'absolute', right: spacing.screen, bottom: spacing.lg },
+});

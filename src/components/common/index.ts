@@ -23,6 +23,7 @@ export { Logo } from './Logo';
 export { OfflineBanner } from './OfflineBanner';
 export { OptionCard } from './OptionCard';
 export { OptionSheet } from './OptionSheet';
+export { PagedList } from './PagedList';
 export { PremiumLock, PremiumTag } from './PremiumLock';
 export { QueryState } from './QueryState';
 export { Row } from './Row';

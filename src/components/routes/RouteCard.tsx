@@ -114,7 +114,7 @@ function AnalysisStatus({ route: { status, analysisSummary } }: { route: RouteSu
   );
 }
 
-function useOutlineSize(): number {
+export function useOutlineSize(): number {
   return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 56 : 76;
 }
 

@@ -1,0 +1,160 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { probeServer } from '../../lib/connectivity';
+import { ConnectionError, getErrorMessage } from '../../lib/errors';
+import { spacing, useTheme } from '../../styles';
+import { Banner } from './Banner';
+import { OfflineBanner } from './OfflineBanner';
+import { QueryState } from './QueryState';
+
+/** With it on, an item added at the top would appear above the visible area. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' | 'testID'> {
+  /** An infinite query whose `select` flattens the pages. */
+  query: UseInfiniteQueryResult<Item[]>;
+  keyExtractor: (item: Item) => string;
+  skeleton: ReactNode;
+  emptyState: ReactNode;
+  /** Shown in every state. */
+  header?: ReactElement;
+  /** Follows the last item of the last page. */
+  footer?: ReactNode;
+  bottomPadding?: number;
+  /** What pulling down does. Defaults to refetching `query`. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** A list that loads further pages while it scrolls, with all its states and pull to refresh. */
+export function PagedList<Item>({
+  query,
+  skeleton,
+  emptyState,
+  header,
+  footer,
+  bottomPadding = spacing.lg,
+  onRefresh = query.refetch,
+  ...listProps
+}: PagedListProps<Item>) {
+  const padding = { paddingHorizontal: spacing.screen, paddingBottom: bottomPadding };
+  const scrollProps = {
+    refreshControl: useRefreshControl(onRefresh),
+    keyboardDismissMode: 'on-drag',
+    keyboardShouldPersistTaps: 'handled',
+  } as const;
+
+  if (!query.data?.length) {
+    // Another filter's empty result says nothing about this one.
+    const data = query.isPlaceholderData ? undefined : query.data;
+    return (
+      <ScrollView {...scrollProps} contentContainerStyle={[styles.stateContent, padding]}>
+        {header}
+        <QueryState query={{ ...query, data }} skeleton={skeleton}>
+          {() => emptyState}
+        </QueryState>
+      </ScrollView>
+    );
+  }
+
+  return (
+    <FlashList
+      {...scrollProps}
+      {...listProps}
+      data={query.data}
+      contentContainerStyle={padding}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      onEndReachedThreshold={1}
+      ItemSeparatorComponent={ItemSeparator}
+      ListHeaderComponent={
+        <>
+          {header}
+          {query.isRefetchError && <RefreshFailure error={query.error} onRetry={onRefresh} />}
+        </>
+      }
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {query.hasNextPage ? <NextPageState query={query} /> : footer}
+        </View>
+      }
+    />
+  );
+}
+
+function useRefreshControl(onRefresh: () => Promise<unknown>) {
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    await (isOnline ? onRefresh() : probeServer());
+    setIsRefreshing(false);
+  }
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+      tintColor={colors.link}
+      colors={[colors.link]}
+      progressBackgroundColor={colors.raisedSurface}
+    />
+  );
+}
+
+function ItemSeparator() {
+  return <View style={styles.separator} />;
+}
+
+function NextPageState({ query }: { query: UseInfiniteQueryResult }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (query.isPaused) {
+    return <OfflineBanner message={t('offline.message')} />;
+  }
+  return query.isFetchNextPageError && !query.isFetching ? (
+    <FailureBanner error={query.error} onRetry={query.fetchNextPage} />
+  ) : (
+    <ActivityIndicator aria-label={t('loading')} color={colors.link} />
+  );
+}
+
+interface FailureProps {
+  error: unknown;
+  onRetry: () => unknown;
+}
+
+/** Offline, the screen's own banner gives the reason. */
+function RefreshFailure(props: FailureProps) {
+  return props.error instanceof ConnectionError ? null : (
+    <>
+      <FailureBanner {...props} />
+      <ItemSeparator />
+    </>
+  );
+}
+
+function FailureBanner({ error, onRetry }: FailureProps) {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      icon="alert-outline"
+      tone="warning"
+      message={getErrorMessage(error)}
+      action={{ label: t('actions.retry'), onPress: () => onRetry() }}
+      testID="list-error"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  stateContent: { flexGrow: 1 },
+  separator: { height: spacing.md },
+  footer: { paddingTop: spacing.lg },
+});

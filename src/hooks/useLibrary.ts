@@ -1,0 +1,51 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import type { RoutePage, RouteSort, RouteSummary } from '../lib/api.gen';
+import { fetchRoutes } from '../lib/library';
+import { flattenPages } from '../lib/pagination';
+import { queryKeys, type RouteFilter } from '../lib/queryKeys';
+import { LIBRARY_ENTRY } from '../offline/cacheEntries';
+import { useOfflineStorage } from '../offline/OfflineProvider';
+import { applyRouteFilter } from '../offline/routeFilter';
+import { useCachedPages } from '../offline/useCachedPages';
+import { ANALYSING_POLL_INTERVAL_MS } from './useRouteDetail';
+import { invalidateLibrary } from './useRouteMutations';
+
+export const DEFAULT_SORT: RouteSort = 'newest';
+
+/** The routes that match `filter`, also offline. Polls while one of them is being analysed. */
+export function useLibraryRoutes(filter: RouteFilter) {
+  return useCachedPages({
+    ...useRouteSources(filter),
+    select: flattenPages<RouteSummary>,
+    getPollIntervalMs: data =>
+      flattenPages(data).some(route => route.status === 'analysing') && ANALYSING_POLL_INTERVAL_MS,
+  });
+}
+
+/** The number of routes in the whole library, once it is known. */
+export function useRouteCount(): number | undefined {
+  return useCachedPages({
+    ...useRouteSources({ sort: DEFAULT_SORT }),
+    select: ({ pages }) => pages[0]?.totalCount,
+  }).data;
+}
+
+export function useRefreshLibrary() {
+  const queryClient = useQueryClient();
+  return () => invalidateLibrary(queryClient);
+}
+
+function useRouteSources(filter: RouteFilter) {
+  const { cache } = useOfflineStorage();
+  return {
+    queryKey: queryKeys.routes.list(filter),
+    fetchPage: (cursor: string | undefined, signal: AbortSignal) =>
+      fetchRoutes({ ...filter, cursor }, signal),
+    async readCachedPage(): Promise<RoutePage | undefined> {
+      const routes = await cache.readEntry(LIBRARY_ENTRY);
+      const items = routes && applyRouteFilter(routes, filter);
+      return items && { items, nextCursor: null, totalCount: items.length };
+    },
+  };
+}
