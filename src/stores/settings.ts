@@ -3,12 +3,14 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import { DEFAULT_LANGUAGE, LANGUAGES, selectLanguage } from '../i18n/languages';
-import type { BikeType, Language, Units } from '../lib/api.gen';
+import type { BikeType, ExportFormat, Language, Units } from '../lib/api.gen';
 import type { Services } from '../services';
 import { createPersistOptions, hydrateStore } from './persistence';
 
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const satisfies Units[];
 export const BIKE_TYPES = ['road', 'gravel'] as const satisfies BikeType[];
+export const EXPORT_FORMATS = ['gpx', 'tcx'] as const satisfies ExportFormat[];
+export const WARNING_DISTANCES_M = [0, 200, 500] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export type Appearance = (typeof APPEARANCES)[number];
@@ -19,6 +21,9 @@ const settingsSchema = v.object({
   appearance: v.picklist(APPEARANCES),
   /** That of the last import. */
   bikeType: v.optional(v.picklist(BIKE_TYPES), 'road'),
+  exportFormat: v.optional(v.picklist(EXPORT_FORMATS), 'gpx'),
+  /** How far before its hazard an exported warning lies. */
+  warningDistanceM: v.optional(v.picklist(WARNING_DISTANCES_M), 0),
   /** True from a change on this phone until the server confirms it. */
   hasUnsyncedUnits: v.boolean(),
 });
@@ -30,6 +35,8 @@ const DEFAULT_SETTINGS: Settings = {
   units: 'metric',
   appearance: 'system',
   bikeType: 'road',
+  exportFormat: 'gpx',
+  warningDistanceM: 0,
   hasUnsyncedUnits: false,
 };
 
@@ -60,6 +67,14 @@ export function setAppearance(appearance: Appearance) {
 
 export function setBikeType(bikeType: BikeType) {
   useSettingsStore.setState({ bikeType });
+}
+
+export function setExportFormat(exportFormat: ExportFormat) {
+  useSettingsStore.setState({ exportFormat });
+}
+
+export function setWarningDistance(warningDistanceM: Settings['warningDistanceM']) {
+  useSettingsStore.setState({ warningDistanceM });
 }
 
 export function setUnits(units: Units) {

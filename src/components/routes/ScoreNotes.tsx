@@ -47,7 +47,7 @@ function WorstFindingNote({ hazardType, noticeKind, text }: WorstFinding) {
   );
 }
 
-function useCoverageCaveats({
+export function useCoverageCaveats({
   score,
   isPartial,
   checkedPercent,

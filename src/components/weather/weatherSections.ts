@@ -1,0 +1,53 @@
+import { findInterval } from '../../geometry/interpolation';
+import { containsDistance, type Stretch } from '../../geometry/stretches';
+import type { WeatherSample } from '../../lib/api.gen';
+
+export interface SampleSection extends Stretch {
+  sample: WeatherSample;
+}
+
+/** A sample stands for the section that reaches halfway to each neighbour. */
+export function listSampleSections(samples: readonly WeatherSample[]): SampleSection[] {
+  return samples.map((sample, index) => ({
+    startDistanceM: (sample.distanceM + (samples[index - 1] ?? sample).distanceM) / 2,
+    endDistanceM: (sample.distanceM + (samples[index + 1] ?? sample).distanceM) / 2,
+    sample,
+  }));
+}
+
+/** Returns the sample whose section contains `distanceM`, or undefined without samples. */
+export function findSampleAt(
+  samples: readonly WeatherSample[],
+  distanceM: number,
+): WeatherSample | undefined {
+  const distancesM = samples.map(sample => sample.distanceM);
+  const { fromIndex, toIndex, fraction } = findInterval(distancesM, distanceM);
+  return samples[fraction < 0.5 ? fromIndex : toIndex];
+}
+
+/**
+ * Reduces `samples` to `maxCount`: the start, the finish and the most significant of each of the
+ * equal groups between them.
+ */
+export function selectKeySamples(
+  samples: readonly WeatherSample[],
+  hazards: readonly Stretch[],
+  maxCount: number,
+): readonly WeatherSample[] {
+  if (samples.length <= maxCount) {
+    return samples;
+  }
+  const innerSamples = samples.slice(1, -1);
+  const groupCount = maxCount - 2;
+  const getBoundary = (index: number) => Math.floor((index * innerSamples.length) / groupCount);
+  const keySamples = Array.from({ length: groupCount }, (_value, index) => {
+    const group = innerSamples.slice(getBoundary(index), getBoundary(index + 1));
+    return (
+      group.find(({ distanceM }) => hazards.some(hazard => containsDistance(hazard, distanceM))) ??
+      group.find(({ values }) => !values) ??
+      group.find(({ kind }) => kind === 'summit') ??
+      group[Math.floor(group.length / 2)]!
+    );
+  });
+  return [samples[0]!, ...keySamples, samples.at(-1)!];
+}
