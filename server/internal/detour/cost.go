@@ -2,6 +2,7 @@ package detour
 
 import (
 	"math"
+	"slices"
 
 	"voral/server/internal/analysis"
 	"voral/server/internal/hazard"
@@ -15,7 +16,6 @@ const (
 	// maxMeanCost, per metre of the section, ends a search.
 	maxMeanCost = 4.0
 
-	trackFactor = 2.0
 	reuseFactor = 1.7
 	// avoidedFactor allows only a few metres, such as the crossing of a dangerous road.
 	avoidedFactor = 25.0
@@ -52,6 +52,8 @@ const (
 	strategyDirect
 )
 
+var trackFactorByStrategy = [...]float64{strategyLeastChange: 1, strategyParallel: 3, strategyDirect: 3}
+
 // costModel prices the arcs of a search.
 type costModel struct {
 	isRoadBike bool
@@ -77,31 +79,36 @@ func (m *costModel) getCost(arc roadgraph.Arc) float64 {
 	if !arc.IsRideable() || road.IsSeasonal || road.IsFord || len(arc.Edge.FordOffsetsM) > 0 || isTrail(road) {
 		return math.Inf(1)
 	}
-	cost := m.getTrafficFactor(arc) * m.getSurfaceFactor(road.Surface) * max(m.factorByEdge[arc.Edge.ID], 1)
+	return m.getRoadFactor(arc) * max(m.factorByEdge[arc.Edge.ID], 1)
+}
+
+func (m *costModel) getRoadFactor(arc roadgraph.Arc) float64 {
+	// The track's other hazards are no reason to leave it, and must not use up the search's maxMeanCost.
+	if passesM := m.passesByEdge[arc.Edge.ID]; len(passesM) > 0 && !slices.ContainsFunc(passesM, m.isWithinTarget) {
+		return trackFactorByStrategy[m.strategy]
+	}
+	road, severity := arc.Edge.Road, roadcheck.RateTraffic(arc)
+	factor := m.getSurfaceFactor(road.Surface)
 	if road.IsTunnel {
-		cost *= tunnelFactor
+		factor *= tunnelFactor
 	}
-	if m.strategy != strategyDirect {
-		cost *= factorByClass[road.Class]
+	if m.target.Type == hazard.DangerousRoad && severity >= m.target.Severity {
+		return factor * avoidedFactor
 	}
-	if m.strategy != strategyLeastChange && len(m.passesByEdge[arc.Edge.ID]) > 0 {
-		cost *= trackFactor
+	if m.strategy == strategyDirect {
+		return factor
 	}
-	return cost
+	return factor * factorByClass[road.Class] * (1 + float64(severity))
+}
+
+func (m *costModel) isWithinTarget(distanceM float64) bool {
+	return distanceM > m.target.StartDistanceM && distanceM < m.target.EndDistanceM
 }
 
 // isTrail reports whether road is a natural path, which the map cannot tell from a hiking trail.
 func isTrail(road *roadgraph.Road) bool {
 	return road.Class == roadgraph.ClassPath && road.Surface.IsUnpaved() &&
 		road.Surface != roadgraph.SurfaceCompacted && road.Surface != roadgraph.SurfaceGravel
-}
-
-func (m *costModel) getTrafficFactor(arc roadgraph.Arc) float64 {
-	severity := roadcheck.RateTraffic(arc)
-	if m.target.Type == hazard.DangerousRoad && severity >= m.target.Severity {
-		return avoidedFactor
-	}
-	return 1 + float64(severity)
 }
 
 func (m *costModel) getSurfaceFactor(surface roadgraph.Surface) float64 {
