@@ -1,0 +1,66 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { apiStub } from '../../jest/apiStub';
+import {
+  buildImportPreview,
+  GPX_TEXT,
+  listStackScreens,
+  pressButton,
+  receiveItem,
+} from '../../jest/importSupport';
+import { navigateTo, renderSignedInApp } from '../../jest/renderApp';
+
+async function openLink(text) {
+  const preview = buildImportPreview({ source: 'wikiloc', wikilocTrailId: '42' });
+  apiStub.onPost('/imports/preview').reply(200, preview);
+  const { services } = await renderSignedInApp();
+  await navigateTo('Import');
+  await pressButton(/Wikiloc/);
+  fireEvent.changeText(screen.getByLabelText('Wikiloc link'), text);
+  await pressButton('Open on Wikiloc');
+  return { services, file: services.files.addLocalFile('trail.gpx', GPX_TEXT) };
+}
+
+test('opens the trail of a shared sentence in the browser', async () => {
+  const { services } = await openLink('¡Mira esta ruta! https://loc.wiki/t/42?h=a1 (Ordino)');
+
+  expect(services.systemApps.openedUrls).toEqual(['https://loc.wiki/t/42?h=a1']);
+});
+
+test.each([
+  ['', /Paste the trail's link first/],
+  ['https://loc.wiki/u/42', /isn't a trail/],
+  ['https://wikiloc.com.example.test/trails/a-42', /isn't a Wikiloc link/],
+])('explains why %j cannot be opened', async (text, expected) => {
+  const { services } = await openLink(text);
+
+  expect(screen.getByText(expected)).toBeVisible();
+  expect(services.systemApps.openedUrls).toEqual([]);
+});
+
+test('resumes at the bike type when the file is opened with the app', async () => {
+  const { services, file } = await openLink('loc.wiki/t/42');
+
+  await receiveItem(services, { kind: 'file', file });
+
+  expect(screen.getByText('Which bike?')).toBeVisible();
+  expect(listStackScreens()).toEqual(['Tabs', 'Import']);
+});
+
+test('resumes with the file from the picker', async () => {
+  const { services, file } = await openLink('loc.wiki/t/42');
+  services.documentPicker.nextFile = file;
+
+  await pressButton('Choose the downloaded file');
+
+  expect(screen.getByText('From Wikiloc')).toBeVisible();
+  expect(screen.queryByText('This is a different trail')).toBeNull();
+});
+
+test('notices the file of another trail', async () => {
+  const { services, file } = await openLink('loc.wiki/t/43');
+
+  await receiveItem(services, { kind: 'file', file });
+
+  expect(screen.getByText('This is a different trail')).toBeVisible();
+});
