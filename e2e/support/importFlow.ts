@@ -1,14 +1,13 @@
-import { expect, type APIRequestContext, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+
+import type { RouteSummary } from '../../src/lib/api.gen';
+import { expect, type TestRider } from './fixtures';
+import { readSample } from './routes';
 
 export const SAMPLE_FILE_NAME = 'ordino-beixalis.gpx';
 export const EMPTY_GPX = '<?xml version="1.0"?><gpx version="1.1" creator="test"></gpx>';
 export const WIKILOC_SENTENCE =
   '¡Mira esta ruta de @Wikiloc! https://loc.wiki/t/48151620?h=a1&wa=sc (Ordino 2027 (40 km))';
-
-export async function fetchSampleGpx(api: APIRequestContext): Promise<string> {
-  const response = await api.get(`/api/dev/samples/${SAMPLE_FILE_NAME}`);
-  return response.text();
-}
 
 /** Starts on Library. */
 export async function openImport(page: Page) {
@@ -30,8 +29,8 @@ export async function chooseFile(page: Page, name: string, text: string) {
   await pickFile(page, name, text);
 }
 
-export async function chooseSample(page: Page) {
-  await chooseFile(page, SAMPLE_FILE_NAME, await fetchSampleGpx(page.request));
+export async function chooseSample(page: Page, rider: TestRider) {
+  await chooseFile(page, SAMPLE_FILE_NAME, await readSample(rider, SAMPLE_FILE_NAME));
 }
 
 export async function shareFile(page: Page, name: string, text: string) {
@@ -41,4 +40,16 @@ export async function shareFile(page: Page, name: string, text: string) {
 /** The Strava stand-in's page, in the web view or in the browser. */
 export function getConsentPage(page: Page) {
   return page.frameLocator('iframe[title="Web view"]');
+}
+
+/** Starts on Import and ends on Route Detail. */
+export async function submitImport(page: Page) {
+  await page.getByTestId('import-submit-button').click();
+  await expect(page.getByTestId('route-detail-screen')).toBeVisible();
+}
+
+/** Newest first. */
+export async function listRoutes({ api }: TestRider): Promise<RouteSummary[]> {
+  const response = await api.get('routes');
+  return (await response.json()).items;
 }

@@ -37,7 +37,7 @@ export function StravaImportScreen({ route: { params } }: ScreenProps<'StravaImp
     if (authorization.isCompleting) {
       return (
         <SkeletonGroup>
-          <StravaRouteListSkeleton />
+          <StravaRouteListSkeleton hasMargin />
         </SkeletonGroup>
       );
     }
@@ -70,7 +70,7 @@ export function StravaImportScreen({ route: { params } }: ScreenProps<'StravaImp
 
   return (
     <Screen title={t('common:screens.stravaImport')} layout="fixed" testID="strava-import-screen">
-      <QueryState query={connectionQuery} skeleton={<StravaRouteListSkeleton />}>
+      <QueryState query={connectionQuery} skeleton={<StravaRouteListSkeleton hasMargin />}>
         {renderContent}
       </QueryState>
     </Screen>

@@ -41,6 +41,6 @@ export function StravaRouteCard({ route, onPress }: StravaRouteCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md, padding: spacing.md },
+  card: { padding: spacing.md },
   texts: { flex: 1, gap: 2 },
 });

@@ -1,18 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { useStravaRoutes } from '../../hooks/useStrava';
-import { getErrorMessage } from '../../lib/errors';
 import { openImport } from '../../navigation/openImport';
 import { spacing } from '../../styles';
 import {
   Banner,
   EmptyState,
   OfflineBanner,
-  QueryState,
+  PagedList,
   SearchField,
-  SkeletonGroup,
   Text,
   useBottomPadding,
   type ButtonProps,
@@ -34,31 +31,13 @@ export function StravaRouteList({
   onSearchChange,
   reconnectAction,
 }: StravaRouteListProps) {
-  const { t } = useTranslation(['import', 'common']);
-  const paddingBottom = useBottomPadding();
+  const { t } = useTranslation('import');
+  const bottomPadding = useBottomPadding();
   const emptyKind = search.trim() ? 'noMatches' : 'empty';
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      void query.fetchNextPage();
-    }
-  }
-
-  const renderError = (onRetry: () => unknown) => (
-    <Banner
-      icon="alert-outline"
-      tone="warning"
-      title={t('common:errors.title')}
-      message={getErrorMessage(query.error)}
-      action={{ label: t('common:actions.retry'), onPress: () => onRetry() }}
-      style={styles.banner}
-    />
-  );
 
   const header = (
     <>
       <OfflineBanner style={styles.banner} />
-      {query.isRefetchError && renderError(query.refetch)}
       {reconnectAction && (
         <Banner
           icon="lock-outline"
@@ -71,13 +50,6 @@ export function StravaRouteList({
         />
       )}
     </>
-  );
-  const footer = query.isFetchingNextPage ? (
-    <SkeletonGroup>
-      <RouteCardSkeleton />
-    </SkeletonGroup>
-  ) : (
-    <>{query.isFetchNextPageError && renderError(query.fetchNextPage)}</>
   );
 
   return (
@@ -93,45 +65,31 @@ export function StravaRouteList({
           {t('strava.attribution')}
         </Text>
       </View>
-      <QueryState query={query} skeleton={<StravaRouteListSkeleton />}>
-        {routes => (
-          <FlashList
-            data={routes}
-            keyExtractor={route => route.id}
-            renderItem={({ item: route }) => (
-              <StravaRouteCard
-                route={route}
-                onPress={() => openImport({ kind: 'strava', route })}
-              />
-            )}
-            ListHeaderComponent={header}
-            ListFooterComponent={footer}
-            ListEmptyComponent={
-              <EmptyState
-                icon={emptyKind === 'empty' ? 'bike' : 'magnify'}
-                title={t(`strava.list.${emptyKind}.title`)}
-                message={t(`strava.list.${emptyKind}.message`)}
-                testID="strava-empty"
-              />
-            }
-            onEndReached={loadNextPage}
-            onRefresh={() => query.refetch()}
-            refreshing={query.isRefetching && !query.isPlaceholderData}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
-            testID="strava-route-list"
-          />
+      <PagedList
+        query={query}
+        keyExtractor={route => route.id}
+        renderItem={({ item: route }) => (
+          <StravaRouteCard route={route} onPress={() => openImport({ kind: 'strava', route })} />
         )}
-      </QueryState>
+        header={header}
+        skeleton={<StravaRouteListSkeleton />}
+        emptyState={
+          <EmptyState
+            icon={emptyKind === 'empty' ? 'bike' : 'magnify'}
+            title={t(`strava.list.${emptyKind}.title`)}
+            message={t(`strava.list.${emptyKind}.message`)}
+          />
+        }
+        bottomPadding={bottomPadding}
+        testID="strava-route-list"
+      />
     </>
   );
 }
 
-export function StravaRouteListSkeleton() {
+export function StravaRouteListSkeleton({ hasMargin = false }) {
   return (
-    <View style={styles.skeleton}>
+    <View style={[styles.skeleton, hasMargin && styles.margin]}>
       <RouteCardSkeleton />
       <RouteCardSkeleton />
       <RouteCardSkeleton />
@@ -142,5 +100,6 @@ export function StravaRouteListSkeleton() {
 const styles = StyleSheet.create({
   search: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   banner: { marginBottom: spacing.md },
-  skeleton: { gap: spacing.md, paddingHorizontal: spacing.screen },
+  skeleton: { gap: spacing.md },
+  margin: { marginHorizontal: spacing.screen },
 });
