@@ -1,4 +1,4 @@
-import type { MapViewport } from '../services';
+import type { MapBounds, MapViewport } from '../services';
 import { calculateMetresPerPoint } from '../services/mapCamera';
 import { calculateOverviewTolerance, type DetailWindow } from './simplify';
 import type { Track } from './track';
@@ -21,16 +21,13 @@ export function selectDetailWindow(
   if (exactToleranceM >= calculateOverviewTolerance(track)) {
     return null;
   }
-  const { west, south, east, north } = viewport.bounds;
   if (
     currentWindow?.toleranceM === toleranceM &&
-    currentWindow.bounds.west <= west &&
-    currentWindow.bounds.south <= south &&
-    currentWindow.bounds.east >= east &&
-    currentWindow.bounds.north >= north
+    containsBounds(currentWindow.bounds, viewport.bounds)
   ) {
     return currentWindow;
   }
+  const { west, south, east, north } = viewport.bounds;
   const marginDeg = Math.max(east - west, north - south);
   return {
     toleranceM,
@@ -41,4 +38,13 @@ export function selectDetailWindow(
       north: north + marginDeg,
     },
   };
+}
+
+export function containsBounds(outer: MapBounds, inner: MapBounds): boolean {
+  return (
+    outer.west <= inner.west &&
+    outer.south <= inner.south &&
+    outer.east >= inner.east &&
+    outer.north >= inner.north
+  );
 }

@@ -45,9 +45,12 @@ export function listUncheckedStretches(analysis: Route['analysis']): Stretch[] {
     : [{ startDistanceM: 0, endDistanceM: Infinity }];
 }
 
-/** The most severe first; equally severe hazards keep their order. */
+/** The most severe first, then in riding order. */
 export function sortBySeverity(hazards: readonly Hazard[]): Hazard[] {
-  return [...hazards].sort((first, second) => second.severity - first.severity);
+  return [...hazards].sort(
+    (first, second) =>
+      second.severity - first.severity || first.startDistanceM - second.startDistanceM,
+  );
 }
 
 export function listHazardStretches(

@@ -1,6 +1,7 @@
+import polyline from '@mapbox/polyline';
+
 import type { Route } from '../lib/api.gen';
 import type { Coordinate, MapBounds } from '../services';
-import { calculateBounds, decodePolyline } from '../utils/polyline';
 import { findIndexAtOrBefore, findInterval, interpolateValue } from './interpolation';
 import type { Stretch } from './stretches';
 
@@ -33,24 +34,36 @@ export function decodeTrack({ polylines, stepLengthsDm }: EncodedTrack): Track {
   const lats = new Float64Array(stepLengthsDm.length);
   const lons = new Float64Array(stepLengthsDm.length);
   const distancesM = new Float64Array(stepLengthsDm.length);
-  const segments = polylines.map(decodePolyline);
   const gapIndexes: number[] = [];
   let index = 0;
   let distanceDm = 0;
-  for (const segment of segments) {
+  for (const encodedSegment of polylines) {
     if (index > 0) {
       gapIndexes.push(index);
     }
-    for (const { lat, lon } of segment) {
+    polyline.decode(encodedSegment).forEach(point => {
       distanceDm += stepLengthsDm[index]!;
-      lats[index] = lat;
-      lons[index] = lon;
+      lats[index] = point[0];
+      lons[index] = point[1];
       distancesM[index] = distanceDm / 10;
       index += 1;
-    }
+    });
   }
-  const bounds = calculateBounds(segments.flat());
+  const [south, north] = findRange(lats);
+  const [west, east] = findRange(lons);
+  const bounds = { west, south, east, north };
   return { lats, lons, distancesM, gapIndexes, lengthM: distanceDm / 10, bounds };
+}
+
+function findRange(values: Float64Array): [min: number, max: number] {
+  let min = Infinity;
+  let max = -Infinity;
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index]!;
+    min = value < min ? value : min;
+    max = value > max ? value : max;
+  }
+  return [min, max];
 }
 
 export function getVertex({ lats, lons }: Track, index: number): Coordinate {

@@ -1,8 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { RideThroughView } from '../components/rideThrough/RideThroughView';
+import { RouteMapScreen } from '../components/routeDetail/RouteMapScreen';
+import type { ScreenProps } from '../navigation/types';
 
-import { Screen } from '../components/common';
-
-export function RideThroughScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('screens.rideThrough')} testID="ride-through-screen" />;
+export function RideThroughScreen({ route: { params } }: ScreenProps<'RideThrough'>) {
+  return (
+    <RouteMapScreen {...params} testID="ride-through-screen">
+      {route => <RideThroughView route={route} />}
+    </RouteMapScreen>
+  );
 }

@@ -1,8 +1,18 @@
-import { useTranslation } from 'react-i18next';
+import { RouteDetailView } from '../components/routeDetail/RouteDetailView';
+import { RouteMapScreen } from '../components/routeDetail/RouteMapScreen';
+import type { ScreenProps } from '../navigation/types';
 
-import { Screen } from '../components/common';
-
-export function RouteDetailScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('screens.routeDetail')} testID="route-detail-screen" />;
+export function RouteDetailScreen({ route: { params } }: ScreenProps<'RouteDetail'>) {
+  return (
+    <RouteMapScreen {...params} testID="route-detail-screen">
+      {route => (
+        <RouteDetailView
+          // A new analysis may have another track, so the selection and the camera start afresh.
+          key={route.analysis?.id ?? route.id}
+          route={route}
+          pastAnalysisId={params.analysisId}
+        />
+      )}
+    </RouteMapScreen>
+  );
 }

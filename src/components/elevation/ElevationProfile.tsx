@@ -9,8 +9,9 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { Hazard, Route } from '../../lib/api.gen';
 import { spacing } from '../../styles';
 import { IconText } from '../common';
-import { HazardPin, PIN_MARGIN } from '../hazards/HazardPin';
+import { HazardPin } from '../hazards/HazardPin';
 import { getHazards } from '../hazards/hazardGroups';
+import { PIN_MARGIN } from '../map/PinFrame';
 import { CHART_PIN_SIZE, createPlot, layOutPins } from './chartLayout';
 import { ProfileCursor } from './ProfileCursor';
 import { DISTANCE_AXIS_HEIGHT, ProfileDrawing, STRIP_ROW_HEIGHT } from './ProfileDrawing';
@@ -88,7 +89,7 @@ export function ElevationProfile({
             <View
               key={pin.x}
               style={[styles.pin, { left: pin.x, top: pin.y }]}
-              testID={`profile-pin-${pin.hazards[0]?.type}`}
+              testID={`profile-pin-${pin.hazards.map(({ type }) => type).join()}`}
             >
               <HazardPin
                 hazards={pin.hazards}

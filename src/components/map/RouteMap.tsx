@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { selectDetailWindow } from '../../geometry/detailWindow';
 import type { DetailWindow } from '../../geometry/simplify';
 import { listHazardStretches, type ColoredStretch } from '../../geometry/stretches';
-import { getTrack, type Track } from '../../geometry/track';
+import { getTrack } from '../../geometry/track';
 import type { Hazard, Route } from '../../lib/api.gen';
 import type { MapCamera, MapViewport, MapViewProps } from '../../services';
+import { useMapBaseStore } from '../../stores/mapBase';
 import { getHazards } from '../hazards/hazardGroups';
 import { useHazardLineColors } from '../hazards/useHazardLineColors';
 import { BaseMap } from './BaseMap';
+import { createRouteCamera } from './cameras';
 import { useHazardMarkers, useTrackEndMarkers } from './useRouteMarkers';
 import { useTrackPolylines } from './useTrackPolylines';
-
-const ROUTE_PADDING = 28;
 
 export interface RouteMapHandle {
   /** Draws for `viewport`. A map that follows a marker does not report its own. */
@@ -31,10 +31,6 @@ interface RouteMapProps extends Partial<Omit<MapViewProps, 'isDark'>> {
   ref?: Ref<RouteMapHandle>;
 }
 
-export function createRouteCamera({ bounds }: Track): MapCamera {
-  return { bounds, padding: ROUTE_PADDING };
-}
-
 /** A route's track, ends and hazard pins, with `polylines` and `markers` added to them. */
 export function RouteMap({
   route,
@@ -50,6 +46,7 @@ export function RouteMap({
   ...mapProps
 }: RouteMapProps) {
   const { t } = useTranslation('route');
+  const { base } = useMapBaseStore();
   const track = getTrack(route);
   const [zoom, setZoom] = useState<number | null>(null);
   const [detailWindow, setDetailWindow] = useState<DetailWindow | null>(null);
@@ -82,6 +79,7 @@ export function RouteMap({
   return (
     <BaseMap
       accessibilityLabel={t('map.label', { name: route.name })}
+      base={base}
       camera={shownCamera}
       polylines={allPolylines}
       markers={[...endMarkers, ...hazardMarkers, ...markers]}

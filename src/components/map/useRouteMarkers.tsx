@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { sortBySeverity } from '../../geometry/stretches';
 import { getCoordinateAt, getVertex, measureDistance, type Track } from '../../geometry/track';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Hazard } from '../../lib/api.gen';
 import type { MapCamera, MapMarker } from '../../services';
-import { calculateBounds } from '../../utils/polyline';
 import { getNextHazard } from '../hazards/hazardGroups';
 import { HazardPin } from '../hazards/HazardPin';
+import { createClusterIndex, createSeparationCamera } from './clusterIndex';
 import { TrackEndDot } from './markerViews';
-import { createPinIndex } from './pinGroups';
 import { MARKER_Z_INDEXES } from './zIndexes';
 
 const MAP_PIN_SIZE = 30;
@@ -53,10 +53,11 @@ export function useHazardMarkers(
 ): MapMarker[] {
   const { t } = useTranslation(['route', 'score']);
   const { formatPosition } = useFormatter();
-  const listPins = useMemo(() => createPinIndex(routeHazards), [routeHazards]);
+  const listPins = useMemo(() => createClusterIndex(routeHazards), [routeHazards]);
   const pins = useMemo(() => listPins(zoom ?? Infinity), [listPins, zoom]);
 
-  return pins.map(({ hazards, separationZoom }) => {
+  return pins.map(({ items, separationZoom }) => {
+    const hazards = sortBySeverity(items);
     const selectedHazard = hazards.find(({ id }) => id === selectedHazardId);
     const hazard = selectedHazard ?? hazards[0]!;
     const name = `${t(`score:hazardType.${hazard.type}`)}, ${formatPosition(hazard.startDistanceM)}`;
@@ -64,11 +65,9 @@ export function useHazardMarkers(
     function handlePress() {
       if (separationZoom === null) {
         onHazardPress?.(getNextHazard(hazards, selectedHazardId));
-        return;
+      } else {
+        onGroupPress(createSeparationCamera(hazards, separationZoom));
       }
-      const { west, south, east, north } = calculateBounds(hazards);
-      const center = { lat: (south + north) / 2, lon: (west + east) / 2 };
-      onGroupPress({ center, zoom: separationZoom + 1 });
     }
 
     return {

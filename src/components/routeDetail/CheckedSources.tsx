@@ -11,8 +11,9 @@ export function CheckedSources({ route }: { route: Pick<Route, 'analysis' | 'pro
   const { t } = useTranslation('route');
   const { formatPercent, formatDate, formatRelativeTime } = useFormatter();
   const { analysis, profile } = route;
+  const terrainCredits = profile.attribution ? [profile.attribution] : [];
   if (!analysis) {
-    return null;
+    return <Credits credits={terrainCredits} />;
   }
   const { sources, checkedPercent, uncheckedSources } = analysis;
 
@@ -27,14 +28,10 @@ export function CheckedSources({ route }: { route: Pick<Route, 'analysis' | 'pro
     t('sources.checkedShare', { percent: formatPercent(checkedPercent) }),
     sources.roads.dataAt && t('sources.mapDate', { date: formatDate(sources.roads.dataAt) }),
     describeSource('incidents'),
-    describeSource('weather'),
+    // Public and saved copies have no start time.
+    analysis.weatherFor === null ? t('sources.weather.excluded') : describeSource('weather'),
   ];
-  const credits = new Set([
-    ...sources.roads.attributions,
-    ...sources.incidents.attributions,
-    ...sources.weather.attributions,
-    ...(profile.attribution ? [profile.attribution] : []),
-  ]);
+  const sourceCredits = Object.values(sources).flatMap(({ attributions }) => attributions);
   const isComplete = uncheckedSources.length === 0;
 
   return (
@@ -46,13 +43,17 @@ export function CheckedSources({ route }: { route: Pick<Route, 'analysis' | 'pro
       >
         {facts.filter(Boolean).join(' · ')}
       </IconText>
-      {credits.size > 0 && (
-        <IconText icon="database-outline" variant="caption">
-          {[...credits].join(' · ')}
-        </IconText>
-      )}
+      <Credits credits={[...sourceCredits, ...terrainCredits]} />
     </View>
   );
+}
+
+function Credits({ credits }: { credits: readonly string[] }) {
+  return credits.length > 0 ? (
+    <IconText icon="database-outline" variant="caption">
+      {[...new Set(credits)].join(' · ')}
+    </IconText>
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,91 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { createStyles, radii, spacing } from '../../styles';
+import { SheetHandle, useBottomPadding } from '../common';
+
+const ENTRY_OFFSET = 48;
+const CLOSING_DRAG_DISTANCE = 56;
+
+interface MapPanelProps extends PropsWithChildren {
+  /** Stays above the children, which scroll. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Reports how much of the map the panel covers. */
+  onHeightChange: (height: number) => void;
+  /** Adds a handle. A downward drag on it or on the header closes the panel. */
+  onClose?: () => void;
+  testID?: string;
+}
+
+/** A card over the bottom of a map, as tall as its content. The map stays usable. */
+export function MapPanel({
+  header,
+  footer,
+  onHeightChange,
+  onClose,
+  testID,
+  children,
+}: MapPanelProps) {
+  const styles = useStyles();
+  const paddingBottom = useBottomPadding();
+  const offsetY = useSharedValue(ENTRY_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  useEffect(() => offsetY.set(withTiming(0)), [offsetY]);
+
+  const drag = Gesture.Pan()
+    .withTestId('panel-drag')
+    .enabled(onClose !== undefined)
+    .activeOffsetY(spacing.md)
+    .onUpdate(({ translationY }) => offsetY.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY }) => {
+      if (onClose && translationY > CLOSING_DRAG_DISTANCE) {
+        scheduleOnRN(onClose);
+      } else {
+        offsetY.set(withTiming(0));
+      }
+    });
+
+  return (
+    <Animated.View
+      style={[styles.panel, { paddingBottom }, slideStyle]}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeightChange(layout.height)}
+      testID={testID}
+    >
+      <GestureDetector gesture={drag}>
+        <View collapsable={false} style={[styles.section, !onClose && styles.plainHeader]}>
+          {onClose && <SheetHandle />}
+          {header}
+        </View>
+      </GestureDetector>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.section, styles.content]}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.section}>{footer}</View> : null}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadow }) => ({
+  panel: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    maxHeight: '64%',
+    gap: spacing.sm,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.raisedSurface,
+    boxShadow: shadow,
+  },
+  section: { paddingHorizontal: spacing.screen },
+  plainHeader: { paddingTop: spacing.lg },
+  content: { gap: spacing.md, paddingVertical: spacing.xs },
+}));

@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+
+import { measureDistance } from '../../geometry/track';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { WeatherSample } from '../../lib/api.gen';
+import type { Coordinate, MapMarker } from '../../services';
+import { calculateMetresPerPoint } from '../../services/mapCamera';
+import { createStyles, radii, spacing } from '../../styles';
+import { Text } from '../common';
+import { WindArrow } from '../weather/WindArrow';
+import { MARKER_Z_INDEXES } from './zIndexes';
+
+const MIN_SPACING_POINTS = 84;
+/** The label hangs below its position, clear of the track and of a pin there. */
+const LABEL_ANCHOR = { x: 0.5, y: 0 };
+
+/** Labels the samples that have room at `zoom` with their temperature and wind. */
+export function useWeatherMarkers(samples: readonly WeatherSample[], zoom: number): MapMarker[] {
+  const { formatDegrees, formatSpeed, formatTime } = useFormatter();
+  const styles = useStyles();
+  const forecasts = samples.flatMap(sample =>
+    sample.values ? [{ ...sample, ...sample.values }] : [],
+  );
+
+  return selectSpaced(forecasts, zoom).map(forecast => {
+    const summary = `${formatTime(forecast.passAt)} · ${formatDegrees(forecast.tempC)}`;
+    const wind = formatSpeed(forecast.windKmh);
+    return {
+      id: `weather:${forecast.distanceM}`,
+      coordinate: { lat: forecast.lat, lon: forecast.lon },
+      anchor: LABEL_ANCHOR,
+      content: (
+        <View style={styles.frame}>
+          <View style={styles.label}>
+            <Text variant="caption" color="textMuted" allowFontScaling={false} style={styles.text}>
+              {summary}
+            </Text>
+            <View style={styles.wind}>
+              {forecast.windFromDeg !== null && (
+                <WindArrow windFromDeg={forecast.windFromDeg} size={14} />
+              )}
+              <Text variant="captionStrong" allowFontScaling={false} style={styles.text}>
+                {wind}
+              </Text>
+            </View>
+          </View>
+        </View>
+      ),
+      contentKey: `${summary}:${wind}:${forecast.windFromDeg}`,
+      zIndex: MARKER_Z_INDEXES.weather,
+      accessibilityLabel: `${summary} · ${wind}`,
+      testID: 'weather-marker',
+    };
+  });
+}
+
+function selectSpaced<Item extends Coordinate>(items: readonly Item[], zoom: number): Item[] {
+  const selected: Item[] = [];
+  for (const item of items) {
+    const minSpacingM = MIN_SPACING_POINTS * calculateMetresPerPoint({ center: item, zoom });
+    if (selected.every(other => measureDistance(item, other) >= minSpacingM)) {
+      selected.push(item);
+    }
+  }
+  return selected;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: { width: 84, height: 42, alignItems: 'center', justifyContent: 'flex-end' },
+  label: {
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderRadius: radii.input - 2,
+    borderColor: colors.border,
+    backgroundColor: colors.raisedSurface,
+  },
+  wind: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs / 2 },
+  text: { fontSize: 11, lineHeight: 14 },
+}));

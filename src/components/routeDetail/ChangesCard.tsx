@@ -1,0 +1,108 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import type { Analysis, AnalysisChanges, ChangeKind, Hazard } from '../../lib/api.gen';
+import { Button, Card, Icon, IconText, LabelBlock, Row, Sheet, Text } from '../common';
+import { FindingGroup } from '../hazards/FindingGroup';
+import { FindingRow } from '../hazards/FindingRow';
+import { HazardIcon } from '../hazards/HazardIcon';
+
+const CHANGE_KINDS = ['new', 'worse', 'gone'] as const satisfies ChangeKind[];
+
+interface ChangesCardProps {
+  analysis: Analysis;
+  changes: AnalysisChanges;
+  onHazardPress: (hazard: Hazard) => void;
+}
+
+/** Sums up what is new, worse or gone since the previous analysis, and opens the details. */
+export function ChangesCard({ analysis, changes, onHazardPress }: ChangesCardProps) {
+  const { t } = useTranslation('route');
+  const { formatPosition, formatDayTime } = useFormatter();
+  const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { previousScore, previousAnalysisId, previousCreatedAt } = changes;
+
+  const groups = CHANGE_KINDS.map(kind => ({
+    kind,
+    items: changes.items.filter(item => item.kind === kind),
+  })).filter(({ items }) => items.length > 0);
+  const counts = groups.map(({ kind, items }) =>
+    t(`changes.count.${kind}`, { count: items.length }),
+  );
+  const caveats = changes.notRecheckedSources.map(source => t(`changes.notRechecked.${source}`));
+  const isWorse = groups.some(({ kind }) => kind !== 'gone');
+  const hasScoreChanged =
+    previousScore !== null && analysis.score !== null && previousScore !== analysis.score;
+
+  function showHazard(hazard: Hazard) {
+    setIsOpen(false);
+    onHazardPress(hazard);
+  }
+
+  function openPreviousAnalysis() {
+    setIsOpen(false);
+    const params = { routeId: analysis.routeId, analysisId: previousAnalysisId };
+    navigation.dispatch(StackActions.push('RouteDetail', params));
+  }
+
+  return (
+    <>
+      <Card onPress={() => setIsOpen(true)} testID="changes-card">
+        <Row>
+          <Icon name="history" size={28} color={isWorse ? 'warning' : 'link'} />
+          <LabelBlock
+            title={counts.join(' · ') || t('changes.none')}
+            description={[t('changes.title'), ...caveats].join(' · ')}
+          />
+          <Icon name="chevron-right" color="textMuted" />
+        </Row>
+      </Card>
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('changes.title')}
+        description={formatDayTime(previousCreatedAt)}
+        testID="changes-sheet"
+      >
+        {hasScoreChanged && (
+          <Text>{t('changes.score', { previous: previousScore, current: analysis.score })}</Text>
+        )}
+        {groups.length === 0 && <Text>{t('changes.noneMessage')}</Text>}
+        {groups.map(({ kind, items }) => (
+          <FindingGroup
+            key={kind}
+            title={t(`changes.group.${kind}`)}
+            rows={items.map(({ type, cause, detail, startDistanceM, hazardId }, index) => {
+              const hazard = analysis.hazards.find(({ id }) => id === hazardId);
+              return (
+                <FindingRow
+                  key={index}
+                  icon={<HazardIcon type={type} cause={cause} />}
+                  title={detail}
+                  description={formatPosition(startDistanceM)}
+                  accessory={hazard && <Icon name="chevron-right" color="textMuted" />}
+                  onPress={hazard && (() => showHazard(hazard))}
+                />
+              );
+            })}
+            testID={`changes-${kind}`}
+          />
+        ))}
+        {caveats.map(caveat => (
+          <IconText key={caveat} icon="alert-circle-outline" color="warning">
+            {caveat}
+          </IconText>
+        ))}
+        <Button
+          variant="secondary"
+          label={t('changes.openPrevious')}
+          onPress={openPreviousAnalysis}
+          testID="open-previous-analysis"
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,188 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { projectOntoTrack } from '../../geometry/passes';
+import { getTrack } from '../../geometry/track';
+import { useCursorPosition } from '../../hooks/useCursorPosition';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLocation } from '../../hooks/useLocation';
+import { useIsPremium } from '../../hooks/usePremium';
+import type { Route } from '../../lib/api.gen';
+import type { LocationFix } from '../../services';
+import { showToast } from '../../stores/toast';
+import { spacing } from '../../styles';
+import { BackButton, IconButton } from '../common';
+import { LayerLegend } from '../map/LayerLegend';
+import { LayerSheet } from '../map/LayerSheet';
+import { createLocationMarker, LocateButton } from '../map/LocateButton';
+import { MapTopBar } from '../map/MapTopBar';
+import { CursorDot } from '../map/markerViews';
+import { RouteMap } from '../map/RouteMap';
+import { listLayerStretches, type TrackLayer } from '../map/trackLayers';
+import { useWeatherMarkers } from '../map/useWeatherMarkers';
+import type { RouteCamera } from './useRouteCamera';
+import type { RouteSelection } from './useRouteSelection';
+
+/** Beyond this, centring on the rider would leave the route out of sight. */
+const FAR_FROM_ROUTE_M = 2000;
+/** With the camera's padding, it keeps the route clear of the buttons on the right. */
+const CONTROLS_INSET = 40;
+
+interface RouteDetailMapProps {
+  route: Route;
+  routeCamera: RouteCamera;
+  selection: RouteSelection;
+  /** The height of the panel over the map. */
+  bottomInset: number;
+  /** Absent on a past analysis. */
+  onOpenMenu?: () => void;
+}
+
+/** The map of Route Detail with its floating controls. */
+export function RouteDetailMap({
+  route,
+  routeCamera,
+  selection,
+  bottomInset,
+  onOpenMenu,
+}: RouteDetailMapProps) {
+  const { t } = useTranslation(['explore', 'common']);
+  const { formatDistance } = useFormatter();
+  const insets = useSafeAreaInsets();
+  const { analysis } = route;
+  const track = getTrack(route);
+  const [zoom, setZoom] = useState(0);
+  const [legendHeight, setLegendHeight] = useState(0);
+  const [isLayerSheetOpen, setIsLayerSheetOpen] = useState(false);
+  const [chosenLayer, setChosenLayer] = useState<TrackLayer>('hazards');
+  const layer = useIsPremium() ? chosenLayer : 'hazards';
+
+  const stretches = useMemo(
+    () => (analysis && layer !== 'hazards' ? listLayerStretches(analysis, layer) : undefined),
+    [analysis, layer],
+  );
+  const weatherSamples = layer === 'weather' ? analysis?.weather?.details?.samples : undefined;
+  const weatherMarkers = useWeatherMarkers(weatherSamples ?? [], zoom);
+  const cursorPosition = useCursorPosition(track, selection.cursorM);
+  const location = useLocation({ onLocate: showRider });
+
+  function showRider(fix: LocationFix) {
+    const { offsetM } = projectOntoTrack(track, fix);
+    if (offsetM <= FAR_FROM_ROUTE_M) {
+      routeCamera.showCoordinate(fix);
+      return;
+    }
+    showToast({
+      message: t('location.farFromRoute', { distance: formatDistance(offsetM) }),
+      tone: 'info',
+      action: { label: t('location.showAnyway'), onPress: () => routeCamera.showCoordinate(fix) },
+    });
+  }
+
+  return (
+    <>
+      <RouteMap
+        route={route}
+        camera={routeCamera.camera}
+        stretches={stretches}
+        markers={[...weatherMarkers, ...(location.fix ? [createLocationMarker(location.fix)] : [])]}
+        movingMarker={
+          // A selected hazard's pin marks the position itself.
+          selection.hazardId
+            ? undefined
+            : {
+                position: cursorPosition,
+                content: <CursorDot />,
+                contentKey: 'cursor',
+                testID: 'map-cursor',
+              }
+        }
+        insets={{
+          top: insets.top + spacing.sm + legendHeight,
+          right: CONTROLS_INSET,
+          bottom: bottomInset,
+        }}
+        selectedHazardId={selection.hazardId}
+        onHazardPress={selection.selectHazard}
+        onPress={selection.selectCoordinate}
+        onCameraSettle={viewport => {
+          routeCamera.recordViewport(viewport);
+          setZoom(viewport.zoom);
+        }}
+        style={StyleSheet.absoluteFill}
+        testID="route-map"
+      />
+      <MapTopBar
+        leading={
+          selection.inspectedPoint ? (
+            <BackButton
+              kind="close"
+              variant="floating"
+              onPress={selection.closeSheet}
+              testID="close-point"
+            />
+          ) : (
+            <BackButton variant="floating" />
+          )
+        }
+        trailing={
+          onOpenMenu && (
+            <IconButton
+              variant="floating"
+              icon="dots-horizontal"
+              label={t('common:actions.more')}
+              onPress={onOpenMenu}
+              testID="route-menu"
+            />
+          )
+        }
+        onContentHeightChange={setLegendHeight}
+      >
+        {analysis && layer !== 'hazards' && <LayerLegend layer={layer} analysis={analysis} />}
+      </MapTopBar>
+      <View style={[styles.controls, { bottom: bottomInset + spacing.lg }]}>
+        {!routeCamera.isRouteInView && (
+          <IconButton
+            variant="floating"
+            icon="fit-to-screen-outline"
+            label={t('showRoute')}
+            onPress={routeCamera.showRoute}
+            testID="show-route"
+          />
+        )}
+        <View style={styles.column}>
+          <IconButton
+            variant="floating"
+            icon="layers-outline"
+            label={t('layers.title')}
+            color={layer === 'hazards' ? 'text' : 'link'}
+            onPress={() => setIsLayerSheetOpen(true)}
+            testID="layers-button"
+          />
+          <LocateButton location={location} />
+        </View>
+      </View>
+      <LayerSheet
+        isOpen={isLayerSheetOpen}
+        onClose={() => setIsLayerSheetOpen(false)}
+        layer={layer}
+        onLayerChange={setChosenLayer}
+        hasAnalysis={analysis !== undefined}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    right: spacing.screen,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  column: { gap: spacing.sm },
+});

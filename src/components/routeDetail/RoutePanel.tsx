@@ -1,0 +1,174 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackPress } from '../../hooks/useBackPress';
+import { createStyles, radii, spacing } from '../../styles';
+import { IconButton, Row, ScreenFooter, SheetHandle, Text } from '../common';
+
+const DEFAULT_INDEX = 1;
+const EXPANDED_INDEX = 2;
+/** The share of the window that the panel and its footer take when the screen opens. */
+const DEFAULT_HEIGHT_RATIO = 0.6;
+const HEADER_HEIGHT = 56;
+const HEADER_FADE = { duration: 180 };
+/** Sideways drags stay with the profile. */
+const DRAG_OFFSETS_Y: [number, number] = [-8, 8];
+
+interface RoutePanelProps extends PropsWithChildren {
+  /** All that shows of the lowered panel. It slides under the header when the panel expands. */
+  heading: ReactNode;
+  /** The header's title and accessory. */
+  title: string;
+  headerAccessory: ReactNode;
+  footer: ReactNode;
+  /** A hidden panel keeps its height and scroll position. */
+  isHidden: boolean;
+  /** Reports how much of the map is covered; an expanded panel reports its default height. */
+  onHeightChange: (height: number) => void;
+}
+
+/** A panel over the map with three heights: its heading, the default, and the whole screen. */
+export function RoutePanel({
+  heading,
+  title,
+  headerAccessory,
+  footer,
+  isHidden,
+  onHeightChange,
+  children,
+}: RoutePanelProps) {
+  const { t } = useTranslation('route');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const defaultHeight = useDefaultPanelHeight();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [index, setIndex] = useState(DEFAULT_INDEX);
+  const [headingHeight, measureHeading] = useMeasuredHeight(HEADER_HEIGHT);
+  const [footerHeight, measureFooter] = useMeasuredHeight(0);
+  const isExpanded = index === EXPANDED_INDEX;
+
+  const loweredHeight = headingHeight + footerHeight;
+  const snapPoints = useMemo(
+    () => [loweredHeight, defaultHeight, '100%'],
+    [loweredHeight, defaultHeight],
+  );
+  const coveredHeight = index < DEFAULT_INDEX ? loweredHeight : defaultHeight;
+  useEffect(() => onHeightChange(coveredHeight), [onHeightChange, coveredHeight]);
+
+  const headerStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isExpanded ? 1 : 0, HEADER_FADE),
+  }));
+
+  const showMap = () => sheetRef.current?.snapToIndex(DEFAULT_INDEX);
+  useBackPress(isExpanded && !isHidden, showMap);
+
+  return (
+    <View aria-hidden={isHidden} style={[styles.overlay, isHidden && styles.hidden]}>
+      <BottomSheet
+        ref={sheetRef}
+        index={DEFAULT_INDEX}
+        snapPoints={snapPoints}
+        topInset={Math.max(insets.top + HEADER_HEIGHT - headingHeight, 0)}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        activeOffsetY={DRAG_OFFSETS_Y}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        handleComponent={null}
+        style={styles.sheet}
+        onAnimate={(_fromIndex, toIndex) => setIndex(toIndex)}
+        onChange={setIndex}
+      >
+        <BottomSheetScrollView showsVerticalScrollIndicator={false} testID="route-panel">
+          <View aria-hidden={isExpanded} style={styles.heading} onLayout={measureHeading}>
+            <Pressable
+              role="button"
+              aria-label={t('panel.expand')}
+              hitSlop={{ bottom: spacing.xl }}
+              onPress={() => sheetRef.current?.snapToIndex(Math.min(index + 1, EXPANDED_INDEX))}
+              testID="panel-handle"
+            >
+              <SheetHandle />
+            </Pressable>
+            {heading}
+          </View>
+          <View style={[styles.content, { paddingBottom: footerHeight + spacing.xl }]}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+      <View aria-hidden={!isExpanded} style={[styles.headerFrame, !isExpanded && styles.inert]}>
+        <Animated.View style={[styles.header, { paddingTop: insets.top }, headerStyle]}>
+          <Row gap="xs" style={styles.headerRow}>
+            <IconButton
+              icon="chevron-down"
+              label={t('panel.showMap')}
+              onPress={showMap}
+              testID="show-map"
+            />
+            <Text
+              role="heading"
+              variant="routeTitle"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {headerAccessory}
+          </Row>
+        </Animated.View>
+      </View>
+      <View style={styles.footer} onLayout={measureFooter}>
+        <ScreenFooter>{footer}</ScreenFooter>
+      </View>
+    </View>
+  );
+}
+
+export function useDefaultPanelHeight(): number {
+  return Math.round(useWindowDimensions().height * DEFAULT_HEIGHT_RATIO);
+}
+
+/** Ignores the empty layout that a covered screen reports. */
+function useMeasuredHeight(initialHeight: number) {
+  const [height, setHeight] = useState(initialHeight);
+  function measureHeight({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height > 0) {
+      setHeight(layout.height);
+    }
+  }
+  return [height, measureHeight] as const;
+}
+
+const useStyles = createStyles(({ colors, shadow }) => ({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  hidden: { transform: [{ translateY: '100%' }] },
+  inert: { pointerEvents: 'none' },
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+    boxShadow: shadow,
+  },
+  heading: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
+  headerFrame: { position: 'absolute', top: 0, right: 0, left: 0 },
+  header: { backgroundColor: colors.background },
+  headerRow: { height: HEADER_HEIGHT, paddingLeft: spacing.xs, paddingRight: spacing.screen },
+  title: { flex: 1 },
+  footer: { position: 'absolute', right: 0, bottom: 0, left: 0 },
+}));

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Route } from '../../lib/api.gen';
+import { OfflineBanner, SectionTitle } from '../common';
+import { ElevationProfile } from '../elevation/ElevationProfile';
+import { HazardList } from '../hazards/HazardList';
+import { NoticeList } from '../hazards/NoticeList';
+import { ScoreNotes } from '../routes/ScoreNotes';
+import { WeatherCard } from '../weather/WeatherCard';
+import { ChangesCard } from './ChangesCard';
+import { CheckedSources } from './CheckedSources';
+import { RoadShares } from './RoadShares';
+import { CoverageBanner } from './RouteBanners';
+import { RouteStats } from './RouteStats';
+import type { RouteSelection } from './useRouteSelection';
+
+interface RouteReportProps {
+  route: Route;
+  selection: RouteSelection;
+  /** Says how current the analysis is. */
+  statusBanner: ReactNode;
+}
+
+/** Everything under the heading of Route Detail's panel. */
+export function RouteReport({ route, selection, statusBanner }: RouteReportProps) {
+  const { t } = useTranslation('route');
+  const { analysis } = route;
+  return (
+    <>
+      {analysis && <ScoreNotes summary={analysis} />}
+      <RouteStats route={route} />
+      <OfflineBanner message={t('banners.offline')} />
+      {statusBanner}
+      {analysis && <CoverageBanner analysis={analysis} />}
+      <ElevationProfile route={route} {...selection.profileInteraction} />
+      {analysis && (
+        <>
+          <WeatherCard route={route} />
+          {analysis.changes && (
+            <ChangesCard
+              analysis={analysis}
+              changes={analysis.changes}
+              onHazardPress={selection.selectHazard}
+            />
+          )}
+          <SectionTitle title={t('hazards.title')} />
+          <HazardList
+            analysis={analysis}
+            selectedHazardId={selection.hazardId}
+            onHazardPress={selection.selectHazard}
+          />
+          <NoticeList notices={analysis.notices} onNoticePress={selection.selectStretch} />
+          <RoadShares analysis={analysis} />
+        </>
+      )}
+      <CheckedSources route={route} />
+    </>
+  );
+}
