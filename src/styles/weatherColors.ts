@@ -19,3 +19,9 @@ export const startRatingColors: Record<
   fair: { fill: '#E3B23C', mark: '#3D2C00' },
   poor: { fill: '#D9451B', mark: '#FFFFFF' },
 };
+
+export const metricColors = {
+  temperature: '#E8762C',
+  rain: '#4C8FE0',
+  wind: '#7D7BE0',
+} satisfies Record<string, HexColor>;

@@ -18,8 +18,8 @@ interface WeatherCardProps {
 export function WeatherCard({ route }: WeatherCardProps) {
   const { t } = useTranslation('weather');
   const navigation = useNavigation();
-  const { formatStart, summarizeRide } = useWeatherTexts();
-  const { formatPosition, formatSpeed } = useFormatter();
+  const { formatStart, summarizeRide, summarizeMetric, describeWarning } = useWeatherTexts();
+  const { formatSpeed } = useFormatter();
   const forecast = extractForecast(route.analysis);
   const isCurrent = !route.isPublic && route.analysis?.isCurrent !== false;
   const openWeather = () => navigation.navigate('Weather', { routeId: route.id });
@@ -27,11 +27,11 @@ export function WeatherCard({ route }: WeatherCardProps) {
   function describeMainFact(preview: WeatherPreview): string | undefined {
     const warning = findMainWarning(preview);
     if (warning) {
-      return `${warning.detail} · ${formatPosition(warning.startDistanceM)}`;
+      return describeWarning(warning);
     }
     const { details, start } = preview.weather;
     if (details) {
-      return t('summary.maxWind', { speed: formatSpeed(details.maxWindKmh) });
+      return summarizeMetric('wind', details);
     }
     return start.values && t('summary.startWind', { speed: formatSpeed(start.values.windKmh) });
   }

@@ -2,8 +2,16 @@ import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
-import type { RouteWeather, WeatherDetails, WeatherSample } from '../../lib/api.gen';
+import type {
+  Hazard,
+  Notice,
+  RouteWeather,
+  WeatherDetails,
+  WeatherSample,
+  WeatherValues,
+} from '../../lib/api.gen';
 import { getCompassPoint, getCondition, isWet } from './weatherConditions';
+import type { Metric } from './weatherMetrics';
 
 /** From this many days ahead, a weekday's name would be ambiguous. */
 const DAYS_PER_WEEK = 7;
@@ -19,6 +27,25 @@ export function useWeatherTexts() {
     return dayOffset > 0 && dayOffset < DAYS_PER_WEEK
       ? capitalizeText(formatter.formatWeekdayTime(startAt))
       : formatter.formatDayTime(startAt);
+  }
+
+  /** `10:01`, with the weekday when `passAt` is on another day than `startAt`. */
+  function formatPassTime(passAt: string, startAt: string): string {
+    return dayjs(passAt).isSame(startAt, 'day')
+      ? formatter.formatTime(passAt)
+      : formatter.formatWeekdayTime(passAt);
+  }
+
+  function formatRideTimes({ startAt, finishAt }: RouteWeather): string {
+    return `${formatStart(startAt)} – ${formatPassTime(finishAt, startAt)}`;
+  }
+
+  function formatWindDirection({ windFromDeg }: WeatherValues): string | undefined {
+    return windFromDeg === null ? undefined : t(`compass.${getCompassPoint(windFromDeg)}`);
+  }
+
+  function describeWarning({ detail, startDistanceM }: Hazard | Notice): string {
+    return `${detail} · ${formatter.formatPosition(startDistanceM)}`;
   }
 
   function formatTemperatureRange({ minTempC, maxTempC }: WeatherDetails): string {
@@ -45,6 +72,17 @@ export function useWeatherTexts() {
     return t('score:unchecked.weather');
   }
 
+  function summarizeMetric(metric: Metric, details: WeatherDetails): string {
+    switch (metric) {
+      case 'temperature':
+        return `${t('metric.temperature.primary')}: ${formatTemperatureRange(details)}`;
+      case 'rain':
+        return t('summary.maxRain', { amount: formatPrecipitation(details.maxPrecipMm) });
+      case 'wind':
+        return t('summary.maxWind', { speed: formatSpeed(details.maxWindKmh) });
+    }
+  }
+
   function getConditionName(code: number | null | undefined): string | undefined {
     const condition = getCondition(code);
     return condition && t(`condition.${condition.name}`);
@@ -64,15 +102,24 @@ export function useWeatherTexts() {
       precipProbabilityPercent !== null &&
         t('sample.probability', { percent: formatPercent(precipProbabilityPercent) }),
       t(`sample.wind.${windRelation ?? 'unknown'}`, { speed: formatSpeed(values.windKmh) }),
-      windFromDeg !== null &&
-        t('sample.direction', { point: t(`compass.${getCompassPoint(windFromDeg)}`) }),
+      windFromDeg !== null && t('sample.direction', { point: formatWindDirection(values) }),
       gustKmh !== null && t('sample.gusts', { speed: formatSpeed(gustKmh) }),
     ]
       .filter(Boolean)
       .join(', ');
   }
 
-  return { formatStart, summarizeRide, getConditionName, describeSample };
+  return {
+    formatStart,
+    formatPassTime,
+    formatRideTimes,
+    formatWindDirection,
+    describeWarning,
+    summarizeRide,
+    summarizeMetric,
+    getConditionName,
+    describeSample,
+  };
 }
 
 /** Spanish and Catalan weekdays are lower case, except at the start of a label. */
