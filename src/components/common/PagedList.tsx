@@ -1,16 +1,15 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { probeServer } from '../../lib/connectivity';
 import { ConnectionError, getErrorMessage } from '../../lib/errors';
 import { spacing, useTheme } from '../../styles';
 import { Banner } from './Banner';
 import { OfflineBanner } from './OfflineBanner';
 import { QueryState } from './QueryState';
+import { useRefreshControl } from './useRefreshControl';
 
 /** With it on, an item added at the top would appear above the visible area. */
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -82,28 +81,6 @@ export function PagedList<Item>({
           {query.hasNextPage ? <NextPageState query={query} /> : footer}
         </View>
       }
-    />
-  );
-}
-
-function useRefreshControl(onRefresh: () => Promise<unknown>) {
-  const { colors } = useTheme();
-  const isOnline = useIsOnline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await (isOnline ? onRefresh() : probeServer());
-    setIsRefreshing(false);
-  }
-
-  return (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={refreshList}
-      tintColor={colors.link}
-      colors={[colors.link]}
-      progressBackgroundColor={colors.raisedSurface}
     />
   );
 }

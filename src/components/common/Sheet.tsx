@@ -40,6 +40,8 @@ export interface SheetProps {
   /** Called for the backdrop, a downward drag and Android's back button. */
   onClose: () => void;
   title?: string;
+  /** Pass `routeTitle` for a name that a rider wrote. */
+  titleVariant?: 'title' | 'routeTitle';
   description?: string;
   /** Pass false when `onClose` may leave the sheet open. */
   canDragToClose?: boolean;
@@ -151,6 +153,7 @@ function SheetOverlay({
 
 function SheetContent({
   title,
+  titleVariant = 'title',
   description,
   testID,
   children,
@@ -167,7 +170,7 @@ function SheetContent({
       >
         {title ? (
           <View style={styles.heading}>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant={titleVariant}>
               {title}
             </Text>
             {description ? (

@@ -44,3 +44,4 @@ export { TextFieldSheet } from './TextFieldSheet';
 export { TextInput } from './TextInput';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
+export { useRefreshControl } from './useRefreshControl';

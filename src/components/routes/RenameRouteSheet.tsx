@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useRenameRoute } from '../../hooks/useRouteMutations';
 import type { RouteSummary } from '../../lib/api.gen';
 import { showToast } from '../../stores/toast';
+import { MAX_ROUTE_NAME_LENGTH } from '../../utils/importCandidate';
 import type { SheetProps } from '../common';
 import { NameSheet } from './NameSheet';
-
-const MAX_ROUTE_NAME_LENGTH = 120;
 
 export function RenameRouteSheet({ route, ...sheetProps }: SheetProps & { route: RouteSummary }) {
   const { t } = useTranslation('library');
