@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { apiClient } from '../lib/client';
 import { startConnectivityMonitor } from '../lib/connectivity';
 import type { Services } from '../services';
+import { hydrateDiscover } from '../stores/discover';
 import { hydrateSession } from '../stores/session';
 import { hydrateSettings } from '../stores/settings';
 
@@ -14,9 +15,11 @@ export function useAppStartup(services: Services): boolean {
 
   useEffect(() => {
     apiClient.defaults.baseURL = services.config.apiUrl;
-    void Promise.all([hydrateSettings(services), hydrateSession(services)]).then(() =>
-      setIsReady(true),
-    );
+    void Promise.all([
+      hydrateSettings(services),
+      hydrateSession(services),
+      hydrateDiscover(services),
+    ]).then(() => setIsReady(true));
     return startConnectivityMonitor(services.networkStatus);
   }, [services]);
 

@@ -15,6 +15,7 @@ import {
 } from '../lib/riders';
 import { showToast } from '../stores/toast';
 import { applyFollow } from '../utils/optimisticUpdates';
+import { invalidateCommunity } from './usePublications';
 
 /** Stale data is fetched again when the screen regains focus, since a tab never remounts. */
 export function useRider(riderId: string) {
@@ -79,14 +80,7 @@ export function useUpdateBlock() {
   return useMutation({
     mutationFn: updateBlock,
     async onSuccess(_reply, { isBlocked }) {
-      for (const queryKey of [
-        queryKeys.discover.all,
-        queryKeys.comments.all,
-        queryKeys.routes.all,
-      ]) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
-      await queryClient.invalidateQueries({ queryKey: queryKeys.riders.all });
+      await invalidateCommunity(queryClient);
       showToast({ message: t(isBlocked ? 'block.done' : 'block.unblocked') });
     },
   });

@@ -58,7 +58,8 @@ export const queryKeys = {
   },
   discover: {
     all: ['discover'],
-    list: (filter: DiscoverFilter) => ['discover', filter] as const,
+    initialCamera: ['discover', 'initialCamera'],
+    list: (filter: DiscoverFilter | null) => ['discover', 'list', filter] as const,
   },
   comments: {
     all: ['comments'],

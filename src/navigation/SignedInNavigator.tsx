@@ -11,6 +11,7 @@ import { AnalysisProgressScreen } from '../screens/AnalysisProgressScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { ImportScreen } from '../screens/ImportScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
+import { PublicRouteMapScreen } from '../screens/PublicRouteMapScreen';
 import { PublicRouteScreen } from '../screens/PublicRouteScreen';
 import { PublishScreen } from '../screens/PublishScreen';
 import { ReportsScreen } from '../screens/ReportsScreen';
@@ -49,6 +50,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="Alternatives" component={AlternativesScreen} />
         <Stack.Screen name="Publish" component={PublishScreen} />
         <Stack.Screen name="PublicRoute" component={PublicRouteScreen} />
+        <Stack.Screen name="PublicRouteMap" component={PublicRouteMapScreen} />
         <Stack.Screen name="Rider" component={RiderScreen} />
         <Stack.Screen name="RiderList" component={RiderListScreen} />
         <Stack.Screen name="Reports" component={ReportsScreen} />

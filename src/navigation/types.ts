@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AnalysisRequest } from '../lib/api.gen';
+import type { RiderListKind } from '../lib/riders';
 import type { ImportCandidate } from '../utils/importCandidate';
 
 /** What the rider was trying to use when Paywall opened. */
@@ -33,8 +34,9 @@ export type SignedInParamList = {
   Alternatives: { routeId: string; hazardId?: string };
   Publish: { routeId: string };
   PublicRoute: { routeId: string };
+  PublicRouteMap: { routeId: string; hazardId?: string };
   Rider: { riderId: string };
-  RiderList: { riderId: string; kind: 'followers' | 'following' | 'blocked' };
+  RiderList: { riderId: string; kind: RiderListKind };
   Reports: undefined;
   Paywall: { feature?: PremiumFeature } | undefined;
   About: undefined;

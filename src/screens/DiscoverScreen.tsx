@@ -1,8 +1,86 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Screen } from '../components/common';
+import { QueryState, Screen, SegmentedControl } from '../components/common';
+import { PublicRouteListSkeleton } from '../components/community/PublicRouteCard';
+import { DiscoverList } from '../components/discover/DiscoverList';
+import { DiscoverMap } from '../components/discover/DiscoverMap';
+import { FilterBar } from '../components/discover/FilterBar';
+import { useEmptyResult } from '../components/discover/useEmptyResult';
+import { useDiscoverCamera } from '../hooks/useDiscoverCamera';
+import { useDiscoveredRoutes } from '../hooks/useDiscoveredRoutes';
+import { createStyles, spacing } from '../styles';
+import { hasActiveFilter, NO_FILTERS } from '../utils/discoverFilters';
+
+const VIEW_MODES = ['map', 'list'] as const;
 
 export function DiscoverScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('screens.discover')} testID="discover-screen" />;
+  const { t } = useTranslation(['community', 'common']);
+  const styles = useStyles();
+  const [viewMode, setViewMode] = useState<(typeof VIEW_MODES)[number]>('map');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const discoverCamera = useDiscoverCamera();
+  const { camera, position, location, initialCameraQuery, nearestSearch } = discoverCamera;
+  const query = useDiscoveredRoutes(position, filters);
+  const emptyResult = useEmptyResult({
+    isFiltered: hasActiveFilter(filters),
+    onClearFilters: () => setFilters(NO_FILTERS),
+    nearestSearch,
+  });
+
+  return (
+    <Screen
+      title={t('common:screens.discover')}
+      layout="fixed"
+      headerAccessory={
+        <SegmentedControl
+          label={t('discover.view')}
+          options={VIEW_MODES.map(value => ({ value, label: t(`discover.${value}`) }))}
+          value={viewMode}
+          onChange={setViewMode}
+          testID="view-mode"
+        />
+      }
+      testID="discover-screen"
+    >
+      <FilterBar filters={filters} onChange={setFilters} />
+      <QueryState
+        query={{ ...initialCameraQuery, data: camera ?? undefined }}
+        skeleton={
+          <View style={styles.skeleton}>
+            <PublicRouteListSkeleton />
+          </View>
+        }
+      >
+        {() => (
+          <View style={styles.content}>
+            {/* The map stays mounted under the list, so that it keeps its position and selection. */}
+            <View aria-hidden={viewMode === 'list'} style={styles.content}>
+              <DiscoverMap
+                discoverCamera={discoverCamera}
+                query={query}
+                emptyResult={emptyResult}
+              />
+            </View>
+            {viewMode === 'list' && (
+              <View style={styles.list}>
+                <DiscoverList
+                  query={query}
+                  riderPosition={location.fix}
+                  emptyResult={emptyResult}
+                />
+              </View>
+            )}
+          </View>
+        )}
+      </QueryState>
+    </Screen>
+  );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  skeleton: { gap: spacing.md, paddingHorizontal: spacing.screen },
+  content: { flex: 1 },
+  list: { position: 'absolute', inset: 0, backgroundColor: colors.background },
+}));

@@ -1,8 +1,62 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/common';
+import {
+  ConfirmSheet,
+  EmptyState,
+  PagedList,
+  Screen,
+  Skeleton,
+  useBottomPadding,
+} from '../components/common';
+import { ReportCard } from '../components/community/ReportCard';
+import { useDecideReport, useReports } from '../hooks/useReports';
+import type { Report } from '../lib/api.gen';
+import { radii } from '../styles';
 
 export function ReportsScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('screens.reports')} testID="reports-screen" />;
+  const { t } = useTranslation(['community', 'common']);
+  const bottomPadding = useBottomPadding();
+  const query = useReports();
+  const { mutate: decideReport } = useDecideReport();
+  const [reportToHide, setReportToHide] = useState<Report | null>(null);
+
+  function hideItem({ id }: Report) {
+    setReportToHide(null);
+    decideReport({ id, decision: 'hide' });
+  }
+
+  return (
+    <Screen title={t('common:screens.reports')} layout="fixed" testID="reports-screen">
+      <PagedList
+        query={query}
+        keyExtractor={report => report.id}
+        renderItem={({ item }) => (
+          <ReportCard
+            report={item}
+            onHide={() => setReportToHide(item)}
+            onDismiss={() => decideReport({ id: item.id, decision: 'dismiss' })}
+          />
+        )}
+        skeleton={<Skeleton height={300} radius={radii.card} />}
+        emptyState={
+          <EmptyState
+            icon="flag-outline"
+            title={t('moderation.emptyTitle')}
+            message={t('moderation.emptyMessage')}
+          />
+        }
+        bottomPadding={bottomPadding}
+      />
+      <ConfirmSheet
+        isOpen={reportToHide !== null}
+        onClose={() => setReportToHide(null)}
+        title={reportToHide ? t(`moderation.hideTitle.${reportToHide.targetType}`) : ''}
+        message={t('moderation.hideMessage')}
+        confirmLabel={t('moderation.hide')}
+        onConfirm={() => reportToHide && hideItem(reportToHide)}
+        isDestructive
+      />
+    </Screen>
+  );
 }

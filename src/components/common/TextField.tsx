@@ -7,7 +7,7 @@ import { Row } from './Row';
 import { Text } from './Text';
 import { TextInput } from './TextInput';
 
-/** The share of `maxLength` from which the character count appears. */
+/** The share of `maxLength` from which a single-line field shows its character count. */
 const COUNTER_THRESHOLD = 0.8;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
@@ -20,14 +20,16 @@ export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur
 export function TextField({ label, error, hint, style, ...props }: TextFieldProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const { value, maxLength = Infinity, multiline } = props;
+  const { value, maxLength, multiline } = props;
+  const hasCounter =
+    maxLength !== undefined && (multiline || value.length >= maxLength * COUNTER_THRESHOLD);
   return (
     <View style={styles.field}>
       <Row>
         <Text variant="secondaryStrong" style={styles.label}>
           {label}
         </Text>
-        {value.length >= maxLength * COUNTER_THRESHOLD && (
+        {hasCounter && (
           <Text variant="caption" color="textMuted">
             {value.length}/{maxLength}
           </Text>

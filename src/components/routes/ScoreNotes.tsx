@@ -7,8 +7,11 @@ import { spacing, useTheme } from '../../styles';
 import { IconText } from '../common';
 import { getHazardIconName, NOTICE_ICONS } from '../hazards/hazardIcons';
 
+/** `weatherFor` is null on public and saved copies, which are scored without weather. */
+type NotedSummary = ScoreSummary & { weatherFor?: string | null };
+
 interface ScoreNotesProps {
-  summary: ScoreSummary;
+  summary: NotedSummary;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -52,7 +55,8 @@ export function useCoverageCaveats({
   isPartial,
   checkedPercent,
   uncheckedSources,
-}: ScoreSummary): string[] {
+  weatherFor,
+}: NotedSummary): string[] {
   const { t } = useTranslation('score');
   const { formatPercent } = useFormatter();
   const sources = new Set(isPartial ? (['roads', ...uncheckedSources] as const) : uncheckedSources);
@@ -61,7 +65,7 @@ export function useCoverageCaveats({
       ? t(score === null ? 'coverage.insufficient' : 'coverage.partial', {
           percent: formatPercent(checkedPercent),
         })
-      : t(`unchecked.${source}`),
+      : t(`unchecked.${source === 'weather' && weatherFor === null ? 'weatherExcluded' : source}`),
   );
 }
 

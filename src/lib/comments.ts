@@ -1,0 +1,22 @@
+import type { CommentPage, CommentRequest, CreatedComment } from './api.gen';
+import { apiClient } from './client';
+import { ignoreNotFound } from './errors';
+import type { PageRequest } from './library';
+
+export async function fetchComments(
+  { routeId, ...params }: PageRequest & { routeId: string },
+  signal?: AbortSignal,
+): Promise<CommentPage> {
+  const path = `/routes/${routeId}/comments`;
+  const { data } = await apiClient.get<CommentPage>(path, { params, signal });
+  return data;
+}
+
+export async function createComment(request: CommentRequest): Promise<CreatedComment> {
+  const { data } = await apiClient.post<CreatedComment>('/comments', request);
+  return data;
+}
+
+export async function deleteComment({ id }: { id: string }): Promise<void> {
+  await apiClient.delete(`/comments/${id}`).catch(ignoreNotFound);
+}
