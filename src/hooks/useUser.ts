@@ -27,9 +27,17 @@ export function useUserFingerprint(): string {
 }
 
 export function useUpdateUser(meta?: MutationMeta) {
+  return useUserMutation(updateUser, meta);
+}
+
+/** Runs a request that changes the user, and stores its reply. */
+export function useUserMutation<Variables>(
+  mutationFn: (variables: Variables) => Promise<User>,
+  meta?: MutationMeta,
+) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: updateUser,
+    mutationFn,
     meta,
     // Updates in one scope run in order, so the last reply is the newest user.
     scope: { id: 'updateUser' },

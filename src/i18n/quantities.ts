@@ -126,6 +126,9 @@ export function createQuantityFormatter(language: Language, unitSystem: Units) {
       getLongDistanceParts(distanceM)
         .map(({ value, unit }) => unit + NO_BREAK_SPACE + value)
         .join(''),
+    /** `price` is in major units of the ISO 4217 `currency`. */
+    formatPrice: (price: number, currency: string) =>
+      new Intl.NumberFormat(LOCALE_TAGS[language], { style: 'currency', currency }).format(price),
     /** `percent` is on a scale of 100. */
     formatPercent: (percent: number, options?: NumberOptions) =>
       `${formatNumber(percent, options)}${language === 'en' ? '' : NO_BREAK_SPACE}%`,

@@ -16,6 +16,10 @@ export const queryKeys = {
   reports: ['reports'],
   pendingImports: ['pendingImports'],
   cacheSync: ['cacheSync'],
+  billing: {
+    products: ['billing', 'products'],
+    receiptDelivery: ['billing', 'receiptDelivery'],
+  },
   routes: {
     all: ['routes'],
     lists: ['routes', 'list'],

@@ -10,3 +10,8 @@ export async function updateUser(update: UserUpdate): Promise<User> {
   const { data } = await apiClient.patch<User>('/me', update);
   return data;
 }
+
+export async function submitReceipt(receipt: string): Promise<User> {
+  const { data } = await apiClient.post<User>('/me/subscription', { receipt });
+  return data;
+}

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { SheetHost } from '../components/common';
+import { useReceiptDelivery } from '../hooks/useBilling';
 import { useIncomingItems } from '../hooks/useIncomingItems';
 import { useSessionSync } from '../hooks/useSessionSync';
 import { useCacheSync } from '../offline/useCacheSync';
@@ -32,6 +33,7 @@ const MODAL_OPTIONS = { animation: 'slide_from_bottom' } as const;
 
 export function SignedInNavigator() {
   useSessionSync();
+  useReceiptDelivery();
   useCacheSync();
   usePendingImportUpload();
   useIncomingItems();

@@ -1,8 +1,70 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/common';
+import { Button, Logo, QueryState, Row, Screen, Text } from '../components/common';
+import { CheckoutActions } from '../components/paywall/CheckoutActions';
+import { EntitlementStatus } from '../components/paywall/EntitlementStatus';
+import { FeatureList } from '../components/paywall/FeatureList';
+import { PlanPicker, PlanPickerSkeleton } from '../components/paywall/PlanPicker';
+import { useProducts } from '../hooks/useBilling';
+import { useUser } from '../hooks/useUser';
+import type { ScreenProps } from '../navigation/types';
+import type { Plan } from '../services';
+import { showToast } from '../stores/toast';
 
-export function PaywallScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('screens.paywall')} testID="paywall-screen" />;
+export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
+  const { t } = useTranslation(['account', 'common']);
+  const user = useUser();
+  const productsQuery = useProducts();
+  const isFocused = useIsFocused();
+  const [plan, setPlan] = useState<Plan>('annual');
+  const isSubscribed = user.entitlement === 'premium';
+  const hasOfferedPlans = useRef(false);
+
+  // Follows the user rather than the Buy button, since a receipt can be delivered in the background.
+  useEffect(() => {
+    if (!isSubscribed) {
+      hasOfferedPlans.current = true;
+    } else if (hasOfferedPlans.current && isFocused) {
+      hasOfferedPlans.current = false;
+      showToast({ message: t('paywall.activated') });
+      navigation.goBack();
+    }
+  }, [isSubscribed, isFocused, navigation, t]);
+
+  return (
+    <Screen
+      backKind="close"
+      footer={
+        isSubscribed ? (
+          <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
+        ) : (
+          <CheckoutActions plan={productsQuery.data && plan} />
+        )
+      }
+      testID="paywall-screen"
+    >
+      <Row testID="entitlement-status">
+        <Logo size={48} />
+        <EntitlementStatus user={user} />
+      </Row>
+      <Text role="heading" variant="largeTitle">
+        {t(isSubscribed ? 'paywall.activeTitle' : 'paywall.title')}
+      </Text>
+      <FeatureList highlightedFeature={route.params?.feature} />
+      {!isSubscribed && (
+        <QueryState query={productsQuery} skeleton={<PlanPickerSkeleton />}>
+          {products => (
+            <>
+              <PlanPicker products={products} value={plan} onChange={setPlan} />
+              <Text variant="caption" color="textMuted" align="center">
+                {t('paywall.terms')}
+              </Text>
+            </>
+          )}
+        </QueryState>
+      )}
+    </Screen>
+  );
 }
