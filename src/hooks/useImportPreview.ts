@@ -21,7 +21,8 @@ export type PreviewState =
   | { status: 'rejected'; message: string }
   | { status: 'failed'; message: string; onRetry?: () => void };
 
-export function useImportPreview(candidate: ImportCandidate): PreviewState {
+/** While `isSubmitting` nothing is fetched: the route would be reported as its own duplicate. */
+export function useImportPreview(candidate: ImportCandidate, isSubmitting: boolean): PreviewState {
   const { t } = useTranslation(['import', 'common']);
   const { files } = useServices();
   const file = candidate.kind === 'file' ? candidate.file : null;
@@ -35,7 +36,7 @@ export function useImportPreview(candidate: ImportCandidate): PreviewState {
       candidate.kind === 'file'
         ? fetchFilePreview(files, candidate.file, signal)
         : fetchStravaPreview(candidate.route.id, signal),
-    enabled: !sizeFault,
+    enabled: !sizeFault && !isSubmitting,
     // `duplicate` changes with the library, but a refetch costs an upload or a Strava request.
     gcTime: 0,
     staleTime: Infinity,

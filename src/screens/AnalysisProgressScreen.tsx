@@ -8,6 +8,7 @@ import { ProgressOutline } from '../components/analysis/ProgressOutline';
 import { ProgressStepList } from '../components/analysis/ProgressStepList';
 import { calculateProgressFraction } from '../components/analysis/progressSteps';
 import { Button, OfflineBanner, QueryState, Screen, Skeleton, Text } from '../components/common';
+import { getTrack } from '../geometry/track';
 import { useAnalysisProgress } from '../hooks/useAnalysisProgress';
 import { useFormatter } from '../hooks/useFormatter';
 import { useRouteDetail } from '../hooks/useRouteDetail';
@@ -30,6 +31,7 @@ export function AnalysisProgressScreen({
   const { data: route, isFetching: isFetchingRoute } = useRouteDetail(routeId);
   const { startAnalysis, isStarting, confirmation } = useStartAnalysis();
   const status = progressQuery.data?.status;
+  const canStart = status === 'failed' || status === 'pending';
   const canOpenDetail = useIsFocused() && status === 'analysed' && !isFetchingRoute;
 
   useEffect(() => {
@@ -42,24 +44,33 @@ export function AnalysisProgressScreen({
     }
   }, [canOpenDetail, navigation, routeId]);
 
+  const note = status && (
+    <Text variant="secondary" color="textMuted" align="center">
+      {t(`note.${status}`)}
+    </Text>
+  );
+
   return (
     <Screen
       footer={
-        (status === 'failed' || status === 'pending') && (
-          <Button
-            label={t(status === 'failed' ? 'common:actions.retry' : 'analyse')}
-            icon="refresh"
-            isLoading={isStarting}
-            onPress={() => startAnalysis(route ?? { id: routeId }, request)}
-            testID="retry-analysis-button"
-          />
+        canStart && (
+          <>
+            {note}
+            <Button
+              label={t(status === 'failed' ? 'common:actions.retry' : 'analyse')}
+              icon="refresh"
+              isLoading={isStarting}
+              onPress={() => startAnalysis(route ?? { id: routeId }, request)}
+              testID="retry-analysis-button"
+            />
+          </>
         )
       }
       contentStyle={styles.content}
       testID="analysis-progress-screen"
     >
       <ProgressOutline
-        outlines={route?.outlines}
+        track={route && getTrack(route)}
         fraction={progressQuery.data ? calculateProgressFraction(progressQuery.data) : 0}
       />
       <QueryState query={progressQuery} skeleton={<ProgressSkeleton />}>
@@ -75,9 +86,7 @@ export function AnalysisProgressScreen({
             </View>
             <OfflineBanner message={progress.status === 'analysing' ? t('offline') : undefined} />
             <ProgressStepList progress={progress} />
-            <Text variant="secondary" color="textMuted" align="center">
-              {t(`note.${progress.status}`)}
-            </Text>
+            {!canStart && note}
           </>
         )}
       </QueryState>

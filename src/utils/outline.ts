@@ -1,5 +1,6 @@
 import { line } from 'd3-shape';
 
+import type { Coordinate } from '../services';
 import { calculateBounds, decodePolyline } from './polyline';
 
 export type OutlinePoint = [x: number, y: number];
@@ -15,12 +16,19 @@ const MIN_SPAN_DEG = 1e-5;
 
 const createSegmentPath = line().digits(1);
 
-/** Fits encoded polylines into `frame`: centred, north up and undistorted. */
 export function projectOutlines(
   outlines: readonly string[],
-  { width, height, padding }: OutlineFrame,
+  frame: OutlineFrame,
 ): OutlinePoint[][] {
   const segments = outlines.map(decodePolyline).filter(segment => segment.length > 0);
+  return projectSegments(segments, frame);
+}
+
+/** Fits `segments` into the frame: centred, north up and undistorted. */
+export function projectSegments(
+  segments: readonly Coordinate[][],
+  { width, height, padding }: OutlineFrame,
+): OutlinePoint[][] {
   if (segments.length === 0) {
     return [];
   }

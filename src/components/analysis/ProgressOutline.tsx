@@ -9,11 +9,16 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import { selectOverviewVertices } from '../../geometry/simplify';
+import { traceStretch } from '../../geometry/trackLines';
+import type { Track } from '../../geometry/track';
 import { createStyles, radii, spacing, useTheme } from '../../styles';
-import { createOutlinePath, projectOutlines } from '../../utils/outline';
+import { createOutlinePath, projectSegments } from '../../utils/outline';
 import { measureOutline, traceOutline } from '../../utils/outlineTrace';
 
 const WINDOW_HEIGHT_RATIO = 0.32;
+/** The traced path is rebuilt on every frame. */
+const MAX_VERTEX_COUNT = 500;
 const STEP_ANIMATION = { duration: 2000, easing: Easing.out(Easing.cubic) };
 const FINISH_ANIMATION = { duration: 800, easing: Easing.inOut(Easing.quad) };
 
@@ -21,13 +26,13 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 interface ProgressOutlineProps {
-  outlines: readonly string[] | undefined;
+  track: Track | undefined;
   /** The share of the track that is drawn in full colour, from 0 to 1. */
   fraction: number;
 }
 
 /** The track, traced by a dot as the analysis advances. */
-export function ProgressOutline({ outlines, fraction }: ProgressOutlineProps) {
+export function ProgressOutline({ track, fraction }: ProgressOutlineProps) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
@@ -37,25 +42,29 @@ export function ProgressOutline({ outlines, fraction }: ProgressOutlineProps) {
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={[styles.panel, { height }]}
     >
-      {outlines && width > 0 && (
-        <TracedOutline outlines={outlines} fraction={fraction} width={width} height={height} />
+      {track && width > 0 && (
+        <TracedOutline track={track} fraction={fraction} width={width} height={height} />
       )}
     </View>
   );
 }
 
 interface TracedOutlineProps extends ProgressOutlineProps {
-  outlines: readonly string[];
+  track: Track;
   width: number;
   height: number;
 }
 
-function TracedOutline({ outlines, fraction, width, height }: TracedOutlineProps) {
+function TracedOutline({ track, fraction, width, height }: TracedOutlineProps) {
   const { colors } = useTheme();
   const { path, vertices } = useMemo(() => {
-    const segments = projectOutlines(outlines, { width, height, padding: spacing.xxl });
+    const lines = traceStretch(track, selectOverviewVertices(track, MAX_VERTEX_COUNT), {
+      startDistanceM: 0,
+      endDistanceM: track.lengthM,
+    });
+    const segments = projectSegments(lines, { width, height, padding: spacing.xxl });
     return { path: createOutlinePath(segments), vertices: measureOutline(segments) };
-  }, [outlines, width, height]);
+  }, [track, width, height]);
   const tracedFraction = useSharedValue(0);
   const trace = useDerivedValue(() => traceOutline(vertices, tracedFraction.get()));
   const lineProps = useAnimatedProps(() => ({ d: trace.get().path }));

@@ -31,8 +31,8 @@ export function ImportForm({ candidate, listId }: ImportFormProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { pickFile } = useFilePicker();
-  const state = useImportPreview(candidate);
   const { submitImport, isSubmitting } = useImportSubmission(candidate);
+  const state = useImportPreview(candidate, isSubmitting);
   const lastBikeType = useSettingsStore(settings => settings.bikeType);
   const isFile = candidate.kind === 'file';
   const [bikeType, setBikeType] = useState(isFile ? lastBikeType : candidate.route.bikeType);
@@ -55,6 +55,7 @@ export function ImportForm({ candidate, listId }: ImportFormProps) {
 
   return (
     <ImportLayout
+      isLocked={isSubmitting}
       footer={
         <ImportButton
           isQueued={isFile && !isOnline}
@@ -71,9 +72,7 @@ export function ImportForm({ candidate, listId }: ImportFormProps) {
         onRename={() => setIsRenaming(true)}
         onChange={changeCandidate}
       />
-      {state.status === 'ready' && !isSubmitting && (
-        <PreviewNotices candidate={candidate} preview={state.preview} />
-      )}
+      {state.status === 'ready' && <PreviewNotices candidate={candidate} preview={state.preview} />}
       <BikeTypePicker value={bikeType} onChange={setBikeType} />
       <SourceList title={t('otherSources')} chosenSource={candidate.kind} />
       <TextFieldSheet
