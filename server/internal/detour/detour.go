@@ -39,8 +39,7 @@ func (p Problem) isTooShort(addedDistanceM float64) bool {
 	return -addedDistanceM > max(maxShortcutM, p.Track.LengthM()*maxShortcutShare)
 }
 
-// measureSharedShare returns the length that two detours have in common, as a share of the shorter one.
-func (d Detour) measureSharedShare(other Detour) float64 {
+func (d Detour) isSimilarTo(other Detour) bool {
 	isInOther := make(map[roadgraph.EdgeID]bool, len(other.Path))
 	for _, span := range other.Path {
 		isInOther[span.Edge.ID] = true
@@ -51,7 +50,7 @@ func (d Detour) measureSharedShare(other Detour) float64 {
 			sharedM += span.LengthM()
 		}
 	}
-	return sharedM / min(d.Path.LengthM(), other.Path.LengthM())
+	return sharedM > min(d.Path.LengthM(), other.Path.LengthM())*maxSharedShare
 }
 
 func (d Detour) hasSamePath(other Detour) bool {

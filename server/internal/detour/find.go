@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"github.com/paulmach/orb"
+	"golang.org/x/sync/errgroup"
 
 	"voral/server/internal/analysis"
 	"voral/server/internal/mapmatch"
@@ -15,10 +16,10 @@ import (
 
 const (
 	maxCandidateCount = 3
-	// These limits bound the work for one hazard.
-	maxSearchesPerSection = 5
+	// Detours that an analysis rejects are replaced in further rounds, until maxAnalysisCount is reached.
 	maxAnalysisCount      = 8
-	// extraSectionCount wider sections are tried after the first that gives a candidate.
+	maxSearchesPerSection = 5
+	// extraSectionCount wider sections are tried after the first that gives a detour.
 	extraSectionCount = 2
 )
 
@@ -26,7 +27,7 @@ const (
 type Finder struct {
 	LoadAlongTrack func(context.Context, track.Track) (*roadgraph.Graph, error)
 	LoadArea       func(context.Context, orb.Bound) (*roadgraph.Graph, error)
-	// AnalyseTrack must use the bike type, pace and start time of the Problem's result.
+	// AnalyseTrack is called concurrently. It must use the bike type, pace and start time of the Problem's result.
 	AnalyseTrack func(context.Context, track.Track) (analysis.Result, error)
 }
 
@@ -34,9 +35,9 @@ type Finder struct {
 type search struct {
 	Finder
 	*planner
-	proposed      []Detour
-	accepted      []Candidate
-	analysisCount int
+	// screened holds every detour so far, and pending those of this round that await their analysis.
+	screened, pending []Detour
+	accepted          []Candidate
 }
 
 // FindCandidates returns up to 3 distinct detours around the hazard of problem, the best first.
@@ -49,15 +50,16 @@ func (f Finder) FindCandidates(ctx context.Context, problem Problem) ([]Candidat
 		return nil, err
 	}
 	s := search{Finder: f, planner: newPlanner(problem, mapmatch.MatchTrack(graph, problem.Track))}
-	remainingCount := extraSectionCount
-	for _, current := range s.listSections(s.anchors) {
-		if err := s.searchSection(ctx, current); err != nil {
+	sections := problem.listSections(s.anchors)
+	for analysisCount := 0; analysisCount < maxAnalysisCount; analysisCount += len(s.pending) {
+		if sections, err = s.searchSections(ctx, sections); err != nil {
 			return nil, err
 		}
-		if len(s.accepted) > 0 {
-			remainingCount--
+		candidates, err := s.analysePending(ctx)
+		if err != nil {
+			return nil, err
 		}
-		if remainingCount < 0 || s.isFinished() {
+		if rejectedCount := s.judgeCandidates(candidates); rejectedCount == 0 {
 			break
 		}
 	}
@@ -65,39 +67,43 @@ func (f Finder) FindCandidates(ctx context.Context, problem Problem) ([]Candidat
 	return s.accepted, nil
 }
 
-func (s *search) isFinished() bool {
-	return len(s.accepted) == maxCandidateCount || s.analysisCount == maxAnalysisCount
+// searchSections fills s.pending, and returns sections from the first one that gave a detour.
+func (s *search) searchSections(ctx context.Context, sections []section) ([]section, error) {
+	s.pending = nil
+	firstIndex := 0
+	for index := 0; index < len(sections) && index <= firstIndex+extraSectionCount && !s.isFull(); index++ {
+		graph, err := s.LoadArea(ctx, s.calculateSearchBound(sections[index]))
+		if err != nil {
+			return nil, err
+		}
+		s.searchSection(graph, sections[index])
+		if len(s.listSelected()) == 0 {
+			firstIndex++
+		}
+	}
+	return sections[firstIndex:], nil
 }
 
-func (s *search) searchSection(ctx context.Context, searched section) error {
-	graph, err := s.LoadArea(ctx, s.calculateSearchBound(searched))
-	if err != nil {
-		return err
-	}
+func (s *search) searchSection(graph *roadgraph.Graph, searched section) {
 	s.costs.strategy = strategyLeastChange
-	for searchCount := 0; searchCount < maxSearchesPerSection && s.costs.strategy <= strategyDirect && !s.isFinished(); searchCount++ {
+	for searchCount := 0; searchCount < maxSearchesPerSection && s.costs.strategy <= strategyDirect && !s.isFull(); searchCount++ {
 		proposed, isFound := s.proposeDetour(graph, searched)
 		if !isFound || proposed.isTooLong(proposed.estimateAddedDistanceM()) {
 			s.costs.strategy++
 			continue
 		}
 		s.costs.penalisePath(proposed.Path)
-		if !s.screenDetour(graph, proposed) {
-			continue
+		if s.screenDetour(graph, proposed) {
+			s.pending = append(s.pending, proposed)
 		}
-		if err := s.evaluateDetour(ctx, proposed); err != nil {
-			return err
-		}
+		s.screened = append(s.screened, proposed)
 	}
-	return nil
 }
 
 // screenDetour applies the rules that need only the road graph, and reports whether a full analysis is worthwhile.
 func (s *search) screenDetour(graph *roadgraph.Graph, proposed Detour) bool {
-	isRepeated := slices.ContainsFunc(s.proposed, proposed.hasSamePath)
-	s.proposed = append(s.proposed, proposed)
-	isSimilar := func(other Candidate) bool { return proposed.measureSharedShare(other.Detour) > maxSharedShare }
-	if isRepeated || slices.ContainsFunc(s.accepted, isSimilar) || s.formsSpur(proposed) || s.isTooShort(proposed.estimateAddedDistanceM()) {
+	if slices.ContainsFunc(s.screened, proposed.hasSamePath) || slices.ContainsFunc(s.listSelected(), proposed.isSimilarTo) ||
+		s.formsSpur(proposed) || s.isTooShort(proposed.estimateAddedDistanceM()) {
 		return false
 	}
 	roads := roadcheck.CheckTrack(graph, track.New(proposed.listTrackPoints()), s.costs.isRoadBike)
@@ -106,19 +112,43 @@ func (s *search) screenDetour(graph *roadgraph.Graph, proposed Detour) bool {
 	return len(disqualifying) == 0
 }
 
-func (s *search) evaluateDetour(ctx context.Context, proposed Detour) error {
-	route := proposed.spliceInto(s.Track)
-	result, err := s.AnalyseTrack(ctx, route)
-	if err != nil {
-		return err
+func (s *search) analysePending(ctx context.Context) ([]Candidate, error) {
+	candidates := make([]Candidate, len(s.pending))
+	group, ctx := errgroup.WithContext(ctx)
+	for index, proposed := range s.pending {
+		group.Go(func() error {
+			route := proposed.spliceInto(s.Track)
+			result, err := s.AnalyseTrack(ctx, route)
+			candidates[index] = Candidate{proposed, analysis.Version{Track: route, Result: result}, route.LengthM() - s.Track.LengthM()}
+			return err
+		})
 	}
-	s.analysisCount++
-	candidate := Candidate{proposed, analysis.Version{Track: route, Result: result}, route.LengthM() - s.Track.LengthM()}
-	disqualifying := s.listDisqualifyingHazards(candidate)
-	s.avoidHazards(proposed.Path, proposed.StartDistanceM, disqualifying)
-	if len(disqualifying) == 0 && s.isNoWorse(candidate) &&
-		!proposed.isTooLong(candidate.AddedDistanceM) && !s.isTooShort(candidate.AddedDistanceM) {
-		s.accepted = append(s.accepted, candidate)
+	return candidates, group.Wait()
+}
+
+func (s *search) judgeCandidates(candidates []Candidate) (rejectedCount int) {
+	for _, candidate := range candidates {
+		disqualifying := s.listDisqualifyingHazards(candidate)
+		s.avoidHazards(candidate.Path, candidate.StartDistanceM, disqualifying)
+		if len(disqualifying) > 0 || !s.isNoWorse(candidate) ||
+			candidate.isTooLong(candidate.AddedDistanceM) || s.isTooShort(candidate.AddedDistanceM) {
+			rejectedCount++
+		} else {
+			s.accepted = append(s.accepted, candidate)
+		}
 	}
-	return nil
+	return rejectedCount
+}
+
+// listSelected returns the detours that are offered unless a pending one is rejected.
+func (s *search) listSelected() []Detour {
+	selected := slices.Clone(s.pending)
+	for _, candidate := range s.accepted {
+		selected = append(selected, candidate.Detour)
+	}
+	return selected
+}
+
+func (s *search) isFull() bool {
+	return len(s.accepted)+len(s.pending) == maxCandidateCount
 }

@@ -83,6 +83,18 @@ func TestSectionWidensWhenNearDetourIsTooLong(t *testing.T) {
 	assert.Equal(t, []outline{{500, 4500, 1000}}, listOutlines(roads.avoidFirstHazard(t)))
 }
 
+func TestSectionWidensAlongOtherHazardsOfTrack(t *testing.T) {
+	const fastTunnel = "highway=trunk maxspeed=100 tunnel=yes"
+	roads := &network{graph: roadtest.BuildGraph(
+		roadtest.NewWay(fastTunnel, at(0, 0), at(1990, 0)),
+		roadtest.NewWay(quietRoad, at(1990, 0), at(2000, 0), at(2100, 0), at(3000, 0), at(5000, 0)),
+		buildBypass(quietRoad, 2000, 2100, 100), buildBypass(quietRoad, 1990, 3000, -100))}
+	roads.addIncident(hazard.CauseRoadClosed, at(2050, 0))
+	current := roads.analyseTrack(track.New(listEastboundPoints(0, 5000)))
+
+	assert.Equal(t, []outline{{1990, 3000, 200}}, listOutlines(roads.findCandidates(t, current, 2)))
+}
+
 func TestAtMostThreeCandidatesAreOfferedWithSmallestChangeFirst(t *testing.T) {
 	roads := buildNetwork(tunnelRoad,
 		buildBypass(quietRoad, 2000, 3000, 120), buildBypass(quietRoad, 2000, 3000, -100),
