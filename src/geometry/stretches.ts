@@ -45,11 +45,10 @@ export function listUncheckedStretches(analysis: Route['analysis']): Stretch[] {
     : [{ startDistanceM: 0, endDistanceM: Infinity }];
 }
 
-/** The most severe first, then in riding order. */
+/** The most severe first. Among equals the shortest leads, so a long hazard hides none inside it. */
 export function sortBySeverity(hazards: readonly Hazard[]): Hazard[] {
   return [...hazards].sort(
-    (first, second) =>
-      second.severity - first.severity || first.startDistanceM - second.startDistanceM,
+    (first, second) => second.severity - first.severity || first.lengthM - second.lengthM,
   );
 }
 

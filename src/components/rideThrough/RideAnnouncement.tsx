@@ -15,10 +15,14 @@ import { ScoreNotes } from '../routes/ScoreNotes';
 import { selectAnnouncement } from './announcement';
 import type { RidePlayback } from './useRidePlayback';
 
+const DISTANCE_STEP_M = 10;
+
 /** Names the hazard that the rider is in or meets next, and the notices at their position. */
 export function RideAnnouncement({ route, playback }: { route: Route; playback: RidePlayback }) {
   const { t } = useTranslation(['explore', 'score']);
   const { formatDistance } = useFormatter();
+  const formatRemaining = (remainingM: number) =>
+    formatDistance(Math.max(Math.round(remainingM / DISTANCE_STEP_M), 0) * DISTANCE_STEP_M);
   const styles = useStyles();
   const { analysis } = route;
   const distanceM = useSampledCursor(playback.cursorM, 0);
@@ -30,13 +34,13 @@ export function RideAnnouncement({ route, playback }: { route: Route; playback: 
     if (announcement) {
       return t(announcement.isCurrent ? 'ride.insideHazard' : 'ride.hazardAhead', {
         type: t(`score:hazardType.${announcement.hazard.type}`),
-        distance: formatDistance(announcement.remainingM),
+        distance: formatRemaining(announcement.remainingM),
       });
     }
     return playback.status === 'finished'
       ? t('ride.finished')
       : t('ride.finishAhead', {
-          distance: formatDistance(Math.max(route.distanceM - distanceM, 0)),
+          distance: formatRemaining(route.distanceM - distanceM),
         });
   }
 

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackPress } from '../../hooks/useBackPress';
@@ -21,7 +21,7 @@ const EXPANDED_INDEX = 2;
 /** The share of the window that the panel and its footer take when the screen opens. */
 const DEFAULT_HEIGHT_RATIO = 0.6;
 const HEADER_HEIGHT = 56;
-const HEADER_FADE = { duration: 180 };
+const HEADER_ENTRY = FadeIn.duration(180);
 /** Sideways drags stay with the profile. */
 const DRAG_OFFSETS_Y: [number, number] = [-8, 8];
 
@@ -66,10 +66,6 @@ export function RoutePanel({
   const coveredHeight = index < DEFAULT_INDEX ? loweredHeight : defaultHeight;
   useEffect(() => onHeightChange(coveredHeight), [onHeightChange, coveredHeight]);
 
-  const headerStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isExpanded ? 1 : 0, HEADER_FADE),
-  }));
-
   const showMap = () => sheetRef.current?.snapToIndex(DEFAULT_INDEX);
   useBackPress(isExpanded && !isHidden, showMap);
 
@@ -110,8 +106,8 @@ export function RoutePanel({
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-      <View aria-hidden={!isExpanded} style={[styles.headerFrame, !isExpanded && styles.inert]}>
-        <Animated.View style={[styles.header, { paddingTop: insets.top }, headerStyle]}>
+      {isExpanded && (
+        <Animated.View entering={HEADER_ENTRY} style={[styles.header, { paddingTop: insets.top }]}>
           <Row gap="xs" style={styles.headerRow}>
             <IconButton
               icon="chevron-down"
@@ -131,7 +127,7 @@ export function RoutePanel({
             {headerAccessory}
           </Row>
         </Animated.View>
-      </View>
+      )}
       <View style={styles.footer} onLayout={measureFooter}>
         <ScreenFooter>{footer}</ScreenFooter>
       </View>
@@ -157,7 +153,6 @@ function useMeasuredHeight(initialHeight: number) {
 const useStyles = createStyles(({ colors, shadow }) => ({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   hidden: { transform: [{ translateY: '100%' }] },
-  inert: { pointerEvents: 'none' },
   sheet: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
@@ -166,8 +161,7 @@ const useStyles = createStyles(({ colors, shadow }) => ({
   },
   heading: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
-  headerFrame: { position: 'absolute', top: 0, right: 0, left: 0 },
-  header: { backgroundColor: colors.background },
+  header: { position: 'absolute', top: 0, right: 0, left: 0, backgroundColor: colors.background },
   headerRow: { height: HEADER_HEIGHT, paddingLeft: spacing.xs, paddingRight: spacing.screen },
   title: { flex: 1 },
   footer: { position: 'absolute', right: 0, bottom: 0, left: 0 },
