@@ -7,14 +7,13 @@ import (
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/planar"
 
+	"voral/server/internal/roadgraph"
 	"voral/server/internal/track"
 )
 
 const (
 	matchRadiusM   = 30.0
 	sampleSpacingM = 5.0
-	// A step longer than maxStepM follows no road, so nothing is matched along it.
-	maxStepM = 30_000.0
 	// advanceShare of the distance to a line is skipped at once. The rest allows for the projection's error.
 	advanceShare    = 0.5
 	metresPerDegree = orb.EarthRadius * math.Pi / 180
@@ -91,12 +90,12 @@ func (l planarLine) listNearSamples(route track.Track, spans []span) []sample {
 	return samples
 }
 
-// listSpans cuts a track at its gaps and at steps over maxStepM.
+// listSpans cuts a track at its gaps and at steps too long to follow a road.
 func listSpans(route track.Track) []span {
 	var spans []span
 	for _, firstIndex := range route.SegmentStarts {
 		_, lastIndex := route.FindSegmentRange(firstIndex)
-		isJump := func(fromM, toM float64) bool { return toM-fromM > maxStepM }
+		isJump := func(fromM, toM float64) bool { return toM-fromM > roadgraph.MaxStepM }
 		for _, distancesM := range splitRuns(route.DistancesM[firstIndex:lastIndex+1], isJump) {
 			spans = append(spans, span{distancesM[0], distancesM[len(distancesM)-1]})
 		}
