@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createEmail, signInThroughUi } from '../support/accounts';
-import { expect, test } from '../support/fixtures';
+import { expect, test, type TestRider } from '../support/fixtures';
 import {
   chooseFile,
   chooseSample,
@@ -30,22 +30,73 @@ test('acceptance check 3: an empty GPX is not recognised and creates no route', 
   expect(await listRoutes(rider)).toEqual([]);
 });
 
-test('acceptance check 4: a fourth free analysis opens Paywall and the route stays pending', async ({
-  page,
-  createRider,
-  openApp,
-}) => {
-  const rider = await createRider({ hasExpiredTrial: true });
-  for (const fileName of ['la-rabassa.gpx', 'arcalis.gpx', 'pal-botella.gpx']) {
-    await createAnalysedRoute(rider, fileName);
-  }
+test.describe('after three free analyses', () => {
+  let rider: TestRider;
+
+  test.beforeEach(async ({ page, createRider, openApp }) => {
+    rider = await createRider({ hasExpiredTrial: true });
+    for (const fileName of ['la-rabassa.gpx', 'arcalis.gpx', 'pal-botella.gpx']) {
+      await createAnalysedRoute(rider, fileName);
+    }
+    await openApp(rider);
+    await chooseSample(page, rider);
+    await getButton(page, 'Analyse route').click();
+  });
+
+  test('acceptance check 4: a fourth opens Paywall and the route stays pending', async ({
+    page,
+  }) => {
+    await expect(page.getByTestId('paywall-screen')).toBeVisible();
+    expect((await listRoutes(rider))[0]).toMatchObject({ status: 'pending' });
+  });
+
+  test('a purchase leads on to the analysed route', async ({ page }) => {
+    await page.getByTestId('buy-button').click();
+
+    await expect(page.getByTestId('route-detail-screen')).toContainText('Beixalís');
+    expect(await listRoutes(rider)).toHaveLength(4);
+  });
+});
+
+test('a re-analysis returns to the same Route Detail', async ({ page, createRider, openApp }) => {
+  const rider = await createRider();
+  await createAnalysedRoute(rider, SAMPLE_FILE_NAME);
   await openApp(rider);
+  const detail = page.getByTestId('route-detail-screen');
+  await page.getByTestId('route-card').click();
+  await page.getByTestId('route-menu').click();
+
+  await Promise.all([
+    page.waitForRequest('**/progress'),
+    page.getByTestId('action-reanalyse').click(),
+  ]);
+  await detail.getByTestId('back-button').click();
+
+  await expect(detail).toHaveCount(0);
+  await expect(page.getByTestId('route-card')).toBeVisible();
+});
+
+test('an upload whose reply is lost gives one analysed route', async ({ page, openApp }) => {
+  const rider = await openApp();
+  await page.route(
+    '**/api/routes',
+    async route => {
+      // Playwright can't forward a request's file, so the server gets an equal upload.
+      const buffer = Buffer.from(await readSample(rider, SAMPLE_FILE_NAME));
+      await rider.api.post('routes', {
+        headers: { 'Idempotency-Key': route.request().headers()['idempotency-key'] ?? '' },
+        multipart: { bikeType: 'road', file: { name: 'a.gpx', mimeType: 'text/xml', buffer } },
+      });
+      await route.abort();
+    },
+    { times: 1 },
+  );
   await chooseSample(page, rider);
 
   await getButton(page, 'Analyse route').click();
 
-  await expect(page.getByTestId('paywall-screen')).toBeVisible();
-  expect((await listRoutes(rider))[0]).toMatchObject({ status: 'pending' });
+  await expect(page.getByTestId('route-card').getByTestId('score-badge')).toBeVisible();
+  expect(await listRoutes(rider)).toMatchObject([{ status: 'analysed' }]);
 });
 
 test('a renamed gravel import reaches Route Detail over the progress socket', async ({

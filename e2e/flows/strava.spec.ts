@@ -73,6 +73,7 @@ test('private routes that were withheld can be allowed later', async ({ page }) 
 
   await page.getByRole('button', { name: 'Allow private routes' }).click();
   await answerConsent(page, 'Authorise');
+  await page.getByTestId('strava-search').fill('al revés');
 
   await expect(page.getByText('Private', { exact: true }).first()).toBeVisible();
 });

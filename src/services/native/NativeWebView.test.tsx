@@ -7,7 +7,7 @@ jest.mock('react-native-webview', () => ({ WebView: require('react-native').View
 const REDIRECT = { url: 'voral://strava?code=1&state=2' };
 
 function renderWebView() {
-  const callbacks = { onRedirect: jest.fn(), onError: jest.fn() };
+  const callbacks = { onRedirect: jest.fn(), onNavigate: jest.fn(), onError: jest.fn() };
   render(<NativeWebView url="https://strava.test/oauth" testID="web-view" {...callbacks} />);
   return { ...callbacks, webView: screen.getByTestId('web-view').props };
 }
@@ -27,6 +27,14 @@ test('loads web pages', () => {
   const { webView } = renderWebView();
 
   expect(webView.onShouldStartLoadWithRequest({ url: 'https://strava.test/login' })).toBe(true);
+});
+
+test('reports the address of each page', () => {
+  const { webView, onNavigate } = renderWebView();
+
+  webView.onNavigationStateChange({ url: 'https://strava.test/login' });
+
+  expect(onNavigate).toHaveBeenCalledWith('https://strava.test/login');
 });
 
 test('reports a page that fails to load', () => {
