@@ -17,15 +17,16 @@ const (
 	// Coordinates with five decimals have this much error.
 	minNoiseM = 0.5
 	maxNoiseM = 15.0
-	// Errors follow Student's t distribution, whose heavy tails tolerate a stretch of poor reception.
-	errorDegreesOfFreedom = 4.0
+	// An error and its change follow Student's t distributions, whose heavy tails tolerate a stretch of poor reception.
+	distanceDegreesOfFreedom = 10.0
+	driftDegreesOfFreedom    = 3.0
 
 	// Even an exact track needs a radius, because it may have been planned on another map.
 	baseRadiusM     = 24.0
 	radiusPerNoise  = 3.0
-	minSpacingM     = 15.0
+	minSpacingM     = 16.0
 	spacingPerNoise = 3.0
-	retracePerNoise = 4.0
+	retracePerNoise = 9.0
 
 	// Relative to the median step, a step this long is a leap to a stray fix, or a loss of signal.
 	spikeStepRatio  = 4.0
@@ -42,6 +43,7 @@ type model struct {
 	spacingM float64
 	// maxRetraceM is the longest out-and-back that noise explains.
 	maxRetraceM float64
+	medianStepM float64
 	spikeStepM  float64
 	outageStepM float64
 }
@@ -57,19 +59,30 @@ func estimateModel(graph *roadgraph.Graph, ride track.Track) model {
 	noiseM := min(max(findQuantile(roadDistancesM, noiseQuantile), minNoiseM), maxNoiseM)
 	// Some planners write every point twice.
 	medianStepM := findQuantile(slices.DeleteFunc(stepsM, func(stepM float64) bool { return stepM == 0 }), 0.5)
+	radiusM := baseRadiusM + noiseM*radiusPerNoise
 	return model{
 		noiseM:      noiseM,
-		radiusM:     baseRadiusM + noiseM*radiusPerNoise,
+		radiusM:     radiusM,
 		spacingM:    max(noiseM*spacingPerNoise, minSpacingM),
-		maxRetraceM: noiseM * retracePerNoise,
+		maxRetraceM: min(noiseM*retracePerNoise, radiusM),
+		medianStepM: medianStepM,
 		spikeStepM:  max(medianStepM*spikeStepRatio, baseRadiusM),
 		outageStepM: max(medianStepM, minSpacingM) * outageStepRatio,
 	}
 }
 
-// calculateErrorCost returns the cost of a position error, given its square.
-func (m model) calculateErrorCost(squaredErrorM2 float64) float64 {
-	return (errorDegreesOfFreedom + 1) / 2 * math.Log(1+squaredErrorM2/(errorDegreesOfFreedom*m.noiseM*m.noiseM))
+// calculateDistanceCost returns the cost of an observation at distanceM from its road.
+func (m model) calculateDistanceCost(distanceM float64, step *step) float64 {
+	return step.distanceWeight * m.calculateErrorCost(distanceM*distanceM, distanceDegreesOfFreedom)
+}
+
+// calculateDriftCost returns the cost of a change of the error by driftM over step.
+func (m model) calculateDriftCost(driftM float64, step *step) float64 {
+	return m.calculateErrorCost(driftM*driftM*step.driftWeight, driftDegreesOfFreedom)
+}
+
+func (m model) calculateErrorCost(squaredErrorM2, degreesOfFreedom float64) float64 {
+	return (degreesOfFreedom + 1) / 2 * math.Log(1+squaredErrorM2/(degreesOfFreedom*m.noiseM*m.noiseM))
 }
 
 // findQuantile sorts values, and returns 0 when there are none.

@@ -49,10 +49,11 @@ func (m model) hasMoved(points []track.Point, distancesM []float64, fromIndex, t
 	return chordM >= m.radiusM || chordM >= m.spacingM && alongTrackM <= chordM*stopSinuosity
 }
 
-// findCorner returns the point between two indexes whose omission would shorten the track most.
+// findCorner returns the point between two indexes whose omission would shorten the track most. A stop has none.
 func (m model) findCorner(points []track.Point, distancesM []float64, fromIndex, toIndex int) (int, bool) {
-	cornerIndex, longestM := 0, measureChordM(points[fromIndex], points[toIndex])+m.noiseM*cornerPerNoise
-	for index := fromIndex + 1; index < toIndex && distancesM[toIndex]-distancesM[fromIndex] > longestM; index++ {
+	alongTrackM, chordM := distancesM[toIndex]-distancesM[fromIndex], measureChordM(points[fromIndex], points[toIndex])
+	cornerIndex, longestM := 0, max(chordM+m.noiseM*cornerPerNoise, alongTrackM/stopSinuosity)
+	for index := fromIndex + 1; index < toIndex && alongTrackM > longestM; index++ {
 		viaM := measureChordM(points[fromIndex], points[index]) + measureChordM(points[index], points[toIndex])
 		if viaM > longestM && !m.isSpike(points, distancesM, index) {
 			cornerIndex, longestM = index, viaM

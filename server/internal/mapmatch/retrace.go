@@ -8,7 +8,9 @@ func removeRetraces(pieces []Piece, maxRetraceM float64) []Piece {
 		if len(kept) > 0 && isRetrace(kept[len(kept)-1], pieces[0]) {
 			kept, pieces = cancelRetrace(kept, pieces, maxRetraceM)
 		}
-		kept, pieces = append(kept, pieces[0]), pieces[1:]
+		if len(pieces) > 0 {
+			kept, pieces = append(kept, pieces[0]), pieces[1:]
+		}
 	}
 	return kept
 }
@@ -17,29 +19,37 @@ func isRetrace(outward, back Piece) bool {
 	return outward.IsMatched() && back.IsMatched() && outward.ToM == back.FromM && isUTurn(outward.Arc(), back.Arc())
 }
 
-// cancelRetrace trims the end of before and the start of after by the length that they share. It changes nothing when
-// that length exceeds maxRetraceM or would use up either slice.
-func cancelRetrace(before, after []Piece, maxRetraceM float64) (trimmedBefore, trimmedAfter []Piece) {
-	outwardIndex, backIndex := len(before)-1, 0
-	outward, back := before[outwardIndex], after[backIndex]
-	for retracedM := 0.0; isRetrace(outward, back); {
+// cancelRetrace trims the end of before and the start of after by the length that they share, unless that exceeds
+// maxRetraceM or would leave nothing. The remaining pieces cover the same stretch of track.
+func cancelRetrace(before, after []Piece, maxRetraceM float64) (head, tail []Piece) {
+	head, tail = before, after
+	outward, back := head[len(head)-1], tail[0]
+	for retracedM := 0.0; len(head) > 0 && len(tail) > 0 && isRetrace(outward, back); {
 		outwardM, backM := outward.LengthM(), back.LengthM()
-		retracedM += min(outwardM, backM)
-		if retracedM > maxRetraceM || outwardM <= backM && outwardIndex == 0 || backM <= outwardM && backIndex == len(after)-1 {
-			return before, after
-		}
 		outward.ToM, back.FromM = back.ToM, outward.FromM
 		if outwardM <= backM {
-			outwardIndex--
-			outward = before[outwardIndex]
+			head = head[:len(head)-1]
+			outward = before[max(len(head)-1, 0)]
 		}
 		if backM <= outwardM {
-			backIndex++
-			back = after[backIndex]
+			tail = tail[1:]
+			back = after[len(after)-max(len(tail), 1)]
+		}
+		if retracedM += min(outwardM, backM); retracedM > maxRetraceM || len(head)+len(tail) == 0 {
+			return before, after
 		}
 	}
-	outward.EndDistanceM = (outward.EndDistanceM + back.StartDistanceM) / 2
-	back.StartDistanceM = outward.EndDistanceM
-	before[outwardIndex], after[backIndex] = outward, back
-	return before[:outwardIndex+1], after[backIndex:]
+	switch {
+	case len(head) == 0:
+		back.StartDistanceM = outward.StartDistanceM
+		tail[0] = back
+	case len(tail) == 0:
+		outward.EndDistanceM = back.EndDistanceM
+		head[len(head)-1] = outward
+	default:
+		outward.EndDistanceM = (outward.EndDistanceM + back.StartDistanceM) / 2
+		back.StartDistanceM = outward.EndDistanceM
+		head[len(head)-1], tail[0] = outward, back
+	}
+	return head, tail
 }

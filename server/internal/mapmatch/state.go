@@ -2,10 +2,8 @@ package mapmatch
 
 import (
 	"math"
-	"slices"
 
 	"voral/server/internal/roadgraph"
-	"voral/server/internal/track"
 )
 
 const (
@@ -14,6 +12,8 @@ const (
 	// Inside a tunnel, that would mean riding through its wall. A track seldom starts or ends there either.
 	tunnelWallCost = 40.0
 	tunnelEndCost  = 5.0
+	// A receiver seldom has a fix in a tunnel, so a track that fits the street above just as well is on the street.
+	tunnelFixCost = 0.3
 
 	// Riding off the network costs as much as a road at the radius whose error changes by offNetworkDriftShare of the
 	// radius at each step, plus a cost per metre above that of any way. A poor track on a real road costs less.
@@ -21,8 +21,7 @@ const (
 	offNetworkCostPerM   = 0.1
 
 	// Aerial images do not show a tunnel, so a planner's line may run this far beside it.
-	besideTunnelRadiusM  = 200.0
-	besideTunnelCostPerM = 0.08
+	besideTunnelRadiusM = 200.0
 )
 
 // state is a hypothesis about where the rider was at one observation, with the cheapest way to have got there.
@@ -31,9 +30,14 @@ type state struct {
 	roadgraph.Projection
 	// arrival is the last arc ridden.
 	arrival roadgraph.Arc
-	cost    float64
+	// cost is the total so far. It includes emissionCost, the cost of the distance to this observation.
+	cost         float64
+	emissionCost float64
 	// parentIndex is the index of the previous observation's state in decoder.states.
 	parentIndex int32
+	// The path from the parent is decoder.spans[pathStartIndex:pathEndIndex].
+	pathStartIndex int32
+	pathEndIndex   int32
 	// isConnected is true when a road leads here from the parent.
 	isConnected bool
 	// isBesideTunnel is true on a tunnel beyond the model's radius.
@@ -78,45 +82,10 @@ func (s *state) getEndCost() float64 {
 func (m model) calculateEmissionCost(candidate *state, step *step) float64 {
 	switch {
 	case candidate.isOffNetwork():
-		driftM := m.radiusM * offNetworkDriftShare
-		return m.calculateErrorCost(driftM*driftM*step.driftWeight) + step.distanceWeight*m.calculateErrorCost(m.radiusM*m.radiusM)
-	case candidate.isBesideTunnel:
-		return 0
+		return m.calculateDistanceCost(m.radiusM, step) + m.calculateDriftCost(m.radiusM*offNetworkDriftShare, step)
+	case candidate.isInTunnel():
+		return m.calculateDistanceCost(min(candidate.DistanceM, m.radiusM), step) + tunnelFixCost
 	default:
-		return step.distanceWeight * m.calculateErrorCost(candidate.DistanceM*candidate.DistanceM)
+		return m.calculateDistanceCost(candidate.DistanceM, step)
 	}
-}
-
-// findCandidates fills d.candidates with the states of point. The off-network state is the first.
-func (d *decoder) findCandidates(point track.Point, sources []state) {
-	d.projections = d.graph.AppendNearby(d.projections[:0], point, d.model.radiusM, nil)
-	nearCount := len(d.projections)
-	if nearCount == 0 || slices.ContainsFunc(sources, func(source state) bool { return source.isInTunnel() }) {
-		d.projections = d.graph.AppendNearby(d.projections, point, besideTunnelRadiusM, isTunnelRoad)
-	}
-	d.candidates = append(d.candidates[:0], state{})
-	for index, projection := range d.projections {
-		isBesideTunnel := index >= nearCount
-		if isBesideTunnel && (projection.DistanceM <= d.model.radiusM || d.isPortal(projection.Location)) {
-			continue
-		}
-		if !d.hasCandidateAtJunction(projection) {
-			d.candidates = append(d.candidates, state{Projection: projection, isBesideTunnel: isBesideTunnel})
-		}
-	}
-}
-
-// isPortal reports whether location is an end of a tunnel edge at which no other tunnel edge continues.
-func (d *decoder) isPortal(location roadgraph.Location) bool {
-	end := roadgraph.Arc{Edge: location.Edge, IsReversed: location.OffsetM == 0}.EndVertex()
-	return location.IsAtJunction() && !slices.ContainsFunc(d.graph.ListArcs(end), func(arc roadgraph.Arc) bool {
-		return arc.Edge.Road.IsTunnel && arc.Edge.ID != location.Edge.ID
-	})
-}
-
-// hasCandidateAtJunction reports whether projection lies on a junction that another edge already contributed.
-func (d *decoder) hasCandidateAtJunction(projection roadgraph.Projection) bool {
-	return projection.IsAtJunction() && slices.ContainsFunc(d.candidates[1:], func(candidate state) bool {
-		return candidate.Displacement == projection.Displacement && candidate.IsAtJunction()
-	})
 }

@@ -1,6 +1,7 @@
 package mapmatch
 
 import (
+	"cmp"
 	"math"
 
 	"voral/server/internal/roadgraph"
@@ -9,11 +10,14 @@ import (
 
 const (
 	// A receiver's error drifts: its autocorrelation falls to 1/e over this distance.
-	errorCorrelationM = 70.0
+	errorCorrelationM = 100.0
 
-	// A path costs 1 for each baseDetourM, plus detourPerStep of the step, by which it exceeds the chord.
-	baseDetourM   = 2.0
-	detourPerStep = 0.3
+	// The length by which a path typically exceeds its chord grows with the noise and with the step. A step under
+	// bendLengthM holds only part of a bend, so its share shrinks with it.
+	baseDetourM    = 1.0
+	detourPerNoise = 0.7
+	detourPerStep  = 0.32
+	bendLengthM    = 50.0
 	// The search for a path ends at this many times the step.
 	maxSearchCostPerStep = 4.0
 	// In the search, a cost of 1 is worth at most this length, so that a long step still finds its direct path.
@@ -30,16 +34,6 @@ const (
 
 	uTurnCost         = 6.0
 	observedUTurnCost = 2.0
-	wrongWayEntryCost = 3.0
-	pathChangeCost    = 1.5
-	classChangeCost   = 0.7
-
-	// Where the track cannot tell two ways apart, these decide for the road and for the legal direction.
-	wrongWayCostPerM      = 0.06
-	minorWrongWayCostPerM = 0.015
-	pathCostPerM          = 0.001
-	footwayCostPerM       = 0.02
-	stepsCostPerM         = 0.04
 )
 
 // step holds what the transitions between two consecutive observations have in common.
@@ -65,7 +59,7 @@ func (m model) describeStep(observations []observation, index int) step {
 	lengthM := current.movement.LengthM()
 	// The chord across a hairpin is much shorter than the road, so the neighbouring steps also set the scale.
 	neighbourM := max(previous.movement.LengthM(), next.movement.LengthM())
-	scaleM := max(lengthM, min(neighbourM, m.outageStepM, maxBlindStepM))
+	scaleM := max(lengthM, min(neighbourM, m.medianStepM))
 	correlation := math.Exp(-max(lengthM, m.spacingM) / errorCorrelationM)
 	described := step{
 		end:            current.point,
@@ -73,10 +67,13 @@ func (m model) describeStep(observations []observation, index int) step {
 		movement:       current.movement,
 		distanceWeight: (1 - correlation) / (1 + correlation),
 		driftWeight:    correlation / (1 - correlation*correlation),
-		detourM:        baseDetourM + scaleM*detourPerStep,
+		detourM:        baseDetourM + m.noiseM*detourPerNoise + scaleM*detourPerStep*min(scaleM/bendLengthM, 1),
 		maxSearchCost:  scaleM*maxSearchCostPerStep + m.radiusM,
 		uTurnCost:      uTurnCost,
 		isOutage:       lengthM > m.outageStepM,
+	}
+	if lengthM > m.spikeStepM {
+		described.maxSearchCost = scaleM * maxTunnelSinuosity
 	}
 	if current.movement.Dot(previous.movement) < 0 || current.movement.Dot(next.movement) < 0 {
 		described.uTurnCost = observedUTurnCost
@@ -87,7 +84,7 @@ func (m model) describeStep(observations []observation, index int) step {
 // calculatePathCost returns the cost of riding path after arrival, where chordM is the length that the step explains.
 func (s *step) calculatePathCost(arrival roadgraph.Arc, path roadgraph.Path, chordM float64) float64 {
 	lengthM, tunnelM := path.LengthM(), measureTunnelLengthM(path)
-	if !s.admitsPath(path, lengthM, tunnelM, chordM) {
+	if !s.admitsPath(arrival, path, lengthM, tunnelM, chordM) {
 		return math.Inf(1)
 	}
 	cost := math.Abs(lengthM-chordM) / s.detourM
@@ -102,7 +99,7 @@ func (s *step) calculatePathCost(arrival roadgraph.Arc, path roadgraph.Path, cho
 	return cost
 }
 
-func (s *step) admitsPath(path roadgraph.Path, lengthM, tunnelM, chordM float64) bool {
+func (s *step) admitsPath(arrival roadgraph.Arc, path roadgraph.Path, lengthM, tunnelM, chordM float64) bool {
 	switch {
 	case tunnelM > lengthM/2 && lengthM-tunnelM <= maxBlindStepM:
 		return true
@@ -111,28 +108,22 @@ func (s *step) admitsPath(path roadgraph.Path, lengthM, tunnelM, chordM float64)
 	case !s.isOutage || lengthM <= chordM*maxOutageSinuosity:
 		return true
 	default:
-		return lengthM <= chordM*maxSameRoadSinuosity && isSameRoad(path[0].Edge.Road, path[len(path)-1].Edge.Road)
+		return lengthM <= chordM*maxSameRoadSinuosity && isSameRoad(cmp.Or(arrival.Edge, path[0].Edge).Road, path[len(path)-1].Edge.Road)
 	}
 }
 
 func isSameRoad(a, b *roadgraph.Road) bool {
-	return a.WayID == b.WayID || a.Ref != "" && a.Ref == b.Ref
+	return a.WayID == b.WayID || a.Ref != "" && a.Ref == b.Ref || a.Name != "" && a.Name == b.Name
 }
 
 func (s *step) calculateTurnCost(from, to roadgraph.Arc) float64 {
 	switch {
-	case from.Edge == nil || from == to:
+	case from.Edge == nil || from.Edge.Road == to.Edge.Road && from.IsReversed == to.IsReversed:
 		return 0
 	case isUTurn(from, to):
-		return s.uTurnCost
-	case to.Lane().IsWrongWay && !from.Lane().IsWrongWay:
-		return wrongWayEntryCost
-	case from.Edge.Road.Class.IsPath() != to.Edge.Road.Class.IsPath():
-		return pathChangeCost
-	case from.Edge.Road.Class != to.Edge.Road.Class:
-		return classChangeCost
+		return s.uTurnCost + getWrongWayEntryCost(from, to)
 	default:
-		return 0
+		return getRoadChangeCost(from.Edge.Road, to.Edge.Road) + getWrongWayEntryCost(from, to)
 	}
 }
 
@@ -143,28 +134,4 @@ func (s *step) getSearchCost(arc roadgraph.Arc) float64 {
 
 func (s *step) getSearchTurnCost(from, to roadgraph.Arc) float64 {
 	return s.calculateTurnCost(from, to) * min(s.detourM, maxPreferenceM)
-}
-
-func isUTurn(from, to roadgraph.Arc) bool {
-	return from.Edge.ID == to.Edge.ID && from.IsReversed != to.IsReversed
-}
-
-func getRidingCostPerM(arc roadgraph.Arc) float64 {
-	var costPerM float64
-	switch arc.Edge.Road.Class {
-	case roadgraph.ClassCycleway, roadgraph.ClassPath:
-		costPerM = pathCostPerM
-	case roadgraph.ClassFootway:
-		costPerM = footwayCostPerM
-	case roadgraph.ClassSteps:
-		costPerM = stepsCostPerM
-	}
-	switch {
-	case !arc.Lane().IsWrongWay:
-		return costPerM
-	case arc.Edge.Road.Class >= roadgraph.ClassLocal:
-		return costPerM + minorWrongWayCostPerM
-	default:
-		return wrongWayCostPerM
-	}
 }

@@ -9,8 +9,8 @@ import (
 const (
 	// A receiver needs some seconds to find its position again, so a segment may start this far from a portal.
 	maxPortalDistanceM = 150.0
-	// A curved tunnel is at most this many times as long as the line between its portals.
-	maxTunnelSinuosity = 3.0
+	// A horseshoe tunnel is at most this many times as long as the line between its portals.
+	maxTunnelSinuosity = 8.0
 )
 
 // findGapTunnel returns the road through the gap between two segments, if the gap's ends lie at a tunnel's portals.

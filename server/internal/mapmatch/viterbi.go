@@ -10,9 +10,12 @@ import (
 
 const (
 	// A state is dropped when it costs this much more than the cheapest one.
-	beamWidth = 16.0
+	beamWidth = 13.0
 	// A line beside a tunnel may follow a road on the surface for a while, so a tunnel state is kept for longer.
-	tunnelBeamWidth = 80.0
+	tunnelBeamWidth = 120.0
+
+	// typicalStateCount is the number of states per observation that the buffers start with.
+	typicalStateCount = 4
 )
 
 // decoder runs the Viterbi algorithm. It reuses its buffers from one segment to the next.
@@ -22,11 +25,17 @@ type decoder struct {
 	search *roadgraph.Search
 	// step is the step being decoded, from which search takes its costs.
 	step step
-	// states holds the surviving states of each observation in turn, each group ordered by cost.
-	states      []state
-	candidates  []state
-	projections []roadgraph.Projection
-	path        roadgraph.Path
+	// states holds the surviving states of each observation in turn.
+	states []state
+	// spans holds the path of each state from its parent.
+	spans []roadgraph.Span
+	// candidates holds the states at the end of step, which lie within candidateRadiusM and cost at least leastCost.
+	candidates       []state
+	candidateRadiusM float64
+	leastCost        float64
+	isSearchStarted  bool
+	projections      []roadgraph.Projection
+	path             roadgraph.Path
 }
 
 func newDecoder(graph *roadgraph.Graph, model model) *decoder {
@@ -38,16 +47,18 @@ func newDecoder(graph *roadgraph.Graph, model model) *decoder {
 
 // decodePieces returns the pieces of the most likely sequence of states.
 func (d *decoder) decodePieces(observations []observation) []Piece {
-	d.states, d.step = d.states[:0], step{distanceWeight: 1}
-	d.findCandidates(observations[0].point, nil)
+	d.states = slices.Grow(d.states[:0], len(observations)*typicalStateCount)
+	d.spans = slices.Grow(d.spans[:0], len(observations)*typicalStateCount)
+	d.step, d.leastCost = step{end: observations[0].point, distanceWeight: 1}, math.Inf(1)
+	d.findCandidates(nil)
 	for index := range d.candidates {
-		d.candidates[index].cost = d.candidates[index].getEndCost()
+		d.setCost(&d.candidates[index], d.candidates[index].getEndCost()+d.candidates[index].emissionCost)
 	}
 	d.keepSurvivors()
 	firstIndex := 0
 	for index := 1; index < len(observations); index++ {
-		d.step = d.model.describeStep(observations, index)
-		d.findCandidates(d.step.end, d.states[firstIndex:])
+		d.step, d.leastCost = d.model.describeStep(observations, index), math.Inf(1)
+		d.findCandidates(d.states[firstIndex:])
 		d.relaxJumps(firstIndex)
 		for sourceIndex := firstIndex; sourceIndex < len(d.states); sourceIndex++ {
 			d.relaxPaths(sourceIndex)
@@ -58,6 +69,18 @@ func (d *decoder) decodePieces(observations []observation) []Piece {
 	return d.tracePieces(observations, d.findCheapestState(firstIndex, (*state).getEndCost))
 }
 
+func (d *decoder) setCost(candidate *state, cost float64) {
+	candidate.cost, d.leastCost = cost, min(d.leastCost, cost)
+}
+
+// getBeamLimit returns the cost from which candidate is dropped, when a road leads to it.
+func (d *decoder) getBeamLimit(candidate *state) float64 {
+	if candidate.isInTunnel() {
+		return d.leastCost + tunnelBeamWidth
+	}
+	return d.leastCost + beamWidth
+}
+
 // relaxJumps gives each candidate the cost of reaching it off the network.
 func (d *decoder) relaxJumps(firstIndex int) {
 	sourceIndex := d.findCheapestState(firstIndex, (*state).getNetworkChangeCost)
@@ -65,7 +88,8 @@ func (d *decoder) relaxJumps(firstIndex int) {
 	cost := source.cost + source.getNetworkChangeCost() + d.step.lengthM*offNetworkCostPerM
 	for index := range d.candidates {
 		target := &d.candidates[index]
-		target.cost, target.parentIndex = cost+target.getNetworkChangeCost(), int32(sourceIndex)
+		target.parentIndex = int32(sourceIndex)
+		d.setCost(target, cost+target.getNetworkChangeCost()+target.emissionCost)
 	}
 }
 
@@ -75,58 +99,75 @@ func (d *decoder) relaxPaths(sourceIndex int) {
 	if source.isOffNetwork() || d.step.lengthM > roadgraph.MaxStepM {
 		return
 	}
-	d.search.Start(source.Location, d.step.end, d.model.radiusM)
+	d.isSearchStarted = false
 	for index := 1; index < len(d.candidates); index++ {
-		if target := &d.candidates[index]; source.cost < target.cost && d.relaxPath(source, target) {
-			target.parentIndex, target.isConnected = int32(sourceIndex), true
+		target := &d.candidates[index]
+		maxCost := min(target.cost, d.getBeamLimit(target))
+		if source.cost+target.emissionCost >= maxCost {
+			continue
+		}
+		if cost := d.calculateCostVia(source, target, maxCost); cost < maxCost {
+			d.setCost(target, cost)
+			d.connectStates(sourceIndex, target)
 		}
 	}
 }
 
-// relaxPath sets the cost and arrival of target to those via source, if that is cheaper, and reports whether it is.
-func (d *decoder) relaxPath(source, target *state) bool {
-	cost, chordM := source.cost, d.step.lengthM
-	if source.isBesideTunnel || target.isBesideTunnel {
-		cost += chordM * besideTunnelCostPerM
-	} else {
-		drift := target.Displacement.Subtract(source.Displacement)
-		cost += d.model.calculateErrorCost(drift.Dot(drift) * d.step.driftWeight)
-		chordM = d.step.movement.Add(drift).LengthM()
-	}
-	if cost >= target.cost {
-		return false
-	}
-	breakEvenM := chordM + (target.cost-cost)*d.step.detourM
-	var isFound bool
-	if d.path, isFound = d.search.AppendPath(d.path[:0], target.Location, min(breakEvenM, d.step.maxSearchCost)); !isFound {
-		return false
-	}
-	if cost += d.step.calculatePathCost(source.arrival, d.path, chordM); cost >= target.cost {
-		return false
-	}
-	target.cost, target.arrival = cost, source.arrival
-	if len(d.path) > 0 {
+// connectStates records that d.path leads from the state at sourceIndex to target.
+func (d *decoder) connectStates(sourceIndex int, target *state) {
+	target.parentIndex, target.isConnected, target.arrival = int32(sourceIndex), true, d.states[sourceIndex].arrival
+	target.pathStartIndex, target.pathEndIndex = int32(len(d.spans)), int32(len(d.spans)+len(d.path))
+	if d.spans = append(d.spans, d.path...); len(d.path) > 0 {
 		target.arrival = d.path[len(d.path)-1].Arc()
 	}
-	return true
 }
 
-// keepSurvivors adds the emission cost to each candidate, and appends those within the beam to d.states.
-func (d *decoder) keepSurvivors() {
-	leastCost := math.Inf(1)
-	for index := range d.candidates {
-		candidate := &d.candidates[index]
-		candidate.cost += d.model.calculateEmissionCost(candidate, &d.step)
-		leastCost = min(leastCost, candidate.cost)
+// calculateCostVia returns the cost of target when reached from source, and leaves the road in d.path. It gives up as
+// soon as the cost reaches maxCost.
+func (d *decoder) calculateCostVia(source, target *state, maxCost float64) float64 {
+	cost, chordM := source.cost+target.emissionCost, d.step.lengthM
+	if !source.isBesideTunnel && !target.isBesideTunnel {
+		drift := target.Displacement.Subtract(source.Displacement)
+		cost += d.model.calculateDriftCost(drift.LengthM(), &d.step)
+		chordM = d.step.movement.Add(drift).LengthM()
 	}
+	if cost >= maxCost || !d.findPath(source, target, chordM+(maxCost-cost)*d.step.detourM) {
+		return math.Inf(1)
+	}
+	return cost + d.step.calculatePathCost(source.arrival, d.path, chordM)
+}
+
+// findPath sets d.path to the road from source to target. Reset d.isSearchStarted for each new source.
+func (d *decoder) findPath(source, target *state, maxSearchCost float64) (isFound bool) {
+	d.path = d.path[:0]
+	// Most steps stay on one edge, and need no search.
+	direct := roadgraph.Span{Edge: target.Edge, FromM: source.OffsetM, ToM: target.OffsetM}
+	if source.Edge.ID == target.Edge.ID && direct.LengthM() <= d.step.lengthM+d.step.detourM {
+		if direct.LengthM() > 0 {
+			d.path = append(d.path, direct)
+		}
+		return true
+	}
+	if !d.isSearchStarted {
+		d.search.Start(source.Location, d.step.end, d.candidateRadiusM)
+		d.isSearchStarted = true
+	}
+	d.path, isFound = d.search.AppendPath(d.path, target.Location, min(maxSearchCost, d.step.maxSearchCost))
+	return isFound
+}
+
+// keepSurvivors appends to d.states the candidates within the beam, and the off-network state.
+func (d *decoder) keepSurvivors() {
 	firstIndex := len(d.states)
-	for _, candidate := range d.candidates {
-		excess := candidate.cost - leastCost
-		if candidate.isOffNetwork() || excess < beamWidth || candidate.isInTunnel() && candidate.isConnected && excess < tunnelBeamWidth {
-			d.states = append(d.states, candidate)
+	for index := 1; index < len(d.candidates); index++ {
+		candidate := &d.candidates[index]
+		if candidate.cost < d.leastCost+beamWidth || candidate.isConnected && candidate.cost < d.getBeamLimit(candidate) {
+			d.states = append(d.states, *candidate)
 		}
 	}
+	// Relaxing from the cheapest source first lets most other transitions be skipped.
 	slices.SortFunc(d.states[firstIndex:], func(a, b state) int { return cmp.Compare(a.cost, b.cost) })
+	d.states = append(d.states, d.candidates[0])
 }
 
 // findCheapestState returns the index, from firstIndex on, of the state whose cost plus getExtraCost is least.
@@ -138,35 +179,4 @@ func (d *decoder) findCheapestState(firstIndex int, getExtraCost func(*state) fl
 		}
 	}
 	return cheapestIndex
-}
-
-// tracePieces follows the parents of the state at lastIndex, and finds the paths between them again.
-func (d *decoder) tracePieces(observations []observation, lastIndex int) []Piece {
-	sequence := make([]*state, len(observations))
-	for index := len(sequence) - 1; index >= 0; index-- {
-		sequence[index] = &d.states[lastIndex]
-		lastIndex = int(sequence[index].parentIndex)
-	}
-	pieces := make([]Piece, 0, len(observations))
-	startDistanceM := observations[0].distanceM
-	for index := 1; index < len(sequence); index++ {
-		endDistanceM, isConnected := observations[index].distanceM, sequence[index].isConnected
-		d.path = d.path[:0]
-		if isConnected {
-			d.step = d.model.describeStep(observations, index)
-			d.search.Start(sequence[index-1].Location, d.step.end, d.model.radiusM)
-			d.path, isConnected = d.search.AppendPath(d.path, sequence[index].Location, d.step.maxSearchCost)
-		}
-		switch {
-		case len(d.path) > 0:
-			pieces = appendPieces(pieces, d.path, startDistanceM, endDistanceM)
-		case len(pieces) > 0 && (isConnected || !pieces[len(pieces)-1].IsMatched()):
-			// The rider stood still, or is still off the network.
-			pieces[len(pieces)-1].EndDistanceM = endDistanceM
-		case endDistanceM > startDistanceM:
-			pieces = append(pieces, Piece{StartDistanceM: startDistanceM, EndDistanceM: endDistanceM})
-		}
-		startDistanceM = endDistanceM
-	}
-	return pieces
 }

@@ -94,14 +94,21 @@ func (r matchedRoute) locateExtent(startM, endM float64) hazard.Extent {
 
 func (r matchedRoute) buildExtent(first, last routePiece, startM, endM float64) hazard.Extent {
 	startM, endM = max(startM, first.startM), max(endM, last.startM)
+	startFraction, endFraction := 0.0, 1.0
+	if startM > first.startM {
+		startFraction = first.measureFraction(startM)
+	}
+	if endM < last.endM {
+		endFraction = last.measureFraction(endM)
+	}
 	extent := hazard.Extent{
-		StartDistanceM: first.interpolateDistanceM(startM),
-		EndDistanceM:   last.interpolateDistanceM(endM),
+		StartDistanceM: first.interpolateDistanceM(startFraction),
+		EndDistanceM:   last.interpolateDistanceM(endFraction),
 		LengthM:        endM - startM - (last.totalGapM - first.totalGapM),
 	}
 	var start track.Point
 	if first.IsMatched() {
-		start = first.InterpolateLocation(first.measureFraction(startM)).ToPoint()
+		start = first.InterpolateLocation(startFraction).ToPoint()
 	} else {
 		start = r.ride.InterpolatePoint(extent.StartDistanceM)
 	}
@@ -110,13 +117,9 @@ func (r matchedRoute) buildExtent(first, last routePiece, startM, endM float64) 
 }
 
 func (p routePiece) measureFraction(axisM float64) float64 {
-	if axisM >= p.endM {
-		return 1
-	}
-	return (axisM - p.startM) / (p.endM - p.startM)
+	return min((axisM-p.startM)/(p.endM-p.startM), 1)
 }
 
-func (p routePiece) interpolateDistanceM(axisM float64) float64 {
-	fraction := p.measureFraction(axisM)
+func (p routePiece) interpolateDistanceM(fraction float64) float64 {
 	return min(max(p.StartDistanceM*(1-fraction)+p.EndDistanceM*fraction, p.StartDistanceM), p.EndDistanceM)
 }

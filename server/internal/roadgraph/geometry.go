@@ -38,7 +38,7 @@ type Vector struct {
 
 // MeasureDisplacement returns the vector between two points that lie within a few kilometres of each other.
 func MeasureDisplacement(from, to track.Point) Vector {
-	return newPlane(from).projectVertex(NewVertex(to.Lat, to.Lon))
+	return newPlane(from).projectPoint(to)
 }
 
 // Add returns v + other.
@@ -79,10 +79,15 @@ func newPlane(origin track.Point) plane {
 }
 
 func (p plane) projectVertex(vertex Vertex) Vector {
-	return Vector{
-		EastM:  (float64(vertex.LonE7) - p.originLonE7) * p.metresPerLonUnit,
-		NorthM: (float64(vertex.LatE7) - p.originLatE7) * metresPerUnit,
-	}
+	return p.projectUnits(float64(vertex.LatE7), float64(vertex.LonE7))
+}
+
+func (p plane) projectPoint(point track.Point) Vector {
+	return p.projectUnits(point.Lat*unitsPerDegree, point.Lon*unitsPerDegree)
+}
+
+func (p plane) projectUnits(latE7, lonE7 float64) Vector {
+	return Vector{(lonE7 - p.originLonE7) * p.metresPerLonUnit, (latE7 - p.originLatE7) * metresPerUnit}
 }
 
 func interpolatePoint(from, to track.Point, fraction float64) track.Point {

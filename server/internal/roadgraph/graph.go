@@ -50,7 +50,7 @@ func (g *Graph) FindNearest(point track.Point, radiusM float64, accept func(*Roa
 // that approaches twice, like the two legs of a hairpin, gives two. accept works as in FindNearest.
 func (g *Graph) AppendNearby(projections []Projection, point track.Point, radiusM float64, accept func(*Road) bool) []Projection {
 	query := nearbyQuery{plane: newPlane(point), radiusM: radiusM, projections: projections, firstIndex: len(projections)}
-	for cell := range coverBox(point, point, radiusM).iterateCells {
+	for cell := range coverBox(point, point, radiusM).iterateCells() {
 		if tile := g.tileByID[cell.findTile()]; tile != nil {
 			index := cell.findIndexInTile()
 			for _, section := range tile.sections[tile.cellStarts[index]:tile.cellStarts[index+1]] {

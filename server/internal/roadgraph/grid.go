@@ -11,7 +11,8 @@ import (
 
 const (
 	// A cell of the spatial index spans 2^13 units of 1e-7 degrees: 91 m of latitude.
-	unitsPerCell = 1 << 13
+	cellSideBits = 13
+	unitsPerCell = 1 << cellSideBits
 	// A tile spans 16 x 16 cells: 1.46 km of latitude.
 	tileSideBits     = 4
 	cellsPerTileSide = 1 << tileSideBits
@@ -20,6 +21,8 @@ const (
 
 	// corridorMarginM is how far beside a track its tiles reach at least.
 	corridorMarginM = 300.0
+	// Points within corridorStrideM of the last one covered are skipped, and the margin is that much wider.
+	corridorStrideM = 100.0
 	// MaxStepM is the longest step between two track points whose roads are loaded. No road tunnel is longer.
 	MaxStepM = 25_000.0
 	// The road between the ends of a step, such as a curved tunnel, may stray this share of its length from it.
@@ -44,34 +47,42 @@ func (id TileID) Bound() orb.Bound {
 
 // IterateAreaTiles yields the tiles that cover bound.
 func IterateAreaTiles(bound orb.Bound) iter.Seq[TileID] {
-	return coverBox(track.Point{Lat: bound.Bottom(), Lon: bound.Left()}, track.Point{Lat: bound.Top(), Lon: bound.Right()}, 0).
-		iterateTiles
+	southWest, northEast := track.Point{Lat: bound.Bottom(), Lon: bound.Left()}, track.Point{Lat: bound.Top(), Lon: bound.Right()}
+	return coverBox(southWest, northEast, 0).iterateTiles()
 }
 
 // IterateTrackTiles yields, from start to finish, the tiles that matching ride needs. It may yield a tile repeatedly.
 func IterateTrackTiles(ride track.Track) iter.Seq[TileID] {
 	return func(yield func(TileID) bool) {
-		var previousCorners [2]TileID
+		for cells := range coverTrack(ride) {
+			for id := range cells.iterateTiles() {
+				if !yield(id) {
+					return
+				}
+			}
+		}
+	}
+}
+
+func coverTrack(ride track.Track) iter.Seq[cellRange] {
+	return func(yield func(cellRange) bool) {
+		var from track.Point
+		var fromPlane plane
 		for index, point := range ride.Points {
-			from := ride.Points[max(index-1, 0)]
 			// On the plane, a step across the antimeridian is as long as one around the world.
-			stepM := MeasureDisplacement(from, point).LengthM()
-			if stepM > MaxStepM {
+			stepM := fromPlane.projectPoint(point).LengthM()
+			if index == 0 || stepM > MaxStepM {
 				from, stepM = point, 0
+			} else if stepM < corridorStrideM {
+				continue
 			}
-			marginM := min(max(stepM*stepMarginShare, corridorMarginM), maxStepMarginM)
+			marginM := min(max(stepM*stepMarginShare, corridorMarginM+corridorStrideM), maxStepMarginM)
 			for cells := range coverLine(from, point, unitsPerTile, marginM) {
-				corners := [2]TileID{cells.first.findTile(), cells.last.findTile()}
-				if index > 0 && corners == previousCorners {
-					continue
-				}
-				previousCorners = corners
-				for id := range cells.iterateTiles {
-					if !yield(id) {
-						return
-					}
+				if !yield(cells) {
+					return
 				}
 			}
+			from, fromPlane = point, newPlane(point)
 		}
 	}
 }
@@ -100,22 +111,26 @@ type cellRange struct {
 	last  cell
 }
 
-func (r cellRange) iterateCells(yield func(cell) bool) {
-	for y := r.first.y; y <= r.last.y; y++ {
-		for x := r.first.x; x <= r.last.x; x++ {
-			if !yield(cell{x, y}) {
-				return
+func (r cellRange) iterateCells() iter.Seq[cell] {
+	return func(yield func(cell) bool) {
+		for y := r.first.y; y <= r.last.y; y++ {
+			for x := r.first.x; x <= r.last.x; x++ {
+				if !yield(cell{x, y}) {
+					return
+				}
 			}
 		}
 	}
 }
 
-func (r cellRange) iterateTiles(yield func(TileID) bool) {
+func (r cellRange) iterateTiles() iter.Seq[TileID] {
 	first, last := r.first.findTile(), r.last.findTile()
-	for y := first.Y; y <= last.Y; y++ {
-		for x := first.X; x <= last.X; x++ {
-			if !yield(TileID{x, y}) {
-				return
+	return func(yield func(TileID) bool) {
+		for y := first.Y; y <= last.Y; y++ {
+			for x := first.X; x <= last.X; x++ {
+				if !yield(TileID{x, y}) {
+					return
+				}
 			}
 		}
 	}

@@ -60,26 +60,26 @@ func (s *Search) Start(origin Location, goal track.Point, goalRadiusM float64) {
 	}
 	s.labels, s.queue = s.labels[:0], s.queue[:0]
 	for _, arc := range [...]Arc{{origin.Edge, false}, {origin.Edge, true}} {
-		s.addLabel(label{arc: arc, cost: s.measureCost(s.cutAtOrigin(arc)), parentIndex: noLabel})
+		s.addLabel(label{arc: arc, cost: s.measureCostAfter(noLabel, s.cutAtOrigin(arc)), parentIndex: noLabel})
 	}
 }
 
 // AppendPath appends to path the cheapest path to target, or returns false when none costs less than maxCost.
 func (s *Search) AppendPath(path Path, target Location, maxCost float64) (Path, bool) {
 	bestCost, bestIndex, lastSpan := maxCost, int32(noLabel), Span{}
-	considerArrival := func(labelIndex int32, cost, fromM float64) {
+	considerArrival := func(labelIndex int32, fromM float64) {
 		span := Span{target.Edge, fromM, target.OffsetM}
-		if cost += s.measureCost(span); cost < bestCost {
+		if cost := s.measureCostAfter(labelIndex, span); cost < bestCost {
 			bestCost, bestIndex, lastSpan = cost, labelIndex, span
 		}
 	}
 	if target.Edge.ID == s.origin.Edge.ID {
-		considerArrival(noLabel, 0, s.origin.OffsetM)
+		considerArrival(noLabel, s.origin.OffsetM)
 	}
 	entries := [...]Arc{{target.Edge, false}, {target.Edge, true}}
 	for _, entry := range entries {
 		if index, isReached := s.labelIndexByJunction[entry.StartVertex()]; isReached {
-			considerArrival(index, s.measureDepartureCost(s.labels[index], entry), entry.ToSpan().FromM)
+			considerArrival(index, entry.ToSpan().FromM)
 		}
 	}
 	for len(s.queue) > 0 && s.queue[0].estimatedCost < bestCost {
@@ -91,13 +91,12 @@ func (s *Search) AppendPath(path Path, target Location, maxCost float64) (Path, 
 		junction := settled.arc.EndVertex()
 		for _, entry := range entries {
 			if entry.StartVertex() == junction {
-				considerArrival(index, s.measureDepartureCost(settled, entry), entry.ToSpan().FromM)
+				considerArrival(index, entry.ToSpan().FromM)
 			}
 		}
 		for _, arc := range s.graph.ListArcs(junction) {
 			if arc.Edge.ID != settled.arc.Edge.ID {
-				cost := s.measureDepartureCost(settled, arc) + arc.Edge.LengthM*s.getCost(arc)
-				s.addLabel(label{arc: arc, cost: cost, parentIndex: index})
+				s.addLabel(label{arc: arc, cost: s.measureCostAfter(index, arc.ToSpan()), parentIndex: index})
 			}
 		}
 	}
@@ -148,19 +147,20 @@ func (s *Search) cutAtOrigin(arc Arc) Span {
 	return Span{arc.Edge, s.origin.OffsetM, arc.ToSpan().ToM}
 }
 
-func (s *Search) measureDepartureCost(arrival label, departure Arc) float64 {
-	if s.GetTurnCost == nil {
-		return arrival.cost
+// measureCostAfter returns the cost of the path of the label at labelIndex, if any, followed by span.
+func (s *Search) measureCostAfter(labelIndex int32, span Span) float64 {
+	var cost float64
+	if labelIndex != noLabel {
+		cost = s.labels[labelIndex].cost
 	}
-	return arrival.cost + s.GetTurnCost(arrival.arc, departure)
-}
-
-func (s *Search) measureCost(span Span) float64 {
-	// An empty span is free even on a forbidden arc, where the product would be NaN.
+	// A location at a junction belongs to an edge that the path need not use, so an empty span has no cost or turn.
 	if span.FromM == span.ToM {
-		return 0
+		return cost
 	}
-	return span.LengthM() * s.getCost(span.Arc())
+	if cost > 0 && s.GetTurnCost != nil {
+		cost += s.GetTurnCost(s.labels[labelIndex].arc, span.Arc())
+	}
+	return cost + span.LengthM()*s.getCost(span.Arc())
 }
 
 type queueEntry struct {

@@ -57,7 +57,7 @@ func (b *Builder) AddWay(way Way) {
 		b.addArc(Arc{Edge: edge, IsReversed: true})
 		for index := range int32(len(edge.Vertices) - 1) {
 			for cells := range coverLine(edge.Vertices[index].ToPoint(), edge.Vertices[index+1].ToPoint(), unitsPerCell, 0) {
-				for cell := range cells.iterateCells {
+				for cell := range cells.iterateCells() {
 					b.addSection(cell, section{edge, index, index + 1})
 				}
 			}
@@ -108,5 +108,5 @@ func (b *Builder) ensureDraft(id TileID) *tileDraft {
 }
 
 func (v Vertex) findTile() TileID {
-	return findCell(float64(v.LatE7), float64(v.LonE7)).findTile()
+	return cell{v.LonE7 >> cellSideBits, v.LatE7 >> cellSideBits}.findTile()
 }
