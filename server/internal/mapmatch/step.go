@@ -15,7 +15,7 @@ const (
 	// The length by which a path typically exceeds its chord grows with the noise and with the step. A step under
 	// bendLengthM holds only part of a bend, so its share shrinks with it.
 	baseDetourM    = 1.0
-	detourPerNoise = 0.7
+	detourPerNoise = 1.2
 	detourPerStep  = 0.32
 	bendLengthM    = 50.0
 	// The search for a path ends at this many times the step.

@@ -78,6 +78,7 @@ func (e *extract) scanObjects(ctx context.Context, description string, objectTyp
 		progressbar.OptionSetWriter(e.progress),
 		progressbar.OptionSetDescription(description),
 		progressbar.OptionThrottle(progressInterval),
+		progressbar.OptionSetRenderBlankState(true),
 		progressbar.OptionClearOnFinish(),
 	))
 	scanner := osmpbf.New(ctx, &reader, decoderCount)

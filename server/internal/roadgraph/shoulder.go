@@ -1,5 +1,10 @@
 package roadgraph
 
+import (
+	"strconv"
+	"strings"
+)
+
 // side names the tags of one side of a way. Traffic is taken to keep right.
 type side struct {
 	name        string
@@ -22,7 +27,13 @@ func parseShoulder(tags Tags, riderSide side) Shoulder {
 		return ShoulderPresent
 	case "no", "none", "left", "right":
 		return ShoulderAbsent
-	default:
+	}
+	switch widthM, err := strconv.ParseFloat(strings.TrimRight(tags["shoulder:width"], " m"), 64); {
+	case err != nil:
 		return ShoulderUnrecorded
+	case widthM > 0:
+		return ShoulderPresent
+	default:
+		return ShoulderAbsent
 	}
 }
