@@ -1,0 +1,140 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { TEST_LOGINS } from '../support/accounts';
+import { openPublishScreen } from '../support/community';
+import { expect, test } from '../support/fixtures';
+import { analyseRoute, createAnalysedRoute, uploadGpx } from '../support/routes';
+
+/** About 200 m in Ordino, so all of it lies in a privacy zone. */
+const SHORT_GPX = `<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1"><trk><trkseg>
+  <trkpt lat="42.5560" lon="1.5330"/><trkpt lat="42.5570" lon="1.5325"/><trkpt lat="42.5578" lon="1.5320"/>
+</trkseg></trk></gpx>`;
+
+function scrollToCenter(locator: Locator) {
+  return locator.evaluate(element => element.scrollIntoView({ block: 'center' }));
+}
+
+function goBack(page: Page) {
+  return page.getByTestId('back-button').filter({ visible: true }).click();
+}
+
+test('Discover', async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await page.getByTestId('tab-discover').click();
+  await expect(page.getByTestId('selected-route-card')).toBeVisible();
+  await captureScreen('discover-map');
+
+  await page.getByTestId('locate-button').click();
+  await page.getByTestId('filter-distance').click();
+  await page.getByTestId('minimum-20000').click();
+  await page.getByTestId('maximum-60000').click();
+  await captureScreen('discover-distance');
+  await page.getByTestId('sheet-confirm').click();
+  await page.getByTestId('view-mode-list').click();
+  await captureScreen('discover-list');
+
+  await page.getByTestId('filter-minScore').click();
+  await captureScreen('discover-score');
+  await page.getByTestId('option-3').click();
+  await page.getByTestId('filter-authors').click();
+  await page.getByTestId('option-followed').click();
+  await expect(page.getByTestId('empty-list')).toBeVisible();
+  await captureScreen('discover-list-empty');
+  await page.getByTestId('view-mode-map').click();
+  await captureScreen('discover-map-empty');
+
+  await page.getByTestId('clear-filters-button').click();
+  await expect(page.getByTestId('selected-route-card')).toBeVisible();
+  await page.evaluate(() => window.voralPreview.setOffline(true));
+  await captureScreen('discover-offline');
+});
+
+test('Public Route', async ({ page, createRider, openApp, captureScreen }) => {
+  await openApp(await createRider({ email: TEST_LOGINS.trial }));
+  await page.getByTestId('tab-discover').click();
+  await page.getByTestId('locate-button').click();
+  await page.getByTestId('view-mode-list').click();
+  await page.getByTestId('discover-list').getByText("Coll d'Ordino i Beixalís").click();
+  await expect(page.getByTestId('follow-button')).toBeVisible();
+  await captureScreen('route');
+
+  await scrollToCenter(page.getByTestId('comment').nth(1));
+  await captureScreen('route-comments');
+  await scrollToCenter(page.getByTestId(/^hazard-row/).last());
+  await captureScreen('route-hazards');
+  await page.getByTestId(/^hazard-row/).last().click();
+  await captureScreen('route-map');
+  await goBack(page);
+
+  await page.getByTestId('rider-link').click();
+  await expect(page.getByTestId('rider-screen').getByTestId('route-card').first()).toBeVisible();
+  await captureScreen('rider');
+  await page.getByTestId('follower-count').click();
+  await expect(page.getByTestId('rider-list-screen').getByTestId('rider-row').first()).toBeVisible();
+  await captureScreen('rider-followers');
+  await goBack(page);
+  await goBack(page);
+
+  await page.getByTestId('report-route-button').click();
+  await page.getByTestId('option-dangerous').click();
+  await captureScreen('route-report');
+  await page.getByTestId('sheet-backdrop').click({ position: { x: 10, y: 10 } });
+
+  await page.evaluate(() => window.voralPreview.setOffline(true));
+  await page.getByTestId('write-comment-button').click();
+  await page.getByTestId('sheet-input').fill('Font amb aigua al km 12, just abans del coll.');
+  await captureScreen('route-write-comment');
+  await page.getByTestId('sheet-submit').click();
+  await expect(page.getByTestId('unsent-comment')).toBeInViewport();
+  await captureScreen('route-unsent-comment');
+});
+
+test('Publish', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider();
+  const route = await createAnalysedRoute(rider, 'la-rabassa.gpx');
+  await openApp(rider);
+  await openPublishScreen(page, route.name);
+  await expect(page.getByTestId('privacy-preview')).toBeVisible();
+  await captureScreen('publish');
+
+  await page.getByTestId('publish-button').click();
+  await expect(page.getByTestId('average-rating')).toBeVisible();
+  await captureScreen('publish-done');
+  await goBack(page);
+  await page.getByTestId('route-menu').click();
+  await page.getByTestId('action-publish').click();
+  await page.getByTestId('hide-ends-switch').click();
+  await scrollToCenter(page.getByTestId('unpublish-button'));
+  await captureScreen('publish-update');
+
+  await page.getByTestId('unpublish-button').click();
+  await captureScreen('publish-unpublish');
+  await page.getByTestId('sheet-confirm').click();
+  await expect(page.getByTestId('publish-screen')).toBeHidden();
+});
+
+test('Publish with nothing left', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider();
+  const route = await uploadGpx(rider, SHORT_GPX, { name: 'Fins al forn' });
+  await analyseRoute(rider, route.id);
+  await openApp(rider);
+  await openPublishScreen(page, route.name);
+  await expect(page.getByTestId('nothing-to-publish')).toBeVisible();
+  await captureScreen('publish-nothing-left');
+});
+
+test('Reports', async ({ page, createRider, openApp, captureScreen }) => {
+  await openApp(await createRider({ email: TEST_LOGINS.moderator }));
+  await page.getByTestId('tab-profile').click();
+  await page.getByTestId('reports-row').click();
+  await expect(page.getByTestId('report-card').first()).toBeVisible();
+  await captureScreen('reports');
+
+  await goBack(page);
+  await page.getByTestId('published-count').click();
+  await expect(page.getByTestId('no-published-routes')).toBeVisible();
+  await captureScreen('rider-empty');
+  await page.getByTestId('rider-screen').getByTestId('following-count').click();
+  await expect(page.getByTestId('no-riders')).toBeVisible();
+  await captureScreen('rider-following-empty');
+});
