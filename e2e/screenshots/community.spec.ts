@@ -62,7 +62,10 @@ test('Public Route', async ({ page, createRider, openApp, captureScreen }) => {
   await captureScreen('route-comments');
   await scrollToCenter(page.getByTestId(/^hazard-row/).last());
   await captureScreen('route-hazards');
-  await page.getByTestId(/^hazard-row/).last().click();
+  await page
+    .getByTestId(/^hazard-row/)
+    .last()
+    .click();
   await captureScreen('route-map');
   await goBack(page);
 
@@ -70,7 +73,9 @@ test('Public Route', async ({ page, createRider, openApp, captureScreen }) => {
   await expect(page.getByTestId('rider-screen').getByTestId('route-card').first()).toBeVisible();
   await captureScreen('rider');
   await page.getByTestId('follower-count').click();
-  await expect(page.getByTestId('rider-list-screen').getByTestId('rider-row').first()).toBeVisible();
+  await expect(
+    page.getByTestId('rider-list-screen').getByTestId('rider-row').first(),
+  ).toBeVisible();
   await captureScreen('rider-followers');
   await goBack(page);
   await goBack(page);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useInfiniteQuery } from '@tanstack/react-query';
 import { useWindowDimensions } from 'react-native';
 
@@ -25,6 +26,7 @@ export function useDiscoveredRoutes(position: CameraPosition | null, filters: Ro
       : skipToken,
     ...cursorPagination,
     select: flattenPages,
+    subscribed: useIsFocused(),
     meta: { filters },
     // The markers stay while the map moves, but routes that other filters selected never show.
     placeholderData: (previousData, previousQuery) =>

@@ -1,38 +1,33 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { QueryState, Screen, Skeleton, Text, useBottomPadding } from '../components/common';
+import { BackButton, Text, useBottomPadding } from '../components/common';
 import { ElevationProfile } from '../components/elevation/ElevationProfile';
 import { getHazards } from '../components/hazards/hazardGroups';
 import { HazardRow } from '../components/hazards/HazardRow';
+import { createStretchCamera } from '../components/map/cameras';
+import { MapTopBar } from '../components/map/MapTopBar';
 import { RouteMap } from '../components/map/RouteMap';
-import { useRouteDetail } from '../hooks/useRouteDetail';
+import { RouteMapScreen } from '../components/routeDetail/RouteMapScreen';
+import { getTrack } from '../geometry/track';
 import type { Hazard, Route } from '../lib/api.gen';
 import type { ScreenProps } from '../navigation/types';
 import { spacing } from '../styles';
 
-const HAZARD_ZOOM = 14;
-
 /** A public route's movable map, which shares the selected hazard with its profile. */
 export function PublicRouteMapScreen({ route: { params } }: ScreenProps<'PublicRouteMap'>) {
-  const query = useRouteDetail(params.routeId);
   return (
-    <Screen
-      title={query.data?.name}
-      titleVariant="routeTitle"
-      layout="fixed"
-      testID="public-route-map-screen"
-    >
-      <QueryState query={query} skeleton={<Skeleton height={360} radius={0} />}>
-        {route => <HazardExplorer route={route} initialHazardId={params.hazardId} />}
-      </QueryState>
-    </Screen>
+    <RouteMapScreen routeId={params.routeId} testID="public-route-map-screen">
+      {route => <HazardExplorer route={route} initialHazardId={params.hazardId} />}
+    </RouteMapScreen>
   );
 }
 
 function HazardExplorer({ route, initialHazardId }: { route: Route; initialHazardId?: string }) {
   const { t } = useTranslation('community');
+  const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const [selectedHazardId, setSelectedHazardId] = useState(initialHazardId);
   const hazards = getHazards(route);
@@ -46,11 +41,13 @@ function HazardExplorer({ route, initialHazardId }: { route: Route; initialHazar
     <>
       <RouteMap
         route={route}
-        camera={hazard && { center: { lat: hazard.lat, lon: hazard.lon }, zoom: HAZARD_ZOOM }}
+        camera={hazard && createStretchCamera(getTrack(route), hazard)}
+        insets={{ top }}
         onPress={() => setSelectedHazardId(undefined)}
         style={styles.map}
         {...selection}
       />
+      <MapTopBar leading={<BackButton variant="floating" />} />
       <ScrollView style={styles.panel} contentContainerStyle={[styles.content, { paddingBottom }]}>
         {hazard && <HazardRow hazard={hazard} />}
         {!hazard && hazards.length > 0 && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useUser } from '../../hooks/useUser';
 import type { Hazard, Route } from '../../lib/api.gen';
 import { createStyles, radii, spacing } from '../../styles';
 import { Banner, Icon, OfflineBanner, Screen, SectionTitle, Touchable } from '../common';
@@ -12,6 +13,7 @@ import { HazardList } from '../hazards/HazardList';
 import { NoticeList } from '../hazards/NoticeList';
 import { RouteMap } from '../map/RouteMap';
 import { CheckedSources } from '../routeDetail/CheckedSources';
+import { RoadShares } from '../routeDetail/RoadShares';
 import { CommentSection } from './CommentSection';
 import { BAR_HEIGHT, PublicRouteBar } from './PublicRouteBar';
 import { PublicRouteFooter } from './PublicRouteFooter';
@@ -26,6 +28,7 @@ export function PublicRouteContent({ route }: { route: Route }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const isOwnRoute = useUser().id === route.ownerId;
   const scrollRef = useRef<ScrollView>(null);
   const [summaryHeight, setSummaryHeight] = useState(0);
   const [isMapHidden, setIsMapHidden] = useState(false);
@@ -85,7 +88,8 @@ export function PublicRouteContent({ route }: { route: Route }) {
             <SectionTitle title={t('route.hazards')} />
             <HazardList analysis={route.analysis} onHazardPress={openMap} />
             <NoticeList notices={route.analysis.notices} />
-            <Banner icon="update" message={t('route.copyAdvice')} />
+            <RoadShares analysis={route.analysis} />
+            {!isOwnRoute && <Banner icon="update" message={t('route.copyAdvice')} />}
             <CheckedSources route={route} />
           </View>
         )}

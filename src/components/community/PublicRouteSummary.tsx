@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Route } from '../../lib/api.gen';
 import { Row, Text } from '../common';
+import { ScoreSheet } from '../routeDetail/ScoreSheet';
 import { RouteFigures } from '../routes/RouteFigures';
 import { RiskLabel, ScoreBadge } from '../routes/ScoreBadge';
 import { ScoreNotes } from '../routes/ScoreNotes';
@@ -14,6 +16,7 @@ export function PublicRouteSummary({ route }: { route: Route }) {
   const { analysis, publication } = route;
   const { t } = useTranslation(['community', 'common']);
   const { formatDate } = useFormatter();
+  const [isScoreOpen, setIsScoreOpen] = useState(false);
 
   return (
     <>
@@ -34,11 +37,18 @@ export function PublicRouteSummary({ route }: { route: Route }) {
             </Text>
           )}
         </View>
-        <ScoreBadge score={route.score} size="large" />
+        <ScoreBadge score={route.score} size="large" onPress={() => setIsScoreOpen(true)} />
       </Row>
       {analysis && <ScoreNotes summary={analysis} />}
       {publication && <AuthorRow author={publication.author} />}
       {publication?.description ? <Text selectable>{publication.description}</Text> : null}
+      {analysis && (
+        <ScoreSheet
+          analysis={analysis}
+          isOpen={isScoreOpen}
+          onClose={() => setIsScoreOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -9,8 +9,11 @@ import { decodePolyline } from '../../utils/polyline';
 import { getScoreLevel } from '../../utils/score';
 import { createClusterIndex, createSeparationCamera } from '../map/clusterIndex';
 import { TRACK_WIDTH } from '../map/useTrackPolylines';
+import { MARKER_Z_INDEXES } from '../map/zIndexes';
 import { ScorePin } from './ScorePin';
 
+/** The rider's own position must not cover the routes that start there. */
+const START_MARKER_Z_INDEX = MARKER_Z_INDEXES.location + 1;
 /** More outlines than this obscure each other and slow the map down. */
 const MAX_OUTLINED_ROUTE_COUNT = 30;
 const UNSELECTED_TRACK_WIDTH = 2.5;
@@ -58,7 +61,7 @@ export function useStartMarkers(
       coordinate: getRouteStart(route),
       content: <ScorePin score={route.score} routeCount={group.length} isSelected={isSelected} />,
       contentKey: `${route.score}:${group.length}:${isSelected}`,
-      zIndex: isSelected ? 1 : 0,
+      zIndex: START_MARKER_Z_INDEX + (isSelected ? 1 : 0),
       accessibilityLabel:
         group.length > 1 ? t('discover.markerGroup', { name, count: group.length - 1 }) : name,
       testID: group.length > 1 ? 'route-marker-group' : 'route-marker',

@@ -1,0 +1,183 @@
+import type { Route } from '../../src/lib/api.gen';
+import { TEST_LOGINS } from '../support/accounts';
+import {
+  createComment,
+  createUniqueText,
+  fetchXp,
+  followRider,
+  openFollowedRoute,
+  openPublishScreen,
+  publishSample,
+} from '../support/community';
+import { test as baseTest, expect, type TestRider } from '../support/fixtures';
+import { createAnalysedRoute } from '../support/routes';
+
+const test = baseTest.extend<{ author: TestRider; follower: TestRider; publicRoute: Route }>({
+  author: async ({ createRider }, provideFixture) => provideFixture(await createRider()),
+  follower: async ({ createRider, author }, provideFixture) => {
+    const follower = await createRider({ hasExpiredTrial: true });
+    await followRider(follower, author);
+    await provideFixture(follower);
+  },
+  publicRoute: async ({ author }, provideFixture) =>
+    provideFixture(await publishSample(author, createUniqueText('Volta'))),
+});
+
+test('acceptance check 10: a rating updates the average and earns 2 XP, and another replaces it', async ({
+  page,
+  openApp,
+  follower,
+  publicRoute,
+}) => {
+  await openApp(follower);
+  await openFollowedRoute(page, publicRoute.name);
+
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await expect(page.getByTestId('average-rating')).toHaveText(/^4\.0\s*1 rating$/);
+  await expect.poll(() => fetchXp(follower)).toBe(2);
+
+  const secondReply = page.waitForResponse('**/rating');
+  await page.getByRole('radio', { name: '5 stars' }).click();
+  expect(await (await secondReply).json()).toEqual({
+    averageRating: 5,
+    ratingCount: 1,
+    xpAwarded: 0,
+  });
+  await expect(page.getByTestId('average-rating')).toHaveText(/^5\.0\s*1 rating$/);
+  expect(await fetchXp(follower)).toBe(2);
+});
+
+test('acceptance check 11: a rider cannot follow themselves', async ({
+  page,
+  openApp,
+  author,
+  publicRoute,
+}) => {
+  await openApp(author);
+  await page.getByTestId('tab-profile').click();
+  await page.getByTestId('published-count').click();
+  await page.getByTestId('rider-screen').getByText(publicRoute.name).click();
+
+  await expect(page.getByTestId('rider-row')).toContainText('0 followers');
+  await expect(page.getByTestId('follow-button')).toHaveCount(0);
+  await expect(followRider(author, author)).rejects.toThrow('self_follow');
+});
+
+test('a rider unfollows and follows an author', async ({
+  page,
+  openApp,
+  follower,
+  publicRoute,
+}) => {
+  const fetchIsFollowed = async () =>
+    (await (await follower.api.get(`riders/${publicRoute.ownerId}`)).json()).isFollowed;
+  await openApp(follower);
+  await openFollowedRoute(page, publicRoute.name);
+
+  await page.getByRole('button', { name: 'Following', exact: true }).click();
+  await expect.poll(fetchIsFollowed).toBe(false);
+
+  await page.getByRole('button', { name: 'Follow', exact: true }).click();
+  await expect.poll(fetchIsFollowed).toBe(true);
+  await expect(page.getByTestId('rider-row')).toContainText('1 follower');
+});
+
+test('another rider finds a published route in Discover', async ({
+  page,
+  openApp,
+  author,
+  follower,
+}) => {
+  const name = createUniqueText('Rabassa');
+  await createAnalysedRoute(author, 'la-rabassa.gpx', { name });
+  await openApp(author);
+  await openPublishScreen(page, name);
+  await expect(page.getByTestId('privacy-preview')).toContainText('Hidden:');
+  await page.getByTestId('description-input').fill('Quiet before nine.');
+  await page.getByTestId('publish-button').click();
+  await expect(page.getByTestId('public-route-screen')).toBeVisible();
+
+  await openApp(follower);
+  await openFollowedRoute(page, name);
+
+  await expect(page.getByText('Quiet before nine.')).toBeVisible();
+});
+
+test('a free rider saves a copy without using an analysis', async ({
+  page,
+  openApp,
+  follower,
+  publicRoute,
+}) => {
+  await openApp(follower);
+  await openFollowedRoute(page, publicRoute.name);
+
+  await page.getByTestId('save-copy-button').click();
+  await page.getByTestId('open-copy-button').click();
+
+  await expect(page.getByTestId('route-name')).toHaveText(publicRoute.name);
+  await expect(page.getByTestId('route-score')).toBeVisible();
+  expect(await (await follower.api.get('me')).json()).toMatchObject({
+    entitlement: 'free',
+    analysesThisMonth: 0,
+  });
+});
+
+test('a comment written offline is kept and sent on Retry', async ({
+  page,
+  openApp,
+  follower,
+  publicRoute,
+}) => {
+  const routeScreen = page.getByTestId('public-route-screen');
+  await openApp(follower);
+  await openFollowedRoute(page, publicRoute.name);
+  await expect(page.getByText('No comments yet')).toBeVisible();
+  await page.evaluate(() => window.voralPreview.setOffline(true));
+  await page.getByTestId('write-comment-button').click();
+  await page.getByTestId('sheet-input').fill('Water at km 12.');
+  await page.getByTestId('sheet-submit').click();
+  await expect(page.getByTestId('unsent-comment')).toContainText('Not sent');
+
+  await page.evaluate(() => window.voralPreview.setOffline(false));
+  await expect(routeScreen.getByTestId('offline-banner')).toBeHidden();
+  await page.getByTestId('unsent-comment').getByRole('button', { name: 'Retry' }).click();
+
+  await expect(page.getByTestId('comment')).toContainText('Water at km 12.');
+  await expect(page.getByTestId('unsent-comment')).toBeHidden();
+});
+
+test('a moderator hides a reported comment, and its author is told', async ({
+  page,
+  createRider,
+  openApp,
+  author,
+  follower,
+  publicRoute,
+}) => {
+  test.slow();
+  const { text } = await createComment(author, publicRoute.id, createUniqueText('Cheap wheels'));
+  await openApp(follower);
+  await openFollowedRoute(page, publicRoute.name);
+  await page.getByTestId('comment-menu').click();
+  await page.getByTestId('action-report-comment').click();
+  await page.getByTestId('option-spam').click();
+  await page.getByTestId('sheet-submit').click();
+  await expect(page.getByTestId('sheet-submit')).toBeHidden();
+
+  await openApp(await createRider({ email: TEST_LOGINS.moderator }));
+  await page.getByTestId('tab-profile').click();
+  await page.getByTestId('reports-row').click();
+  const reportCard = page.getByTestId('report-card').filter({ hasText: text });
+  await reportCard.getByTestId('hide-report-button').click();
+  const decisionReply = page.waitForResponse('**/decision');
+  await page.getByTestId('sheet-confirm').click();
+  await decisionReply;
+  await expect(reportCard).toBeHidden();
+
+  await openApp(author);
+  await page.getByTestId('tab-profile').click();
+  await expect(page.getByTestId('moderation-notice')).toContainText(text);
+  const commentsReply = await follower.api.get(`routes/${publicRoute.id}/comments`);
+  expect((await commentsReply.json()).items).toEqual([]);
+});
