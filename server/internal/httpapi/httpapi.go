@@ -55,7 +55,6 @@ type Settings struct {
 
 // handler implements api.StrictServerInterface.
 type handler struct {
-	api.StrictServerInterface
 	Services
 }
 
