@@ -38,7 +38,7 @@ type Request struct {
 	// SkipsWeather leaves SourceWeather unchecked.
 	SkipsWeather bool
 	// OnSourceChecked, when set, is called after each Source. Its error ends the analysis.
-	OnSourceChecked func(Source, SourceStatus) error
+	OnSourceChecked func(Source, hazard.SourceStatus) error
 }
 
 // Analyse returns the full analysis of a ride. A source without data is not an error: its check says so.
@@ -95,11 +95,11 @@ func (a *Analyser) checkRoads(ctx context.Context, ride track.Track, result *Res
 		result.CoveredRegions = append(result.CoveredRegions, region.Name)
 	}
 	if roads.Coverage.CheckedDistanceM == 0 {
-		return SourceCheck{Status: StatusUnchecked}, nil
+		return SourceCheck{Status: hazard.StatusUnchecked}, nil
 	}
-	check := SourceCheck{Status: StatusChecked, DataAt: roadstore.FindDataDate(regions, ride), Attributions: []string{roadAttribution}}
+	check := SourceCheck{Status: hazard.StatusChecked, DataAt: roadstore.FindDataDate(regions, ride), Attributions: []string{roadAttribution}}
 	if roads.Coverage.IsPartial() {
-		check.Status = StatusPartial
+		check.Status = hazard.StatusPartial
 	}
 	return check, nil
 }
@@ -116,7 +116,7 @@ func (a *Analyser) checkIncidents(ctx context.Context, ride track.Track, result 
 	}
 	result.addFindings(incidents.Hazards, incidents.Notices)
 	return SourceCheck{
-		Status:             SourceStatus(incidents.Status),
+		Status:             incidents.Status,
 		DataAt:             incidents.DataAt,
 		Attributions:       incidents.Attributions,
 		UncheckedDistanceM: incidents.UncheckedDistanceM,
@@ -131,7 +131,7 @@ func (a *Analyser) checkWeather(ctx context.Context, ride track.Track, result *R
 	result.addFindings(report.Hazards, report.Notices)
 	report.Hazards, report.Notices = nil, nil
 	result.Weather = &report
-	check := SourceCheck{Status: SourceStatus(report.Status), DataAt: report.DataAt}
+	check := SourceCheck{Status: report.Status, DataAt: report.DataAt}
 	if report.Attribution.Text != "" {
 		check.Attributions = []string{report.Attribution.Text}
 	}
@@ -139,7 +139,7 @@ func (a *Analyser) checkWeather(ctx context.Context, ride track.Track, result *R
 }
 
 func skipSource(context.Context, track.Track, *Result) (SourceCheck, error) {
-	return SourceCheck{Status: StatusUnchecked}, nil
+	return SourceCheck{Status: hazard.StatusUnchecked}, nil
 }
 
 func (r *Result) addFindings(hazards []hazard.Hazard, notices []hazard.Notice) {

@@ -53,11 +53,11 @@ func FindChanges(previous, current Version) Changes {
 	isCompared := map[Source]bool{}
 	for _, source := range Sources {
 		previousStatus, currentStatus := previous.Result.Checks[source].Status, current.Result.Checks[source].Status
-		if previousStatus == StatusUnchecked {
+		if previousStatus == hazard.StatusUnchecked {
 			continue
 		}
 		// Partial roads lack the same stretches each time, whereas a feed or a forecast can fail anywhere.
-		isCompared[source] = currentStatus == StatusChecked || source == SourceRoads && currentStatus == previousStatus
+		isCompared[source] = currentStatus == hazard.StatusChecked || source == SourceRoads && currentStatus == previousStatus
 		if !isCompared[source] {
 			changes.NotRecheckedSources = append(changes.NotRecheckedSources, source)
 		}

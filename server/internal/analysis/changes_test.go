@@ -31,7 +31,7 @@ func newHazard(hazardType hazard.Type, severity hazard.Severity, startM, endM fl
 func newVersion(ride track.Track, hazards ...hazard.Hazard) Version {
 	result := Result{Checks: map[Source]SourceCheck{}}
 	for _, source := range Sources {
-		result.Checks[source] = SourceCheck{Status: StatusChecked}
+		result.Checks[source] = SourceCheck{Status: hazard.StatusChecked}
 	}
 	for _, found := range hazards {
 		start := ride.InterpolatePoint(found.StartDistanceM)
@@ -109,7 +109,7 @@ func TestFindChanges(t *testing.T) {
 }
 
 func TestFindChangesCallsNothingGoneThatWasNotRechecked(t *testing.T) {
-	for _, status := range []SourceStatus{StatusUnchecked, StatusPartial} {
+	for _, status := range []hazard.SourceStatus{hazard.StatusUnchecked, hazard.StatusPartial} {
 		current := newVersion(straightTrack)
 		current.Result.Checks[SourceIncidents] = SourceCheck{Status: status}
 
@@ -121,7 +121,7 @@ func TestFindChangesCallsNothingGoneThatWasNotRechecked(t *testing.T) {
 
 func TestFindChangesSkipsASourceThatWasUncheckedBefore(t *testing.T) {
 	previous := newVersion(straightTrack)
-	previous.Result.Checks[SourceIncidents] = SourceCheck{Status: StatusUnchecked}
+	previous.Result.Checks[SourceIncidents] = SourceCheck{Status: hazard.StatusUnchecked}
 
 	assert.Empty(t, describeChanges(previous, newVersion(straightTrack, newHazard(hazard.Closure, 3, 700, 900))))
 }

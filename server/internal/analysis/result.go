@@ -35,19 +35,9 @@ const (
 // Sources lists the sources in the order in which they are checked.
 var Sources = []Source{SourceRoads, SourceIncidents, SourceWeather}
 
-// SourceStatus tells how much of a track was checked against a Source.
-type SourceStatus string
-
-// Source statuses.
-const (
-	StatusChecked   SourceStatus = "checked"
-	StatusPartial   SourceStatus = "partial"
-	StatusUnchecked SourceStatus = "unchecked"
-)
-
 // SourceCheck is the outcome of one Source.
 type SourceCheck struct {
-	Status SourceStatus `json:"status"`
+	Status hazard.SourceStatus `json:"status"`
 	// DataAt is the date of the oldest data used, when known.
 	DataAt       *time.Time `json:"dataAt,omitempty"`
 	Attributions []string   `json:"attributions,omitempty"`
@@ -83,13 +73,13 @@ type Result struct {
 // Summary is a score with everything that is shown beside it. It is stored as JSON, so field names are a storage
 // format.
 type Summary struct {
-	Score          *int                    `json:"score"`
-	HazardCount    int                     `json:"hazardCount"`
-	HazardTypes    []hazard.Type           `json:"hazardTypes"`
-	CheckedPercent int                     `json:"checkedPercent"`
-	IsPartial      bool                    `json:"isPartial"`
-	SourceStatuses map[Source]SourceStatus `json:"sourceStatuses"`
-	WorstFinding   *hazard.Finding         `json:"worstFinding,omitempty"`
+	Score          *int                           `json:"score"`
+	HazardCount    int                            `json:"hazardCount"`
+	HazardTypes    []hazard.Type                  `json:"hazardTypes"`
+	CheckedPercent int                            `json:"checkedPercent"`
+	IsPartial      bool                           `json:"isPartial"`
+	SourceStatuses map[Source]hazard.SourceStatus `json:"sourceStatuses"`
+	WorstFinding   *hazard.Finding                `json:"worstFinding,omitempty"`
 }
 
 // NewPace returns the pace of a rider with speeds on a bike of bikeType.
@@ -108,7 +98,7 @@ func (r Result) BuildSummary() Summary {
 		HazardCount:    len(r.Hazards),
 		CheckedPercent: r.Coverage.CheckedPercent(),
 		IsPartial:      r.Coverage.IsPartial(),
-		SourceStatuses: map[Source]SourceStatus{},
+		SourceStatuses: map[Source]hazard.SourceStatus{},
 	}
 	if r.Score != nil {
 		summary.Score = new(r.Score.Value)
@@ -129,5 +119,5 @@ func (r Result) BuildSummary() Summary {
 
 // ListUncheckedSources returns the sources that were not checked in full.
 func (s Summary) ListUncheckedSources() []Source {
-	return slices.DeleteFunc(slices.Clone(Sources), func(source Source) bool { return s.SourceStatuses[source] == StatusChecked })
+	return slices.DeleteFunc(slices.Clone(Sources), func(source Source) bool { return s.SourceStatuses[source] == hazard.StatusChecked })
 }

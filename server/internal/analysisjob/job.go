@@ -12,6 +12,7 @@ import (
 	"voral/server/internal/account"
 	"voral/server/internal/analysis"
 	"voral/server/internal/database"
+	"voral/server/internal/hazard"
 	"voral/server/internal/library"
 )
 
@@ -65,9 +66,9 @@ func (s *Service) releaseJob(ctx context.Context, claimed job) error {
 	return writeJob(ctx, s.pool, claimed, `UPDATE analysis_jobs SET available_at = now(), attempt_count = attempt_count - 1`)
 }
 
-func (s *Service) recordStep(ctx context.Context, claimed job, source analysis.Source, status analysis.SourceStatus) error {
+func (s *Service) recordStep(ctx context.Context, claimed job, source analysis.Source, status hazard.SourceStatus) error {
 	return writeJob(ctx, s.pool, claimed, `UPDATE analysis_jobs SET source_statuses = source_statuses || $4`,
-		map[analysis.Source]analysis.SourceStatus{source: status})
+		map[analysis.Source]hazard.SourceStatus{source: status})
 }
 
 // completeJob replaces the job by its analysis in one transaction. An analysis without a score is refunded.

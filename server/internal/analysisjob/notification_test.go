@@ -10,6 +10,7 @@ import (
 
 	"voral/server/internal/analysis"
 	"voral/server/internal/database/databasetest"
+	"voral/server/internal/hazard"
 )
 
 func TestInstancesShareJobsAndProgress(t *testing.T) {
@@ -18,7 +19,7 @@ func TestInstancesShareJobsAndProgress(t *testing.T) {
 	isStepSeen := make(chan struct{}, 3)
 	f.startInstance(t, func(ctx context.Context, request analysis.Request) (analysis.Result, error) {
 		receiveValue(t, isStepSeen)
-		assert.NoError(t, request.OnSourceChecked(analysis.SourceRoads, analysis.StatusPartial))
+		assert.NoError(t, request.OnSourceChecked(analysis.SourceRoads, hazard.StatusPartial))
 		receiveValue(t, isStepSeen)
 		return analyseSuccessfully(ctx, request)
 	}, notifiedConfig)

@@ -11,10 +11,11 @@ import (
 	"voral/server/internal/analysis"
 	"voral/server/internal/apperror"
 	"voral/server/internal/database"
+	"voral/server/internal/hazard"
 	"voral/server/internal/library"
 )
 
-// StepState is StepWaiting, StepRunning or, for a finished step, its analysis.SourceStatus.
+// StepState is StepWaiting, StepRunning or, for a finished step, its hazard.SourceStatus.
 type StepState string
 
 // States of an unfinished step.
@@ -61,7 +62,7 @@ func (s *Service) WatchProgress(ctx context.Context, ownerID, routeID uuid.UUID,
 func queryProgress(ctx context.Context, querier database.Querier, ownerID, routeID uuid.UUID) (Progress, error) {
 	var status library.Status
 	var isStarted bool
-	var sourceStatuses map[analysis.Source]analysis.SourceStatus
+	var sourceStatuses map[analysis.Source]hazard.SourceStatus
 	err := querier.QueryRow(ctx, `
 		SELECT r.status, coalesce(j.attempt_count, 0) > 0,
 			CASE WHEN r.status = 'analysed' THEN (a.summary -> 'sourceStatuses')::jsonb ELSE j.source_statuses END
@@ -78,7 +79,7 @@ func queryProgress(ctx context.Context, querier database.Querier, ownerID, route
 }
 
 // listStepStates marks the first unfinished step of a started job as running.
-func listStepStates(sourceStatuses map[analysis.Source]analysis.SourceStatus, isStarted bool) map[analysis.Source]StepState {
+func listStepStates(sourceStatuses map[analysis.Source]hazard.SourceStatus, isStarted bool) map[analysis.Source]StepState {
 	steps := map[analysis.Source]StepState{}
 	isReached := isStarted
 	for _, source := range analysis.Sources {

@@ -14,6 +14,7 @@ import (
 
 	"voral/server/internal/account"
 	"voral/server/internal/analysis"
+	"voral/server/internal/hazard"
 	"voral/server/internal/library"
 )
 
@@ -131,7 +132,7 @@ func (s *Service) analyseRoute(ctx context.Context, claimed job) error {
 		BikeType: claimed.BikeType,
 		Speeds:   user.AppliedSpeeds(),
 		StartAt:  startAt,
-		OnSourceChecked: func(source analysis.Source, status analysis.SourceStatus) error {
+		OnSourceChecked: func(source analysis.Source, status hazard.SourceStatus) error {
 			return s.recordStep(ctx, claimed, source, status)
 		},
 	})

@@ -20,7 +20,7 @@ const (
 	uncheckedToleranceM = 250.0
 )
 
-var rankByStatus = map[analysis.SourceStatus]int{analysis.StatusPartial: 1, analysis.StatusChecked: 2}
+var rankByStatus = map[hazard.SourceStatus]int{hazard.StatusPartial: 1, hazard.StatusChecked: 2}
 
 // Candidate is a detour with the whole new route and its analysis.
 type Candidate struct {
@@ -71,7 +71,7 @@ func (p Problem) isNoWorse(candidate Candidate) bool {
 	isLessChecked := func(source analysis.Source) bool {
 		before, after := current.Checks[source], next.Checks[source]
 		return rankByStatus[after.Status] < rankByStatus[before.Status] ||
-			before.Status == analysis.StatusPartial && after.UncheckedDistanceM > before.UncheckedDistanceM+uncheckedToleranceM
+			before.Status == hazard.StatusPartial && after.UncheckedDistanceM > before.UncheckedDistanceM+uncheckedToleranceM
 	}
 	isUnmatchedOnDetour := func(segment hazard.RoadSegment) bool {
 		return !segment.IsMatched() && candidate.overlapsDetour(segment.Extent)
@@ -82,7 +82,7 @@ func (p Problem) isNoWorse(candidate Candidate) bool {
 }
 
 func countMissingForecasts(report *weather.Report) int {
-	if report == nil || report.Status != weather.StatusPartial {
+	if report == nil || report.Status != hazard.StatusPartial {
 		return 0
 	}
 	missingCount := 0

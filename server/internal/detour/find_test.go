@@ -190,10 +190,10 @@ func TestHazardOverWholeRouteHasDetour(t *testing.T) {
 func TestCandidateThatIsLessCheckedIsNotOffered(t *testing.T) {
 	for name, edit := range map[string]func(*analysis.Result){
 		"weather": func(result *analysis.Result) {
-			result.Checks[analysis.SourceWeather] = analysis.SourceCheck{Status: analysis.StatusUnchecked}
+			result.Checks[analysis.SourceWeather] = analysis.SourceCheck{Status: hazard.StatusUnchecked}
 		},
 		"incidents": func(result *analysis.Result) {
-			result.Checks[analysis.SourceIncidents] = analysis.SourceCheck{Status: analysis.StatusPartial}
+			result.Checks[analysis.SourceIncidents] = analysis.SourceCheck{Status: hazard.StatusPartial}
 		},
 		"roads": func(result *analysis.Result) { result.Segments[1].OSMWayID = 0 },
 	} {

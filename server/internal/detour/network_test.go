@@ -86,7 +86,7 @@ func (n *network) analyseTrack(route track.Track) analysis.Version {
 		Checks:   map[analysis.Source]analysis.SourceCheck{},
 	}
 	for _, source := range analysis.Sources {
-		result.Checks[source] = analysis.SourceCheck{Status: analysis.StatusChecked}
+		result.Checks[source] = analysis.SourceCheck{Status: hazard.StatusChecked}
 	}
 	if score, isScored := hazard.CalculateScore(result.Hazards, roads.Coverage); isScored {
 		result.Score = &score

@@ -70,7 +70,7 @@ func describeAnalysis(stored library.Analysis, reader locale.Locale) string {
 	sentences := []string{reader.Translate("export.analysed", values)}
 	var credits []string
 	for _, source := range analysis.Sources {
-		if status := getStrictStatus(result, source); status != analysis.StatusChecked {
+		if status := getStrictStatus(result, source); status != hazard.StatusChecked {
 			sentences = append(sentences, reader.Translate("export."+string(source)+"_"+string(status), values))
 		}
 		credits = append(credits, result.Checks[source].Attributions...)
@@ -86,9 +86,9 @@ func describeAnalysis(stored library.Analysis, reader locale.Locale) string {
 }
 
 // getStrictStatus treats any unmatched stretch as partial, because a file cannot mark it as the map does.
-func getStrictStatus(result analysis.Result, source analysis.Source) analysis.SourceStatus {
+func getStrictStatus(result analysis.Result, source analysis.Source) hazard.SourceStatus {
 	if percent := result.Coverage.CheckedPercent(); source == analysis.SourceRoads && percent > 0 && percent < 100 {
-		return analysis.StatusPartial
+		return hazard.StatusPartial
 	}
 	return result.Checks[source].Status
 }

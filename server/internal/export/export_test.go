@@ -29,7 +29,7 @@ func buildCourse(t *testing.T, result analysis.Result, language locale.Language,
 	stored := library.Analysis{Result: result}
 	stored.CreatedAt = time.Date(2027, time.May, 12, 8, 0, 0, 0, time.UTC)
 	if result.Checks == nil {
-		stored.Result.Checks = buildChecks(analysis.StatusChecked)
+		stored.Result.Checks = buildChecks(hazard.StatusChecked)
 	}
 	route := library.RouteDetail{Track: gappedTrack, Profile: result.Profile, Analysis: &stored}
 	course, err := export.BuildCourse(route, locale.Locale{Language: language}, warningDistanceM)
@@ -37,7 +37,7 @@ func buildCourse(t *testing.T, result analysis.Result, language locale.Language,
 	return course
 }
 
-func buildChecks(status analysis.SourceStatus) map[analysis.Source]analysis.SourceCheck {
+func buildChecks(status hazard.SourceStatus) map[analysis.Source]analysis.SourceCheck {
 	checks := map[analysis.Source]analysis.SourceCheck{}
 	for _, source := range analysis.Sources {
 		checks[source] = analysis.SourceCheck{Status: status}
@@ -90,14 +90,14 @@ func TestDescriptionSaysWhatWasNotChecked(t *testing.T) {
 	const opening = "Analysed by Voral on 12 May 2027. "
 	const disclaimer = "There may be other hazards: these warnings don’t replace your judgement or the traffic rules."
 	for name, testCase := range map[string]struct {
-		status     analysis.SourceStatus
+		status     hazard.SourceStatus
 		uncheckedM float64
 		expected   string
 	}{
-		"everything checked":      {analysis.StatusChecked, 0, ""},
-		"short unmatched stretch": {analysis.StatusChecked, 100, "Roads checked on only 95% of the route. "},
-		"nothing checked":         {analysis.StatusUnchecked, 2000, "Roads not checked. Roadworks and closures not checked. Weather not checked. "},
-		"partly checked": {analysis.StatusPartial, 500, "Roads checked on only 75% of the route. " +
+		"everything checked":      {hazard.StatusChecked, 0, ""},
+		"short unmatched stretch": {hazard.StatusChecked, 100, "Roads checked on only 95% of the route. "},
+		"nothing checked":         {hazard.StatusUnchecked, 2000, "Roads not checked. Roadworks and closures not checked. Weather not checked. "},
+		"partly checked": {hazard.StatusPartial, 500, "Roads checked on only 75% of the route. " +
 			"Roadworks and closures not checked on part of the route. Weather not checked on part of the route. "},
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -4,6 +4,7 @@ import (
 	"github.com/oapi-codegen/runtime/types"
 
 	"voral/server/api"
+	"voral/server/internal/hazard"
 	"voral/server/internal/weather"
 )
 
@@ -19,7 +20,7 @@ func mapRouteWeather(report weather.Report, isPremium bool) api.RouteWeather {
 		Attribution:    omitZero(report.Attribution.Text),
 		AttributionURL: omitZero(report.Attribution.URL),
 	}
-	if isPremium && report.Status != weather.StatusUnchecked {
+	if isPremium && report.Status != hazard.StatusUnchecked {
 		mapped.Details = mapWeatherDetails(report)
 	}
 	return mapped

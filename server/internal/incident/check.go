@@ -24,21 +24,11 @@ const (
 	maxCoverageStepCount = 1000
 )
 
-// Status tells how much of a ride lies in the coverage of fresh feeds. Its values are the API's SourceStatus.
-type Status string
-
-// Statuses.
-const (
-	StatusChecked   Status = "checked"
-	StatusPartial   Status = "partial"
-	StatusUnchecked Status = "unchecked"
-)
-
 // Result holds the incidents on a ride. It can have hazards under any Status.
 type Result struct {
 	Hazards []hazard.Hazard
 	Notices []hazard.Notice
-	Status  Status
+	Status  hazard.SourceStatus
 	// UncheckedDistanceM estimates the length outside the coverage of fresh feeds.
 	UncheckedDistanceM float64
 	// DataAt is the time of the oldest feed data used, or nil when no feed was used.
@@ -114,11 +104,11 @@ func buildResult(findings Findings, feeds []feedState, pointCount int, lengthM f
 	result.UncheckedDistanceM = lengthM * float64(pointCount-coveredCount) / float64(pointCount)
 	switch coveredCount {
 	case 0:
-		result.Status = StatusUnchecked
+		result.Status = hazard.StatusUnchecked
 	case pointCount:
-		result.Status = StatusChecked
+		result.Status = hazard.StatusChecked
 	default:
-		result.Status = StatusPartial
+		result.Status = hazard.StatusPartial
 	}
 	return result
 }

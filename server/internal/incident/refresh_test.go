@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"voral/server/internal/database/databasetest"
+	"voral/server/internal/hazard"
 	"voral/server/internal/roadstore"
 	"voral/server/internal/roadtest"
 	"voral/server/internal/track"
@@ -82,7 +83,7 @@ func TestFreshFeedChecksRideInItsCoverage(t *testing.T) {
 
 	actual := f.checkRide(documentRide)
 
-	assert.Equal(t, StatusChecked, actual.Status)
+	assert.Equal(t, hazard.StatusChecked, actual.Status)
 	assert.Equal(t, time.Date(2027, 5, 8, 7, 58, 0, 0, time.UTC), *actual.DataAt)
 	assert.Equal(t, []string{"Traffic office"}, actual.Attributions)
 }
@@ -93,12 +94,12 @@ func TestStatusFollowsCoveragePolygon(t *testing.T) {
 	hole := orb.Bound{Min: orb.Point{1.4, 42.4}, Max: orb.Point{1.6, 42.6}}.ToRing()
 	for _, testCase := range []struct {
 		coverage Coverage
-		expected Status
+		expected hazard.SourceStatus
 	}{
-		{nil, StatusUnchecked},
-		{Coverage{{buildCoverage(1, 2)[0][0], hole}}, StatusUnchecked},
-		{buildCoverage(1, 1.51), StatusPartial},
-		{append(buildCoverage(1, 1.515), buildCoverage(1.505, 2)...), StatusChecked},
+		{nil, hazard.StatusUnchecked},
+		{Coverage{{buildCoverage(1, 2)[0][0], hole}}, hazard.StatusUnchecked},
+		{buildCoverage(1, 1.51), hazard.StatusPartial},
+		{append(buildCoverage(1, 1.515), buildCoverage(1.505, 2)...), hazard.StatusChecked},
 	} {
 		feed.Coverage = testCase.coverage
 		require.NoError(t, f.refreshWith(feed))
@@ -116,7 +117,7 @@ func TestAdjoiningFeedsCheckRideTogether(t *testing.T) {
 	west.Coverage, east.Coverage, east.Name = buildCoverage(1, 1.51), buildCoverage(1.51, 2), "east"
 	require.NoError(t, f.refreshWith(west, east))
 
-	assert.Equal(t, StatusChecked, f.checkRide(documentRide).Status)
+	assert.Equal(t, hazard.StatusChecked, f.checkRide(documentRide).Status)
 }
 
 func TestFeedUnreadForTwoHoursShowsIncidentsButChecksNothing(t *testing.T) {
@@ -126,7 +127,7 @@ func TestFeedUnreadForTwoHoursShowsIncidentsButChecksNothing(t *testing.T) {
 
 	actual := f.checkRide(documentRide)
 
-	assert.Equal(t, StatusUnchecked, actual.Status)
+	assert.Equal(t, hazard.StatusUnchecked, actual.Status)
 	assert.Len(t, actual.Hazards, 1)
 }
 
@@ -135,7 +136,7 @@ func TestFeedThatRepeatsOldPublicationChecksNothing(t *testing.T) {
 	f.now = testNow.Add(25 * time.Hour)
 	require.NoError(t, f.refreshWith(f.startWorksFeed()))
 
-	assert.Equal(t, StatusUnchecked, f.checkRide(documentRide).Status)
+	assert.Equal(t, hazard.StatusUnchecked, f.checkRide(documentRide).Status)
 }
 
 func TestFailedFetchKeepsStoredIncidents(t *testing.T) {
@@ -168,7 +169,7 @@ func TestFailedFeedDoesNotStopAnother(t *testing.T) {
 
 	require.Error(t, f.refreshWith(failing, f.startWorksFeed()))
 
-	assert.Equal(t, StatusChecked, f.checkRide(documentRide).Status)
+	assert.Equal(t, hazard.StatusChecked, f.checkRide(documentRide).Status)
 }
 
 func TestIncidentEndsWhenItLeavesTheFeed(t *testing.T) {
@@ -187,7 +188,7 @@ func TestFeedRemovedFromConfigurationIsDeleted(t *testing.T) {
 	require.NoError(t, f.refreshWith())
 
 	actual := f.checkRide(documentRide)
-	assert.Equal(t, StatusUnchecked, actual.Status)
+	assert.Equal(t, hazard.StatusUnchecked, actual.Status)
 	assert.Empty(t, actual.Hazards)
 }
 

@@ -9,6 +9,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"voral/server/dev/sampleweather"
+	"voral/server/internal/hazard"
 	"voral/server/internal/track"
 )
 
@@ -26,7 +27,7 @@ func TestOtherStartTimeUsesStoredForecasts(t *testing.T) {
 
 	report := checkRide(t, service, ride, addHours(160))
 
-	assert.Equal(t, StatusChecked, report.Status)
+	assert.Equal(t, hazard.StatusChecked, report.Status)
 	assert.Len(t, source.listRequests(), 1)
 }
 
@@ -53,7 +54,7 @@ func TestStaleForecastServesWithItsAgeWhileSourceFails(t *testing.T) {
 
 	report := checkRide(t, service, ride, addHours(173))
 
-	assert.Equal(t, StatusChecked, report.Status)
+	assert.Equal(t, hazard.StatusChecked, report.Status)
 	assert.Equal(t, &testNow, report.DataAt)
 }
 
@@ -62,7 +63,7 @@ func TestForecastExpiresAfterSixHours(t *testing.T) {
 	source.setHandler(respondWith(http.StatusServiceUnavailable, ""))
 	source.now = addHours(6)
 
-	assert.Equal(t, StatusUnchecked, checkRide(t, service, ride, addHours(8)).Status)
+	assert.Equal(t, hazard.StatusUnchecked, checkRide(t, service, ride, addHours(8)).Status)
 }
 
 func TestForecastOfPreviousSourceIsNotServed(t *testing.T) {
@@ -70,7 +71,7 @@ func TestForecastOfPreviousSourceIsNotServed(t *testing.T) {
 	source.setHandler(respondWith(http.StatusServiceUnavailable, ""))
 	service.config.Attribution = "Another source"
 
-	assert.Equal(t, StatusUnchecked, checkRide(t, service, ride, addHours(8)).Status)
+	assert.Equal(t, hazard.StatusUnchecked, checkRide(t, service, ride, addHours(8)).Status)
 }
 
 func TestConcurrentRoutesInOppositeDirectionsDoNotDeadlock(t *testing.T) {

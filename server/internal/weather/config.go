@@ -10,7 +10,7 @@ import (
 
 const defaultTimeout = 5 * time.Second
 
-// Config names the forecast source. Without a URL, every ride is StatusUnchecked.
+// Config names the forecast source. Without a URL, every ride is hazard.StatusUnchecked.
 type Config struct {
 	// URL is the address of a server that speaks the Open-Meteo protocol. Its path defaults to /v1/forecast.
 	URL            string `env:"FORECAST_URL"`

@@ -50,7 +50,7 @@ func (p samplingPlan) assessStart(startAt time.Time) assessment {
 	samples := p.readSamples(startAt)
 	result := assessment{
 		startAt:         startAt,
-		hasFullForecast: calculateStatus(samples) == StatusChecked,
+		hasFullForecast: calculateStatus(samples) == hazard.StatusChecked,
 		isDaylight:      !slices.ContainsFunc(samples, func(sample Sample) bool { return !sample.IsDaylight }),
 		hazards:         p.findHazards(samples),
 		hasNotice:       len(p.findNotices(samples)) > 0,

@@ -3,6 +3,8 @@ package weather
 import (
 	"math"
 	"time"
+
+	"voral/server/internal/hazard"
 )
 
 // samplingPlan holds the part of a ride's evaluation that does not depend on the start time.
@@ -107,7 +109,7 @@ func (p samplingPlan) buildReport(startAt time.Time) Report {
 	return report
 }
 
-func calculateStatus(samples []Sample) Status {
+func calculateStatus(samples []Sample) hazard.SourceStatus {
 	availableCount := 0
 	for _, sample := range samples {
 		if sample.Values != nil {
@@ -116,10 +118,10 @@ func calculateStatus(samples []Sample) Status {
 	}
 	switch availableCount {
 	case 0:
-		return StatusUnchecked
+		return hazard.StatusUnchecked
 	case len(samples):
-		return StatusChecked
+		return hazard.StatusChecked
 	default:
-		return StatusPartial
+		return hazard.StatusPartial
 	}
 }

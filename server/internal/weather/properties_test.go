@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"voral/server/dev/sampleweather"
+	"voral/server/internal/hazard"
 	"voral/server/internal/track"
 )
 
@@ -101,7 +102,7 @@ func TestPropertyOnlyFullyForecastHazardFreeStartsAreRatedGood(t *testing.T) {
 			for _, start := range day.Starts {
 				if start.Rating == RatingGood || start.Rating == RatingBest {
 					samples := plan.readSamples(start.StartAt)
-					require.Equal(t, StatusChecked, calculateStatus(samples))
+					require.Equal(t, hazard.StatusChecked, calculateStatus(samples))
 					require.Empty(t, plan.findHazards(samples))
 				}
 			}

@@ -9,20 +9,10 @@ import (
 	"voral/server/internal/hazard"
 )
 
-// Status tells how much of a ride has a forecast. The values are those of the API's SourceStatus.
-type Status string
-
-// Statuses.
-const (
-	StatusChecked   Status = "checked"
-	StatusPartial   Status = "partial"
-	StatusUnchecked Status = "unchecked"
-)
-
 // Report is the weather of one ride at one start time. It is stored as JSON, so field names are a storage format.
 type Report struct {
-	Status Status `json:"status"`
-	// DataAt is the fetch time of the oldest forecast used. It is nil, and Attribution is empty, for StatusUnchecked.
+	Status hazard.SourceStatus `json:"status"`
+	// DataAt is the fetch time of the oldest forecast used. It is nil, and Attribution is empty, for hazard.StatusUnchecked.
 	DataAt      *time.Time  `json:"dataAt,omitempty"`
 	Attribution Attribution `json:"attribution,omitzero"`
 	StartAt     time.Time   `json:"startAt"`
@@ -123,7 +113,7 @@ type Extremes struct {
 	MinTempC, MaxTempC, MaxPrecipMm, MaxWindKmh float64
 }
 
-// FindExtremes requires a Status other than StatusUnchecked.
+// FindExtremes requires a Status other than hazard.StatusUnchecked.
 func (r Report) FindExtremes() Extremes {
 	extremes := Extremes{MinTempC: math.Inf(1), MaxTempC: math.Inf(-1)}
 	for _, sample := range r.Samples {

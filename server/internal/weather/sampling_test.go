@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"voral/server/dev/sampleweather"
+	"voral/server/internal/hazard"
 	"voral/server/internal/track"
 )
 
@@ -57,7 +58,7 @@ func TestValuesEndWithWindow(t *testing.T) {
 
 	report := plan.buildReport(testNow)
 
-	assert.Equal(t, StatusPartial, report.Status)
+	assert.Equal(t, hazard.StatusPartial, report.Status)
 	assert.NotNil(t, findValues(report.Samples, 4_180_000))
 	assert.Nil(t, findValues(report.Samples, 4_220_000))
 }

@@ -6,6 +6,8 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 	"golang.org/x/sync/singleflight"
+
+	"voral/server/internal/hazard"
 )
 
 // Window is how far ahead of the current time forecasts are used.
@@ -41,7 +43,7 @@ func (s *Service) CheckRide(ctx context.Context, ride Ride, startAt time.Time) (
 		return Report{}, err
 	}
 	report := plan.buildReport(startAt.UTC())
-	if report.Status != StatusUnchecked {
+	if report.Status != hazard.StatusUnchecked {
 		report.Attribution = Attribution{Text: s.config.Attribution, URL: s.config.AttributionURL}
 	}
 	return report, nil

@@ -21,7 +21,7 @@ func TestCheckRideRecordsStatusAgeAndAttribution(t *testing.T) {
 
 	report := checkRide(t, startMildSource(t).openService(t), buildFlatRide(t, 20), addHours(8))
 
-	assert.Equal(t, StatusChecked, report.Status)
+	assert.Equal(t, hazard.StatusChecked, report.Status)
 	assert.Equal(t, &testNow, report.DataAt)
 	assert.Equal(t, Attribution{Text: "Test weather"}, report.Attribution)
 }
@@ -29,7 +29,7 @@ func TestCheckRideRecordsStatusAgeAndAttribution(t *testing.T) {
 func TestCheckRideIsUncheckedWithoutSource(t *testing.T) {
 	service := NewService(nil, Config{}, func() time.Time { return testNow })
 
-	assert.Equal(t, StatusUnchecked, checkRide(t, service, buildFlatRide(t, 20), addHours(8)).Status)
+	assert.Equal(t, hazard.StatusUnchecked, checkRide(t, service, buildFlatRide(t, 20), addHours(8)).Status)
 }
 
 func TestCheckRideIsUncheckedWhenSourceFails(t *testing.T) {
@@ -38,7 +38,7 @@ func TestCheckRideIsUncheckedWhenSourceFails(t *testing.T) {
 
 	report := checkRide(t, service, buildFlatRide(t, 20), addHours(8))
 
-	assert.Equal(t, StatusUnchecked, report.Status)
+	assert.Equal(t, hazard.StatusUnchecked, report.Status)
 	assert.Nil(t, report.Samples[0].Values)
 	assert.Empty(t, report.Hazards)
 }
@@ -53,7 +53,7 @@ func TestCheckRideIsPartialWhereSourceSendsNulls(t *testing.T) {
 
 	report := checkRide(t, source.openService(t), buildFlatRide(t, 20), addHours(8))
 
-	assert.Equal(t, StatusPartial, report.Status)
+	assert.Equal(t, hazard.StatusPartial, report.Status)
 	assert.Nil(t, findValues(report.Samples, 11_000))
 	assert.Equal(t, 18.0, findValues(report.Samples, 13_000).TempC)
 }
@@ -77,7 +77,7 @@ func TestCheckRideSendsOneBoundedRequestFor4000Km(t *testing.T) {
 
 	report := checkRide(t, source.openService(t), buildFlatRide(t, 4000), testNow)
 
-	assert.Equal(t, StatusChecked, report.Status)
+	assert.Equal(t, hazard.StatusChecked, report.Status)
 	require.Len(t, source.listRequests(), 1)
 	assert.LessOrEqual(t, len(strings.Split(source.listRequests()[0].Get("latitude"), ",")), 200)
 }
@@ -88,7 +88,7 @@ func TestCheckRideRequestsOnlyPositionsInsideWindow(t *testing.T) {
 
 	report := checkRide(t, source.openService(t), buildFlatRide(t, 100), addHours(167.5))
 
-	assert.Equal(t, StatusPartial, report.Status)
+	assert.Equal(t, hazard.StatusPartial, report.Status)
 	assert.Equal(t, "42.5,42.55,42.6", source.listRequests()[0].Get("latitude"))
 }
 
@@ -96,7 +96,7 @@ func TestCheckRideCoversTrackWithPartialElevation(t *testing.T) {
 	t.Parallel()
 	ride := buildRide(t, []track.Point{makePoint(0, 900), makePoint(4, 900)}, []track.Point{{Lat: 43, Lon: 2}, {Lat: 43.03, Lon: 2}})
 
-	assert.Equal(t, StatusChecked, checkRide(t, startMildSource(t).openService(t), ride, addHours(8)).Status)
+	assert.Equal(t, hazard.StatusChecked, checkRide(t, startMildSource(t).openService(t), ride, addHours(8)).Status)
 }
 
 func TestCheckRideStopsWaitingWhenContextEnds(t *testing.T) {
