@@ -78,10 +78,11 @@ test('a re-analysis returns to the same Route Detail', async ({ page, createRide
 
 test('an upload whose reply is lost gives one analysed route', async ({ page, openApp }) => {
   const rider = await openApp();
+  await chooseSample(page, rider);
   await page.route(
     '**/api/routes',
     async route => {
-      // Playwright can't forward a request's file, so the server gets an equal upload.
+      // The server gets the same file under the same key, and the app gets no reply.
       const buffer = Buffer.from(await readSample(rider, SAMPLE_FILE_NAME));
       await rider.api.post('routes', {
         headers: { 'Idempotency-Key': route.request().headers()['idempotency-key'] ?? '' },
@@ -91,7 +92,6 @@ test('an upload whose reply is lost gives one analysed route', async ({ page, op
     },
     { times: 1 },
   );
-  await chooseSample(page, rider);
 
   await getButton(page, 'Analyse route').click();
 
