@@ -29,7 +29,7 @@ test('the right code still works after a wrong one', async ({ page, request }) =
   await expect(page.getByRole('alert')).toContainText('4');
   await page.keyboard.type(code);
 
-  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+  await expect(page.getByTestId('library-screen')).toBeVisible();
 });
 
 test('the language chosen on Welcome reaches an existing account', async ({

@@ -60,8 +60,11 @@ export async function requestCodeThroughUi(page: Page, email: string) {
   await expect(page.getByTestId('code-entry-screen')).toBeVisible();
 }
 
-/** Starts on Welcome. */
-export async function signInThroughUi(page: Page, email: string) {
+/** Starts on Welcome. A new rider's name prompt is skipped whenever it appears, by default. */
+export async function signInThroughUi(page: Page, email: string, { skipsName = true } = {}) {
+  if (skipsName) {
+    await page.addLocatorHandler(page.getByTestId('sheet-skip'), button => button.click());
+  }
   await requestCodeThroughUi(page, email);
   await page.getByTestId('code-input').fill(await readSignInCode(page.request, email));
   await expect(page.getByTestId('code-entry-screen')).toBeHidden();

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 
 import { requestSignInCode, verifySignInCode } from '../lib/auth';
+import { setNamePromptDue } from '../stores/namePrompt';
 import { startSession } from '../stores/session';
 import { setUnits, useSettingsStore } from '../stores/settings';
 
@@ -21,10 +22,13 @@ export function useVerifySignInCode() {
     mutationFn: verifySignInCode,
     meta: { handlesErrors: true },
     onSuccess(session) {
+      const { createdAt, displayName } = session.user;
+      const isNewAccount = dayjs().diff(createdAt, 'minute') < NEW_ACCOUNT_MAX_AGE_MINUTES;
       // A new account takes the phone's units; an existing one keeps its own.
-      if (dayjs().diff(session.user.createdAt, 'minute') < NEW_ACCOUNT_MAX_AGE_MINUTES) {
+      if (isNewAccount) {
         setUnits(units);
       }
+      setNamePromptDue(isNewAccount && displayName === '');
       startSession(session);
     },
   });

@@ -6,6 +6,7 @@ import {
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
+import { DisplayNamePrompt } from '../components/account/DisplayNamePrompt';
 import { Icon, type IconName } from '../components/common';
 import { DiscoverScreen } from '../screens/DiscoverScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
@@ -18,23 +19,26 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator() {
   const { t } = useTranslation();
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen
-        name="Library"
-        component={LibraryScreen}
-        options={createTabOptions(t, 'library', 'bookmark-multiple-outline')}
-      />
-      <Tab.Screen
-        name="Discover"
-        component={DiscoverScreen}
-        options={createTabOptions(t, 'discover', 'compass-outline')}
-      />
-      <Tab.Screen
-        name="Profile"
-        component={ProfileScreen}
-        options={createTabOptions(t, 'profile', 'account-outline')}
-      />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+        <Tab.Screen
+          name="Library"
+          component={LibraryScreen}
+          options={createTabOptions(t, 'library', 'bookmark-multiple-outline')}
+        />
+        <Tab.Screen
+          name="Discover"
+          component={DiscoverScreen}
+          options={createTabOptions(t, 'discover', 'compass-outline')}
+        />
+        <Tab.Screen
+          name="Profile"
+          component={ProfileScreen}
+          options={createTabOptions(t, 'profile', 'account-outline')}
+        />
+      </Tab.Navigator>
+      <DisplayNamePrompt />
+    </>
   );
 }
 

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useState, type PropsWithChildren } from 'react';
 
 import { useServices } from '../services';
+import { INCOMING_DIRECTORY, SHARED_DIRECTORY } from '../services/files';
 import { useSessionStore } from '../stores/session';
 import { createFileCache, type FileCache } from './fileCache';
 import { createImportQueue, type ImportQueue } from './importQueue';
@@ -27,9 +28,12 @@ export function OfflineProvider({ userId, children }: PropsWithChildren<{ userId
     () =>
       useSessionStore.subscribe(({ user }) => {
         if (!user) {
-          Promise.all([storage.cache.clear(), storage.importQueue.clear()]).catch(error =>
-            services.crashReporter.captureError(error),
-          );
+          Promise.all([
+            storage.cache.clear(),
+            storage.importQueue.clear(),
+            services.files.remove(INCOMING_DIRECTORY),
+            services.files.remove(SHARED_DIRECTORY),
+          ]).catch(error => services.crashReporter.captureError(error));
         }
       }),
     [services, storage],

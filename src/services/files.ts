@@ -4,6 +4,12 @@
  */
 export type FilePath = `${'documents' | 'cache'}/${string}`;
 
+/** Holds the files that other apps handed over. */
+export const INCOMING_DIRECTORY = 'cache/incoming';
+
+/** Holds the files that were passed to the share sheet. */
+export const SHARED_DIRECTORY = 'cache/shared';
+
 /** The app's own copy of a file that came from outside. It is in `cache`: copy it to keep it. */
 export interface LocalFile {
   path: FilePath;

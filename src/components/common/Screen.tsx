@@ -42,6 +42,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const hasHeader = !isTab || headerProps.title !== undefined;
   const paddingBottom = isTab || footer ? spacing.lg : bottomPadding;
 
   return (
@@ -54,7 +55,7 @@ export function Screen({
     >
       {layout !== 'fullBleed' && (
         <View style={{ paddingTop: insets.top }}>
-          <ScreenHeader {...(isTab && TAB_HEADER)} {...headerProps} />
+          {hasHeader && <ScreenHeader {...(isTab && TAB_HEADER)} {...headerProps} />}
         </View>
       )}
       {layout === 'scroll' ? (

@@ -16,6 +16,11 @@ interface TextFormProps {
   isLoading?: boolean;
 }
 
+interface TextFieldSheetProps extends Omit<SheetProps, 'canDragToClose'>, TextFormProps {
+  /** Adds a link that closes the sheet without a question. */
+  skipLabel?: string;
+}
+
 /** Edits one text, and asks before discarding a change. */
 export function TextFieldSheet({
   isOpen,
@@ -23,8 +28,9 @@ export function TextFieldSheet({
   title,
   description,
   testID,
+  skipLabel,
   ...formProps
-}: Omit<SheetProps, 'canDragToClose'> & TextFormProps) {
+}: TextFieldSheetProps) {
   const { t } = useTranslation();
   const [isDirty, setIsDirty] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -45,6 +51,9 @@ export function TextFieldSheet({
         testID={testID}
       >
         <TextForm {...formProps} onDirtyChange={setIsDirty} />
+        {skipLabel ? (
+          <Button label={skipLabel} variant="link" onPress={() => onClose()} testID="sheet-skip" />
+        ) : null}
       </Sheet>
       <ConfirmSheet
         isOpen={isOpen && isConfirmingDiscard}

@@ -3,22 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { User } from '../../lib/api.gen';
 import { countRemainingAnalyses } from '../../utils/quota';
-import { countTrialDaysLeft, getActiveSubscription } from '../../utils/subscription';
+import { countTrialDaysLeft } from '../../utils/subscription';
+import { useEntitlementLabels } from '../account/useEntitlementLabels';
 import { LabelBlock, Pill } from '../common';
 
 /** The subscription's expiry, the trial days left or the free analyses used. */
 export function EntitlementStatus({ user }: { user: User }) {
   const { t } = useTranslation('account');
   const { formatDate } = useFormatter();
-  const subscription = getActiveSubscription(user);
+  const labels = useEntitlementLabels(user);
 
-  if (subscription) {
-    return (
-      <LabelBlock
-        title={t(`subscription.plan.${subscription.plan}`)}
-        description={t('subscription.activeUntil', { date: formatDate(subscription.expiresAt) })}
-      />
-    );
+  if (user.entitlement === 'premium') {
+    return <LabelBlock {...labels} />;
   }
   if (user.entitlement === 'trial') {
     const label = t('paywall.trialDaysLeft', { count: countTrialDaysLeft(user) });
@@ -30,7 +26,7 @@ export function EntitlementStatus({ user }: { user: User }) {
   return (
     <LabelBlock
       title={t('paywall.quotaUsed', { usedCount, limit })}
-      description={usedCount > 0 ? t('paywall.quotaReset', { date }) : t('subscription.free')}
+      description={usedCount > 0 ? t('paywall.quotaReset', { date }) : labels.title}
     />
   );
 }

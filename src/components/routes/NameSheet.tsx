@@ -11,6 +11,7 @@ interface NameSheetProps<Saved> extends SheetProps {
   initialValue?: string;
   placeholder?: string;
   submitLabel?: string;
+  skipLabel?: string;
 }
 
 /** Saves a name through `mutation` and closes. A failure is shown beside the field. */

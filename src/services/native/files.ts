@@ -1,7 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 
-import type { FilePath, Files, LocalFile } from '../files';
+import { INCOMING_DIRECTORY, type FilePath, type Files, type LocalFile } from '../files';
 
 const FILE_URL_PREFIX = 'file://';
 
@@ -58,7 +58,7 @@ export function toFileUrl(path: FilePath): string {
  * only for a while, or the `file://` URL of a copy that iOS made for this app and never removes.
  */
 export async function importExternalFile(url: string, name: string): Promise<LocalFile> {
-  const path: FilePath = `cache/incoming/${createUniqueName()}`;
+  const path: FilePath = `${INCOMING_DIRECTORY}/${createUniqueName()}`;
   await writeAtomically(path, temporaryPath =>
     url.startsWith(FILE_URL_PREFIX)
       ? fs.moveFile(decodeURIComponent(url), temporaryPath)
