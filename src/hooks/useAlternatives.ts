@@ -77,8 +77,9 @@ export function useApplyAlternative(routeId: string) {
       });
     },
     onError(error) {
+      // A request whose reply was lost may have changed the route too.
+      void invalidateAnalysedRoute(queryClient, routeId);
       if (hasErrorCode(error, 'alternative_stale')) {
-        void invalidateAnalysedRoute(queryClient, routeId);
         void queryClient.resetQueries({ queryKey: queryKeys.alternatives.all });
       }
     },

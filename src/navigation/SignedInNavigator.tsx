@@ -30,6 +30,8 @@ const Stack = createNativeStackNavigator<SignedInParamList>();
 
 /** Not `presentation: 'modal'`: on iOS a native modal would cover sheets and toasts. */
 const MODAL_OPTIONS = { animation: 'slide_from_bottom' } as const;
+/** Since iOS 26 a swipe anywhere goes back, which competes with drags on a map or a profile. */
+const MAP_OPTIONS = { fullScreenGestureEnabled: false } as const;
 
 export function SignedInNavigator() {
   useSessionSync();
@@ -46,10 +48,14 @@ export function SignedInNavigator() {
         <Stack.Screen name="StravaImport" component={StravaImportScreen} />
         <Stack.Screen name="WikilocImport" component={WikilocImportScreen} />
         <Stack.Screen name="AnalysisProgress" component={AnalysisProgressScreen} />
-        <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+        <Stack.Screen name="RouteDetail" component={RouteDetailScreen} options={MAP_OPTIONS} />
         <Stack.Screen name="Weather" component={WeatherScreen} />
-        <Stack.Screen name="RideThrough" component={RideThroughScreen} options={MODAL_OPTIONS} />
-        <Stack.Screen name="Alternatives" component={AlternativesScreen} />
+        <Stack.Screen
+          name="RideThrough"
+          component={RideThroughScreen}
+          options={{ ...MODAL_OPTIONS, ...MAP_OPTIONS }}
+        />
+        <Stack.Screen name="Alternatives" component={AlternativesScreen} options={MAP_OPTIONS} />
         <Stack.Screen name="Publish" component={PublishScreen} />
         <Stack.Screen name="PublicRoute" component={PublicRouteScreen} />
         <Stack.Screen name="PublicRouteMap" component={PublicRouteMapScreen} />

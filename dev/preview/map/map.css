@@ -10,6 +10,9 @@
 
   canvas {
     outline: none;
+    /* Chromium's software compositor culls the wrong end of a WebGL canvas under an opaque view.
+       It never culls a layer with a filter that moves pixels. */
+    filter: blur(0);
   }
 
   .maplibregl-marker {

@@ -7,6 +7,7 @@ import { getTrack } from '../../geometry/track';
 import type { Alternative, Hazard, Route } from '../../lib/api.gen';
 import { spacing, useTheme } from '../../styles';
 import { decodePolyline } from '../../utils/polyline';
+import { getHazards } from '../hazards/hazardGroups';
 import { useHazardLineColors } from '../hazards/useHazardLineColors';
 import { createStretchCamera } from '../map/cameras';
 import { RouteMap } from '../map/RouteMap';
@@ -19,6 +20,7 @@ interface DetourMapProps {
   alternatives: readonly Alternative[] | undefined;
   selected: Alternative | undefined;
   onSelect: (alternativeId: string) => void;
+  onHazardChange: (hazard: Hazard) => void;
   bottomInset: number;
 }
 
@@ -29,13 +31,14 @@ export function DetourMap({
   alternatives,
   selected,
   onSelect,
+  onHazardChange,
   bottomInset,
 }: DetourMapProps) {
   const { colors } = useTheme();
   const lineColors = useHazardLineColors();
   const insets = useSafeAreaInsets();
   const track = getTrack(route);
-  const hazards = useMemo(() => [hazard], [hazard]);
+  const hazards = getHazards(route);
 
   const detours = useMemo(
     () =>
@@ -68,10 +71,11 @@ export function DetourMap({
   );
   const stretches = useMemo(
     () => [
-      ...listHazardStretches(hazards, lineColors),
+      ...listHazardStretches([hazard], lineColors),
       ...(selected ? [{ ...selected, color: colors.unchecked }] : []),
+      ...listHazardStretches(hazards, lineColors),
     ],
-    [hazards, lineColors, selected, colors],
+    [hazard, hazards, lineColors, selected, colors],
   );
   const selectedCoordinates = detours.find(({ id }) => id === selected?.id)?.coordinates;
   const camera = useMemo(
@@ -82,7 +86,8 @@ export function DetourMap({
   return (
     <RouteMap
       route={route}
-      hazards={hazards}
+      selectedHazardId={hazard.id}
+      onHazardPress={onHazardChange}
       stretches={stretches}
       polylines={polylines}
       camera={camera}

@@ -24,7 +24,7 @@ const STRIP_HEIGHT = 7;
 const STRIP_GAP = 1.5;
 const LABEL_FONT_SIZE = 11;
 const MAX_ELEVATION_TICK_COUNT = 4;
-const MIN_ELEVATION_TICK_SPACING = 17;
+const MIN_ELEVATION_TICK_SPACING = 14;
 const MAX_DISTANCE_TICK_COUNT = 6;
 
 interface ProfileDrawingProps {

@@ -86,7 +86,9 @@ function listWithUnknownLast<Value extends string>(values: readonly Value[]) {
 
 const useStyles = createStyles(({ colors }) => ({
   card: {
+    maxWidth: '100%',
     gap: spacing.xs,
+    marginBottom: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     backgroundColor: colors.raisedSurface,

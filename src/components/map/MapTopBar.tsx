@@ -7,22 +7,15 @@ import { spacing } from '../../styles';
 interface MapTopBarProps extends PropsWithChildren {
   leading: ReactNode;
   trailing?: ReactNode;
-  /** Reports the height of the children. */
-  onContentHeightChange?: (height: number) => void;
 }
 
 /** Floats controls under the status bar. Touches between them reach the map. */
-export function MapTopBar({ leading, trailing, onContentHeightChange, children }: MapTopBarProps) {
+export function MapTopBar({ leading, trailing, children }: MapTopBarProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { top: insets.top + spacing.sm }]}>
       {leading}
-      <View
-        style={styles.content}
-        onLayout={({ nativeEvent: { layout } }) => onContentHeightChange?.(layout.height)}
-      >
-        {children}
-      </View>
+      <View style={styles.content}>{children}</View>
       {trailing}
     </View>
   );

@@ -1,5 +1,6 @@
 import { useImperativeHandle, useMemo, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { selectDetailWindow } from '../../geometry/detailWindow';
 import type { DetailWindow } from '../../geometry/simplify';
@@ -7,6 +8,7 @@ import { listHazardStretches, type ColoredStretch } from '../../geometry/stretch
 import { getTrack } from '../../geometry/track';
 import type { Hazard, Route } from '../../lib/api.gen';
 import type { MapCamera, MapViewport, MapViewProps } from '../../services';
+import { resolveCamera } from '../../services/mapCamera';
 import { useMapBaseStore } from '../../stores/mapBase';
 import { getHazards } from '../hazards/hazardGroups';
 import { useHazardLineColors } from '../hazards/useHazardLineColors';
@@ -22,8 +24,6 @@ export interface RouteMapHandle {
 
 interface RouteMapProps extends Partial<Omit<MapViewProps, 'isDark'>> {
   route: Pick<Route, 'name' | 'polylines' | 'stepLengthsDm' | 'analysis'>;
-  /** The hazards that get a pin. Defaults to those of the route's analysis. */
-  hazards?: readonly Hazard[];
   /** Colours the track instead of the hazards. */
   stretches?: readonly ColoredStretch[];
   selectedHazardId?: string;
@@ -34,7 +34,6 @@ interface RouteMapProps extends Partial<Omit<MapViewProps, 'isDark'>> {
 /** A route's track, ends and hazard pins, with `polylines` and `markers` added to them. */
 export function RouteMap({
   route,
-  hazards = getHazards(route),
   stretches,
   selectedHazardId,
   onHazardPress,
@@ -48,7 +47,12 @@ export function RouteMap({
   const { t } = useTranslation('route');
   const { base } = useMapBaseStore();
   const track = getTrack(route);
-  const [zoom, setZoom] = useState<number | null>(null);
+  const hazards = getHazards(route);
+  const { width } = useWindowDimensions();
+  // Until the map reports its viewport, pins are grouped as for a square map.
+  const [zoom, setZoom] = useState(() =>
+    Math.round(resolveCamera(camera, { width, height: width }).zoom),
+  );
   const [detailWindow, setDetailWindow] = useState<DetailWindow | null>(null);
   const [shownCamera, overrideCamera] = useCameraOverride(camera);
 

@@ -38,15 +38,15 @@ export function useTrackEndMarkers(track: Track): MapMarker[] {
 }
 
 interface HazardMarkerOptions {
-  /** An integer; null until the map has reported its viewport. */
-  zoom: number | null;
+  /** An integer. */
+  zoom: number;
   selectedHazardId?: string;
   onHazardPress?: (hazard: Hazard) => void;
   /** Called with a camera that separates the pins of a pressed group. */
   onGroupPress: (camera: MapCamera) => void;
 }
 
-/** Without a zoom, only the hazards at one location share a pin. */
+/** A group's pin sits on its selected or most severe hazard, never on a centroid off the track. */
 export function useHazardMarkers(
   routeHazards: readonly Hazard[],
   { zoom, selectedHazardId, onHazardPress, onGroupPress }: HazardMarkerOptions,
@@ -54,7 +54,7 @@ export function useHazardMarkers(
   const { t } = useTranslation(['route', 'score']);
   const { formatPosition } = useFormatter();
   const listPins = useMemo(() => createClusterIndex(routeHazards), [routeHazards]);
-  const pins = useMemo(() => listPins(zoom ?? Infinity), [listPins, zoom]);
+  const pins = useMemo(() => listPins(zoom), [listPins, zoom]);
 
   return pins.map(({ items, separationZoom }) => {
     const hazards = sortBySeverity(items);

@@ -13,15 +13,15 @@ import type { Route } from '../../lib/api.gen';
 import type { LocationFix } from '../../services';
 import { showToast } from '../../stores/toast';
 import { spacing } from '../../styles';
-import { BackButton, IconButton } from '../common';
+import { IconButton } from '../common';
 import { LayerLegend } from '../map/LayerLegend';
 import { LayerSheet } from '../map/LayerSheet';
 import { createLocationMarker, LocateButton } from '../map/LocateButton';
-import { MapTopBar } from '../map/MapTopBar';
 import { CursorDot } from '../map/markerViews';
 import { RouteMap } from '../map/RouteMap';
 import { listLayerStretches, type TrackLayer } from '../map/trackLayers';
 import { useWeatherMarkers } from '../map/useWeatherMarkers';
+import { RouteTopBar } from './RouteTopBar';
 import type { RouteCamera } from './useRouteCamera';
 import type { RouteSelection } from './useRouteSelection';
 
@@ -38,6 +38,8 @@ interface RouteDetailMapProps {
   bottomInset: number;
   /** Absent on a past analysis. */
   onOpenMenu?: () => void;
+  /** A layer and its legend need more of the screen. */
+  onLayerShow: () => void;
 }
 
 /** The map of Route Detail with its floating controls. */
@@ -47,8 +49,9 @@ export function RouteDetailMap({
   selection,
   bottomInset,
   onOpenMenu,
+  onLayerShow,
 }: RouteDetailMapProps) {
-  const { t } = useTranslation(['explore', 'common']);
+  const { t } = useTranslation('explore');
   const { formatDistance } = useFormatter();
   const insets = useSafeAreaInsets();
   const { analysis } = route;
@@ -67,6 +70,13 @@ export function RouteDetailMap({
   const weatherMarkers = useWeatherMarkers(weatherSamples ?? [], zoom);
   const cursorPosition = useCursorPosition(track, selection.cursorM);
   const location = useLocation({ onLocate: showRider });
+
+  function chooseLayer(nextLayer: TrackLayer) {
+    setChosenLayer(nextLayer);
+    if (nextLayer !== 'hazards') {
+      onLayerShow();
+    }
+  }
 
   function showRider(fix: LocationFix) {
     const { offsetM } = projectOntoTrack(track, fix);
@@ -100,9 +110,9 @@ export function RouteDetailMap({
               }
         }
         insets={{
-          top: insets.top + spacing.sm + legendHeight,
+          top: insets.top + spacing.sm,
           right: CONTROLS_INSET,
-          bottom: bottomInset,
+          bottom: bottomInset + legendHeight,
         }}
         selectedHazardId={selection.hazardId}
         onHazardPress={selection.selectHazard}
@@ -114,45 +124,15 @@ export function RouteDetailMap({
         style={StyleSheet.absoluteFill}
         testID="route-map"
       />
-      <MapTopBar
-        leading={
-          selection.inspectedPoint ? (
-            <BackButton
-              kind="close"
-              variant="floating"
-              onPress={selection.closeSheet}
-              testID="close-point"
-            />
-          ) : (
-            <BackButton variant="floating" />
-          )
-        }
-        trailing={
-          onOpenMenu && (
-            <IconButton
-              variant="floating"
-              icon="dots-horizontal"
-              label={t('common:actions.more')}
-              onPress={onOpenMenu}
-              testID="route-menu"
-            />
-          )
-        }
-        onContentHeightChange={setLegendHeight}
-      >
-        {analysis && layer !== 'hazards' && <LayerLegend layer={layer} analysis={analysis} />}
-      </MapTopBar>
-      <View style={[styles.controls, { bottom: bottomInset + spacing.lg }]}>
-        {!routeCamera.isRouteInView && (
-          <IconButton
-            variant="floating"
-            icon="fit-to-screen-outline"
-            label={t('showRoute')}
-            onPress={routeCamera.showRoute}
-            testID="show-route"
-          />
-        )}
-        <View style={styles.column}>
+      <RouteTopBar routeCamera={routeCamera} selection={selection} onOpenMenu={onOpenMenu} />
+      <View style={[styles.controls, { bottom: bottomInset }]}>
+        <View
+          style={styles.legend}
+          onLayout={({ nativeEvent }) => setLegendHeight(nativeEvent.layout.height)}
+        >
+          {analysis && layer !== 'hazards' && <LayerLegend layer={layer} analysis={analysis} />}
+        </View>
+        <View style={styles.buttons}>
           <IconButton
             variant="floating"
             icon="layers-outline"
@@ -168,7 +148,7 @@ export function RouteDetailMap({
         isOpen={isLayerSheetOpen}
         onClose={() => setIsLayerSheetOpen(false)}
         layer={layer}
-        onLayerChange={setChosenLayer}
+        onLayerChange={chooseLayer}
         hasAnalysis={analysis !== undefined}
       />
     </>
@@ -179,10 +159,12 @@ const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
     right: spacing.screen,
+    left: spacing.screen,
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  column: { gap: spacing.sm },
+  legend: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  buttons: { gap: spacing.sm, marginBottom: spacing.md },
 });

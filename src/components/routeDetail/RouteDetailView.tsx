@@ -1,22 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { getTrack } from '../../geometry/track';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePremiumAction } from '../../hooks/usePremium';
 import { useStartAnalysis } from '../../hooks/useStartAnalysis';
 import type { Hazard, Route } from '../../lib/api.gen';
+import { spacing } from '../../styles';
 import { AnalysisConfirmSheet } from '../analysis/AnalysisConfirmSheet';
-import { Button, ButtonRow, IconButton } from '../common';
+import { IconButton, type ButtonProps } from '../common';
 import { ExportSheet } from '../export/ExportSheet';
 import { ScoreBadge } from '../routes/ScoreBadge';
+import { ScoreNotes } from '../routes/ScoreNotes';
 import { PointSheet } from './PointSheet';
 import { AnalysisBanner, PastAnalysisBanner } from './RouteBanners';
 import { RouteDetailMap } from './RouteDetailMap';
+import { RouteFooter } from './RouteFooter';
 import { RouteHeading } from './RouteHeading';
 import { RouteMenu } from './RouteMenu';
-import { RoutePanel, useDefaultPanelHeight } from './RoutePanel';
+import { RoutePanel, useDefaultPanelHeight, type RoutePanelHandle } from './RoutePanel';
 import { RouteReport } from './RouteReport';
 import { ScoreSheet } from './ScoreSheet';
 import { useRouteCamera } from './useRouteCamera';
@@ -36,6 +40,7 @@ export function RouteDetailView({ route, pastAnalysisId }: RouteDetailViewProps)
   const { startAnalysis, isStarting, confirmation } = useStartAnalysis();
   const routeCamera = useRouteCamera(getTrack(route));
   const selection = useRouteSelection(getTrack(route), routeCamera);
+  const panelRef = useRef<RoutePanelHandle>(null);
   const [openSheet, setOpenSheet] = useState<'menu' | 'score' | 'export' | null>(null);
   const [panelHeight, setPanelHeight] = useState(useDefaultPanelHeight());
   const [pointSheetHeight, setPointSheetHeight] = useState(panelHeight);
@@ -53,23 +58,21 @@ export function RouteDetailView({ route, pastAnalysisId }: RouteDetailViewProps)
     );
   }
 
-  const mainButton = analysis ? (
-    <Button
-      icon="tray-arrow-up"
-      label={t('actions.export')}
-      onPress={() => runPremiumAction('export', () => setOpenSheet('export'))}
-      testID="export-button"
-    />
-  ) : (
-    <Button
-      icon="shield-search"
-      label={t('actions.analyse')}
-      disabled={!isOnline}
-      isLoading={isStarting || route.status === 'analysing'}
-      onPress={() => startAnalysis(route)}
-      testID="analyse-route-button"
-    />
-  );
+  const mainAction: ButtonProps = analysis
+    ? {
+        icon: 'tray-arrow-up',
+        label: t('actions.export'),
+        onPress: () => runPremiumAction('export', () => setOpenSheet('export')),
+        testID: 'export-button',
+      }
+    : {
+        icon: 'shield-search',
+        label: t('actions.analyse'),
+        disabled: !isOnline,
+        isLoading: isStarting || route.status === 'analysing',
+        onPress: () => startAnalysis(route),
+        testID: 'analyse-route-button',
+      };
 
   return (
     <>
@@ -79,9 +82,12 @@ export function RouteDetailView({ route, pastAnalysisId }: RouteDetailViewProps)
         selection={selection}
         bottomInset={inspectedPoint ? pointSheetHeight : panelHeight}
         onOpenMenu={openMenu}
+        onLayerShow={() => panelRef.current?.lowerPanel()}
       />
       <RoutePanel
+        ref={panelRef}
         heading={<RouteHeading route={route} onScorePress={openScore} />}
+        notes={analysis && <ScoreNotes summary={analysis} style={styles.notes} />}
         title={route.name}
         headerAccessory={
           <>
@@ -98,18 +104,12 @@ export function RouteDetailView({ route, pastAnalysisId }: RouteDetailViewProps)
           </>
         }
         footer={
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              icon="play"
-              label={t('actions.preview')}
-              onPress={() =>
-                navigation.navigate('RideThrough', { routeId, analysisId: pastAnalysisId })
-              }
-              testID="ride-through-button"
-            />
-            {!isPast && mainButton}
-          </ButtonRow>
+          <RouteFooter
+            mainAction={isPast ? undefined : mainAction}
+            onRideThrough={() =>
+              navigation.navigate('RideThrough', { routeId, analysisId: pastAnalysisId })
+            }
+          />
         }
         isHidden={inspectedPoint !== null}
         onHeightChange={setPanelHeight}
@@ -154,3 +154,7 @@ export function RouteDetailView({ route, pastAnalysisId }: RouteDetailViewProps)
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  notes: { marginBottom: spacing.sm },
+});

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -106,7 +106,7 @@ export function RouteMenu({ route, onAnalyse, onOpenAlternatives, ...sheetProps 
         route={route}
         isOpen={openSheet === 'delete'}
         onClose={closeSheet}
-        onDeleted={() => navigation.goBack()}
+        onDeleted={() => navigation.dispatch(StackActions.popToTop())}
       />
     </>
   );

@@ -1,11 +1,16 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import {
   useEffect,
+  useImperativeHandle,
   useMemo,
   useRef,
   useState,
   type PropsWithChildren,
   type ReactNode,
+  type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
@@ -16,6 +21,7 @@ import { useBackPress } from '../../hooks/useBackPress';
 import { createStyles, radii, spacing } from '../../styles';
 import { IconButton, Row, ScreenFooter, SheetHandle, Text } from '../common';
 
+const LOWERED_INDEX = 0;
 const DEFAULT_INDEX = 1;
 const EXPANDED_INDEX = 2;
 /** The share of the window that the panel and its footer take when the screen opens. */
@@ -25,9 +31,15 @@ const HEADER_ENTRY = FadeIn.duration(180);
 /** Sideways drags stay with the profile. */
 const DRAG_OFFSETS_Y: [number, number] = [-8, 8];
 
+export interface RoutePanelHandle {
+  lowerPanel(): void;
+}
+
 interface RoutePanelProps extends PropsWithChildren {
-  /** All that shows of the lowered panel. It slides under the header when the panel expands. */
+  /** Slides under the header when the panel expands. */
   heading: ReactNode;
+  /** Follows the heading, and shows at every height. */
+  notes: ReactNode;
   /** The header's title and accessory. */
   title: string;
   headerAccessory: ReactNode;
@@ -36,16 +48,19 @@ interface RoutePanelProps extends PropsWithChildren {
   isHidden: boolean;
   /** Reports how much of the map is covered; an expanded panel reports its default height. */
   onHeightChange: (height: number) => void;
+  ref: Ref<RoutePanelHandle>;
 }
 
 /** A panel over the map with three heights: its heading, the default, and the whole screen. */
 export function RoutePanel({
   heading,
+  notes,
   title,
   headerAccessory,
   footer,
   isHidden,
   onHeightChange,
+  ref,
   children,
 }: RoutePanelProps) {
   const { t } = useTranslation('route');
@@ -53,19 +68,31 @@ export function RoutePanel({
   const insets = useSafeAreaInsets();
   const defaultHeight = useDefaultPanelHeight();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const [index, setIndex] = useState(DEFAULT_INDEX);
   const [headingHeight, measureHeading] = useMeasuredHeight(HEADER_HEIGHT);
+  const [summaryHeight, measureSummary] = useMeasuredHeight(HEADER_HEIGHT);
   const [footerHeight, measureFooter] = useMeasuredHeight(0);
   const isExpanded = index === EXPANDED_INDEX;
 
-  const loweredHeight = headingHeight + footerHeight;
+  // Snap points must ascend, also when large text makes the summary tall.
+  const loweredHeight = Math.min(summaryHeight + footerHeight, defaultHeight - 1);
   const snapPoints = useMemo(
     () => [loweredHeight, defaultHeight, '100%'],
     [loweredHeight, defaultHeight],
   );
-  const coveredHeight = index < DEFAULT_INDEX ? loweredHeight : defaultHeight;
+  const coveredHeight = index === LOWERED_INDEX ? loweredHeight : defaultHeight;
   useEffect(() => onHeightChange(coveredHeight), [onHeightChange, coveredHeight]);
 
+  useEffect(() => {
+    if (!isExpanded) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [isExpanded]);
+
+  useImperativeHandle(ref, () => ({
+    lowerPanel: () => sheetRef.current?.snapToIndex(LOWERED_INDEX),
+  }));
   const showMap = () => sheetRef.current?.snapToIndex(DEFAULT_INDEX);
   useBackPress(isExpanded && !isHidden, showMap);
 
@@ -88,18 +115,25 @@ export function RoutePanel({
         onAnimate={(_fromIndex, toIndex) => setIndex(toIndex)}
         onChange={setIndex}
       >
-        <BottomSheetScrollView showsVerticalScrollIndicator={false} testID="route-panel">
-          <View aria-hidden={isExpanded} style={styles.heading} onLayout={measureHeading}>
-            <Pressable
-              role="button"
-              aria-label={t('panel.expand')}
-              hitSlop={{ bottom: spacing.xl }}
-              onPress={() => sheetRef.current?.snapToIndex(Math.min(index + 1, EXPANDED_INDEX))}
-              testID="panel-handle"
-            >
-              <SheetHandle />
-            </Pressable>
-            {heading}
+        <BottomSheetScrollView
+          ref={scrollRef}
+          showsVerticalScrollIndicator={false}
+          testID="route-panel"
+        >
+          <View style={styles.summary} onLayout={measureSummary}>
+            <View aria-hidden={isExpanded} style={styles.heading} onLayout={measureHeading}>
+              <Pressable
+                role="button"
+                aria-label={t('panel.expand')}
+                hitSlop={{ bottom: spacing.xl }}
+                onPress={() => sheetRef.current?.snapToIndex(Math.min(index + 1, EXPANDED_INDEX))}
+                testID="panel-handle"
+              >
+                <SheetHandle />
+              </Pressable>
+              {heading}
+            </View>
+            {notes}
           </View>
           <View style={[styles.content, { paddingBottom: footerHeight + spacing.xl }]}>
             {children}
@@ -159,7 +193,8 @@ const useStyles = createStyles(({ colors, shadow }) => ({
     backgroundColor: colors.background,
     boxShadow: shadow,
   },
-  heading: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  summary: { paddingHorizontal: spacing.screen },
+  heading: { paddingBottom: spacing.sm },
   content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
   header: { position: 'absolute', top: 0, right: 0, left: 0, backgroundColor: colors.background },
   headerRow: { height: HEADER_HEIGHT, paddingLeft: spacing.xs, paddingRight: spacing.screen },

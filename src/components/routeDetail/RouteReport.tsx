@@ -6,7 +6,6 @@ import { OfflineBanner, SectionTitle } from '../common';
 import { ElevationProfile } from '../elevation/ElevationProfile';
 import { HazardList } from '../hazards/HazardList';
 import { NoticeList } from '../hazards/NoticeList';
-import { ScoreNotes } from '../routes/ScoreNotes';
 import { WeatherCard } from '../weather/WeatherCard';
 import { ChangesCard } from './ChangesCard';
 import { CheckedSources } from './CheckedSources';
@@ -28,7 +27,6 @@ export function RouteReport({ route, selection, statusBanner }: RouteReportProps
   const { analysis } = route;
   return (
     <>
-      {analysis && <ScoreNotes summary={analysis} />}
       <RouteStats route={route} />
       <OfflineBanner message={t('banners.offline')} />
       {statusBanner}

@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { advanceTime, renderComponent } from '../../jest/render';
+import { buildRoute } from '../../jest/routeBuilders';
+import { getMapProps, openRouteScreen, pressTestId } from '../../jest/routeScreens';
+import { RideThroughView } from '../components/rideThrough/RideThroughView';
+import { projectOntoTrack } from '../geometry/passes';
+import { getTrack } from '../geometry/track';
+
+const route = buildRoute();
+const openRide = () => openRouteScreen('RideThrough', route);
+
+// Reanimated stops its frame loop in a timer, which the next test's clock would discard.
+afterEach(async () => {
+  await screen.unmountAsync();
+  await advanceTime();
+});
+
+/** How far the map's marker moves in two seconds, to the nearest 100 m. */
+async function measureAdvance() {
+  const getDistanceM = () =>
+    projectOntoTrack(getTrack(route), getMapProps().movingMarker.position.get()).distanceM;
+  const startM = getDistanceM();
+  await advanceTime(2000);
+  return Math.round((getDistanceM() - startM) / 100) * 100;
+}
+
+test.each([
+  [1, 100],
+  [4, 400],
+  [16, 1600],
+])('at ×%d the marker moves %d m in two seconds', async (speedFactor, expected) => {
+  await openRide();
+
+  await pressTestId(`ride-speed-${speedFactor}`);
+
+  expect(await measureAdvance()).toBe(expected);
+});
+
+test('Pause stops the marker', async () => {
+  await openRide();
+
+  await pressTestId('ride-toggle');
+
+  expect(await measureAdvance()).toBe(0);
+});
+
+test('a skip leads to the announcement of the next hazard', async () => {
+  await openRide();
+
+  await pressTestId('ride-toggle', 'ride-skip');
+  await advanceTime(200);
+
+  expect(screen.getByTestId('ride-announcement')).toHaveTextContent(
+    /Tunnel in 300 mTúnel de Sant Antoni/,
+  );
+});
+
+test('a scrub to the finish ends the ride and offers it again', async () => {
+  await openRide();
+
+  fireGestureHandler(getByGestureTestId('profile-pan'), [
+    { x: 100 },
+    { state: State.END, x: 5000 },
+  ]);
+  await advanceTime(200);
+
+  expect(screen.getByText('End of the route')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Play again')).toBeOnTheScreen();
+});
+
+test('a route without an analysis is announced as unchecked', async () => {
+  await openRouteScreen('RideThrough', buildRoute({ status: 'pending', analysis: undefined }));
+
+  expect(screen.getByText("This stretch wasn't checked")).toBeOnTheScreen();
+  expect(screen.queryByText('No hazards found ahead')).toBeNull();
+});
+
+test('60 frames cause at most 8 renders', async () => {
+  const recordRender = jest.fn();
+  await renderComponent(
+    <Profiler id="ride" onRender={recordRender}>
+      <RideThroughView route={route} />
+    </Profiler>,
+  );
+  await advanceTime(1500);
+  recordRender.mockClear();
+
+  for (let frameIndex = 0; frameIndex < 60; frameIndex++) {
+    await advanceTime(16);
+  }
+
+  expect(recordRender.mock.calls.length).toBeLessThanOrEqual(8);
+});
