@@ -67,6 +67,12 @@ export function listUpcomingDays(days: readonly StartDay[]): StartDay[] {
   ];
 }
 
+/** Considers the daylight starts. A day's weather code alone would hide a gale under a clear sky. */
+export function hasOnlyPoorStarts({ starts }: StartDay): boolean {
+  const ratedStarts = starts.filter(start => start.isDaylight && start.rating !== 'unavailable');
+  return ratedStarts.length > 0 && ratedStarts.every(({ rating }) => rating === 'poor');
+}
+
 /** Returns the index of the hour of `day` that contains `startAt`, or -1. */
 export function findHourIndex({ starts }: StartDay, startAt: string): number {
   return starts.findIndex(start => {

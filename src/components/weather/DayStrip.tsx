@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { StartDay } from '../../lib/api.gen';
 import { createStyles, radii, sizes, spacing } from '../../styles';
+import { startRatingColors } from '../../styles/weatherColors';
+import { hasOnlyPoorStarts } from '../../utils/startTimes';
 import { Icon, Text, Touchable } from '../common';
 import { CenteredScroller } from './CenteredScroller';
 import { capitalizeText, useWeatherTexts } from './useWeatherTexts';
@@ -35,7 +37,12 @@ export function DayStrip({ days, selectedDate, onSelect }: DayStripProps) {
       {days.map(day => {
         const isSelected = day.date === selectedDate;
         const color = isSelected ? 'link' : 'textMuted';
-        const facts = [formatLongDate(day.date), getConditionName(day.code)];
+        const isPoor = hasOnlyPoorStarts(day);
+        const facts = [
+          formatLongDate(day.date),
+          getConditionName(day.code),
+          isPoor && t('start.rating.poor'),
+        ];
         return (
           <Touchable
             key={day.date}
@@ -54,6 +61,14 @@ export function DayStrip({ days, selectedDate, onSelect }: DayStripProps) {
                 {dayjs(day.date).date()}
               </Text>
               <Icon name={getConditionIconName(getCondition(day.code))} size={22} color={color} />
+              {isPoor && (
+                <Icon
+                  name="alert"
+                  size={12}
+                  color={startRatingColors.poor.fill}
+                  style={styles.badge}
+                />
+              )}
             </View>
           </Touchable>
         );
@@ -76,5 +91,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.input,
     borderColor: colors.border,
   },
+  badge: { position: 'absolute', right: 1, bottom: 2 },
   selectedTile: { borderColor: colors.track, backgroundColor: colors.selectedSurface },
 }));

@@ -11,7 +11,7 @@ import { NoticeList } from '../hazards/NoticeList';
 import { ForecastNotes } from './ForecastNotes';
 import { StartForecast } from './StartForecast';
 import { useWeatherTexts } from './useWeatherTexts';
-import { findMainWarning } from './weatherFindings';
+import { findMainWarning, isSevereWarning } from './weatherFindings';
 import { RideWeatherIcon } from './WeatherIcon';
 import { WeatherProfile } from './WeatherProfile';
 import { WeatherTimeline } from './WeatherTimeline';
@@ -85,7 +85,7 @@ function ForecastHeading({ forecast }: { forecast: WeatherPreview }) {
         </Text>
         <Text variant="routeTitle">{summarizeRide(weather)}</Text>
         {warning && (
-          <Text variant="secondaryStrong" color="danger">
+          <Text variant="secondaryStrong" color={isSevereWarning(warning) ? 'danger' : 'warning'}>
             {describeWarning(warning)}
           </Text>
         )}

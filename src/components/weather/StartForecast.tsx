@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import type { WeatherSample } from '../../lib/api.gen';
@@ -18,29 +18,44 @@ export function StartForecast({ sample: { values } }: { sample: WeatherSample })
   }
   const { feelsLikeC, precipProbabilityPercent, gustKmh } = values;
   const windLabel = [t('metric.wind.primary'), formatWindDirection(values)];
-  const figures = [
-    { label: t('metric.temperature.primary'), value: getTemperatureParts(values.tempC) },
-    { label: t('timeline.column.rain.primary'), value: getPrecipitationParts(values.precipMm) },
-    { label: windLabel.filter(Boolean).join(' · '), value: getSpeedParts(values.windKmh) },
-    {
-      label: t('metric.temperature.secondary'),
-      value: feelsLikeC === null ? null : getTemperatureParts(feelsLikeC),
-    },
-    {
-      label: t('metric.rain.secondary'),
-      value: precipProbabilityPercent === null ? null : formatPercent(precipProbabilityPercent),
-    },
-    { label: t('metric.wind.secondary'), value: gustKmh === null ? null : getSpeedParts(gustKmh) },
-  ];
   return (
     <Card style={styles.card} testID="start-forecast">
       <Text variant="bodyStrong">
         {[t('atStart'), getConditionName(values.code)].filter(Boolean).join(' · ')}
       </Text>
       <Row gap="sm" canWrap>
-        {figures.map(figure => (
-          <StatFigure key={figure.label} {...figure} style={styles.figure} />
-        ))}
+        <View style={styles.column}>
+          <StatFigure
+            label={t('metric.temperature.primary')}
+            value={getTemperatureParts(values.tempC)}
+          />
+          <StatFigure
+            label={t('metric.temperature.secondary')}
+            value={feelsLikeC === null ? null : getTemperatureParts(feelsLikeC)}
+          />
+        </View>
+        <View style={styles.column}>
+          <StatFigure
+            label={t('timeline.column.rain.primary')}
+            value={getPrecipitationParts(values.precipMm)}
+          />
+          <StatFigure
+            label={t('metric.rain.secondary')}
+            value={
+              precipProbabilityPercent === null ? null : formatPercent(precipProbabilityPercent)
+            }
+          />
+        </View>
+        <View style={styles.column}>
+          <StatFigure
+            label={windLabel.filter(Boolean).join(' · ')}
+            value={getSpeedParts(values.windKmh)}
+          />
+          <StatFigure
+            label={t('metric.wind.secondary')}
+            value={gustKmh === null ? null : getSpeedParts(gustKmh)}
+          />
+        </View>
       </Row>
     </Card>
   );
@@ -48,5 +63,5 @@ export function StartForecast({ sample: { values } }: { sample: WeatherSample })
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  figure: { minWidth: '30%' },
+  column: { flexGrow: 1, gap: spacing.sm },
 });

@@ -27,18 +27,16 @@ export function TimelineRow({ sample, startAt, hazards }: TimelineRowProps) {
   const description = describeSample(sample);
   const { kind, passAt, distanceM, elevationM, values } = sample;
   const time = formatPassTime(passAt, startAt);
-  const location = [
+  const locationParts = [
     kind === 'start' || kind === 'finish' ? t(`timeline.kind.${kind}`) : formatPosition(distanceM),
     elevationM !== null && formatElevation(elevationM),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ].filter(part => part !== false);
   const summitLabel = kind === 'summit' && t('timeline.kind.summit');
 
   return (
     <Row
       accessible
-      aria-label={[time, summitLabel, location, description].filter(Boolean).join(', ')}
+      aria-label={[time, summitLabel, ...locationParts, description].filter(Boolean).join(', ')}
       gap="xs"
       canWrap
       style={styles.row}
@@ -49,9 +47,13 @@ export function TimelineRow({ sample, startAt, hazards }: TimelineRowProps) {
           {time}
           {summitLabel && <Text variant="captionStrong" color="link">{` ${summitLabel}`}</Text>}
         </Text>
-        <Text variant="caption" color="textMuted">
-          {location}
-        </Text>
+        <View style={styles.locationParts}>
+          {locationParts.map(part => (
+            <Text key={part} variant="caption" color="textMuted">
+              {part}
+            </Text>
+          ))}
+        </View>
       </View>
       {values ? (
         <ValueCells sample={sample} values={values} hazards={hazards} />
@@ -139,6 +141,7 @@ export function TimelineHeader() {
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end', paddingVertical: spacing.sm },
   location: { flexGrow: 1, flexBasis: 72 },
+  locationParts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   cell: { alignItems: 'flex-end', gap: 1 },
   temperature: { minWidth: 38 },
   rain: { minWidth: 56 },

@@ -20,7 +20,9 @@ import { MetricLegend } from './MetricLegend';
 import { SampleSummary } from './SampleSummary';
 import { useWeatherTexts } from './useWeatherTexts';
 import { METRICS, type Metric } from './weatherMetrics';
-import { listSampleSections, type SampleSection } from './weatherSections';
+import { coarsenWindSections, listSampleSections, type SampleSection } from './weatherSections';
+
+const WIND_STRIP_BIN_COUNT = 20;
 
 interface WeatherProfileProps {
   route: Route;
@@ -39,6 +41,11 @@ export function WeatherProfile({ route, details, hazards }: WeatherProfileProps)
   const sections = useMemo(() => listSampleSections(details.samples), [details.samples]);
   const { cursorM, selectedIndex } = useSectionCursor(sections);
   const { gesture } = useProfileGesture(plot, [], { cursorM });
+  const windSections = coarsenWindSections(
+    details.windSections,
+    plot.lengthM,
+    WIND_STRIP_BIN_COUNT,
+  );
   const selectedSample = selectedIndex === null ? undefined : details.samples[selectedIndex];
 
   return (
@@ -76,7 +83,7 @@ export function WeatherProfile({ route, details, hazards }: WeatherProfileProps)
         <ElevationProfile
           route={route}
           hazards={hazards}
-          strip={details.windSections.map(({ relation, ...stretch }) => ({
+          strip={windSections.map(({ relation, ...stretch }) => ({
             ...stretch,
             color: windRelationColors[relation],
           }))}

@@ -45,7 +45,10 @@ export function useWeatherTexts() {
   }
 
   function describeWarning({ detail, startDistanceM }: Hazard | Notice): string {
-    return `${detail} · ${formatter.formatPosition(startDistanceM)}`;
+    const position = formatter.formatPosition(startDistanceM);
+    return startDistanceM > 0
+      ? t('warning.fromPosition', { detail, position })
+      : t('warning.fromStart', { detail });
   }
 
   function formatTemperatureRange({ minTempC, maxTempC }: WeatherDetails): string {

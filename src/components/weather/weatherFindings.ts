@@ -27,7 +27,12 @@ export function findMainWarning({ hazards, notices }: WeatherPreview): Hazard | 
   const [mainNotice] = WEATHER_NOTICE_KINDS.flatMap(kind =>
     notices.filter(notice => notice.kind === kind),
   );
-  return mainNotice?.kind === 'thunderstorm'
+  return mainNotice && isSevereWarning(mainNotice)
     ? mainNotice
     : (sortBySeverity(hazards)[0] ?? mainNotice);
+}
+
+/** True for what makes the server rate a start as poor. */
+export function isSevereWarning(warning: Hazard | Notice): boolean {
+  return 'severity' in warning || warning.kind === 'thunderstorm';
 }

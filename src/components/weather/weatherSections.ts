@@ -1,6 +1,9 @@
 import { findInterval } from '../../geometry/interpolation';
-import { containsDistance, type Stretch } from '../../geometry/stretches';
-import type { WeatherSample } from '../../lib/api.gen';
+import { containsDistance, mergeStretches, type Stretch } from '../../geometry/stretches';
+import type { WeatherSample, WindRelation, WindSection } from '../../lib/api.gen';
+
+/** The first wins a tie. */
+const WIND_RELATIONS = ['head', 'cross', 'tail'] as const satisfies WindRelation[];
 
 export interface SampleSection extends Stretch {
   sample: WeatherSample;
@@ -50,4 +53,35 @@ export function selectKeySamples(
     );
   });
   return [samples[0]!, ...keySamples, samples.at(-1)!];
+}
+
+/**
+ * Returns the relation that prevails in each of `binCount` equal parts of `lengthM`, so that
+ * hairpins stay legible on a phone. A part that mostly lacks a forecast is left out.
+ */
+export function coarsenWindSections(
+  sections: readonly WindSection[],
+  lengthM: number,
+  binCount: number,
+): WindSection[] {
+  const bins = Array.from({ length: binCount }, (_value, index) => ({
+    startDistanceM: (lengthM * index) / binCount,
+    endDistanceM: (lengthM * (index + 1)) / binCount,
+  }));
+  const prevailing = bins.flatMap(bin => {
+    const overlapsM = WIND_RELATIONS.map(relation =>
+      sections
+        .filter(section => section.relation === relation)
+        .reduce((sumM, section) => sumM + measureOverlap(section, bin), 0),
+    );
+    const coveredM = overlapsM.reduce((sumM, overlapM) => sumM + overlapM);
+    const relation = WIND_RELATIONS[overlapsM.indexOf(Math.max(...overlapsM))]!;
+    return coveredM >= lengthM / binCount / 2 ? [{ ...bin, relation }] : [];
+  });
+  return mergeStretches(prevailing, (previous, next) => previous.relation === next.relation);
+}
+
+function measureOverlap(first: Stretch, second: Stretch): number {
+  const startM = Math.max(first.startDistanceM, second.startDistanceM);
+  return Math.max(Math.min(first.endDistanceM, second.endDistanceM) - startM, 0);
 }

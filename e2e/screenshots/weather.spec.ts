@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../support/fixtures';
+import { createAnalysedRoute } from '../support/routes';
+import { openWeather, selectStart } from '../support/weather';
+
+const SAMPLE_FILE_NAME = 'ordino-beixalis.gpx';
+
+function scrollToTop(page: Page, testId: string) {
+  return page
+    .getByTestId('weather-screen')
+    .getByTestId(testId)
+    .first()
+    .evaluate(element => element.scrollIntoView());
+}
+
+test('planning a start', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider();
+  await createAnalysedRoute(rider, SAMPLE_FILE_NAME);
+  await openApp(rider);
+  await openWeather(page);
+  await captureScreen('01-now');
+
+  await selectStart(page, { dayIndex: 1, hour: 13 });
+  await page.getByTestId('use-start-button').click();
+  await expect(page.getByTestId('weather-card')).toContainText('13:00');
+  await page.getByTestId('panel-handle').click();
+  await captureScreen('02-card');
+  await page.getByTestId('weather-card').click();
+  await expect(page.getByTestId('forecast-report')).toBeVisible();
+  await captureScreen('03-planned');
+
+  await selectStart(page, { dayIndex: 3, hour: 12 });
+  await page.getByTestId('weather-metric-wind').click();
+  await page.getByTestId('weather-profile').getByTestId('elevation-profile').click();
+  await scrollToTop(page, 'forecast-heading');
+  await captureScreen('04-wind');
+  await scrollToTop(page, 'weather-timeline');
+  await captureScreen('05-timeline');
+  await scrollToTop(page, 'forecast-notes');
+  await captureScreen('06-notes');
+
+  await selectStart(page, { dayIndex: 2, hour: 11 });
+  await page.getByTestId('weather-metric-rain').click();
+  await scrollToTop(page, 'forecast-heading');
+  await captureScreen('07-rain');
+
+  await page.getByTestId('start-day').last().click();
+  await page
+    .getByTestId(/^start-hour-/)
+    .last()
+    .click();
+  await expect(page.getByTestId('forecast-unavailable')).toBeVisible();
+  await captureScreen('08-end-of-window');
+  await scrollToTop(page, 'weather-profile');
+  await captureScreen('09-partial');
+
+  await page.evaluate(() => window.voralPreview.setOffline(true));
+  await scrollToTop(page, 'offline-banner');
+  await captureScreen('10-offline');
+});
+
+test('a free rider', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider({ hasExpiredTrial: true });
+  await createAnalysedRoute(rider, SAMPLE_FILE_NAME);
+  await openApp(rider);
+  await openWeather(page);
+  await captureScreen('11-free');
+});
