@@ -1,4 +1,4 @@
-import type { BikeType, Route } from '../../src/lib/api.gen';
+import type { AnalysisRequest, BikeType, Route } from '../../src/lib/api.gen';
 import { expect, type TestRider } from './fixtures';
 
 interface UploadOptions {
@@ -25,9 +25,13 @@ export async function uploadGpx(
 }
 
 /** Resolves with the route once its new analysis has finished. */
-export async function analyseRoute({ api }: TestRider, routeId: string): Promise<Route> {
+export async function analyseRoute(
+  { api }: TestRider,
+  routeId: string,
+  request: AnalysisRequest = {},
+): Promise<Route> {
   const fetchRoute = async (): Promise<Route> => (await api.get(`routes/${routeId}`)).json();
-  await api.post(`routes/${routeId}/analyse`);
+  await api.post(`routes/${routeId}/analyse`, { data: request });
   await expect.poll(async () => (await fetchRoute()).status).toBe('analysed');
   return fetchRoute();
 }
