@@ -83,7 +83,10 @@ async function writeAtomically(path: FilePath, write: (temporaryPath: string) =>
 
 async function replaceFile(sourcePath: FilePath, destinationPath: FilePath) {
   const absolutePath = toAbsolutePath(destinationPath);
-  await fs.mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
+  // Apple requires data that can be downloaded again to stay out of iCloud backups.
+  await fs.mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')), {
+    NSURLIsExcludedFromBackupKey: true,
+  });
   // Android renames over an existing file; iOS refuses to.
   if (Platform.OS === 'ios') {
     await files.remove(destinationPath);
