@@ -12,7 +12,7 @@ export interface PendingImport extends FileImport {
   /** Set once the server has the file, when only the analysis request is left. */
   routeId?: string;
   /** The server's refusal of the file. A rejected import is not sent again by itself. */
-  rejection?: { code: string; message: string; detail?: string };
+  rejection?: { code: string; message: string };
 }
 
 const RECORD_FORMAT: StoredFormat<PendingImport> = {
@@ -28,9 +28,7 @@ const RECORD_FORMAT: StoredFormat<PendingImport> = {
     listId: v.optional(v.string()),
     createdAtMs: v.number(),
     routeId: v.optional(v.string()),
-    rejection: v.optional(
-      v.object({ code: v.string(), message: v.string(), detail: v.optional(v.string()) }),
-    ),
+    rejection: v.optional(v.object({ code: v.string(), message: v.string() })),
   }),
   migrations: [],
 };

@@ -52,8 +52,8 @@ async function uploadFile(files: Files, queue: ImportQueue, pendingImport: Pendi
     if (!isRefusal(error)) {
       throw error;
     }
-    const { code, message, detail } = error;
-    await queue.updateImport({ ...pendingImport, rejection: { code, message, detail } });
+    const { code, message } = error;
+    await queue.updateImport({ ...pendingImport, rejection: { code, message } });
     return undefined;
   }
 }

@@ -1,4 +1,10 @@
-import { matchQuery, queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  matchQuery,
+  queryOptions,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useUserFingerprint } from '../hooks/useUser';
@@ -9,7 +15,7 @@ import { syncCache, type SyncResult } from './syncCache';
 const SYNC_STALE_TIME_MS = 5 * 60 * 1000;
 const RUNNING_ANALYSIS_SYNC_INTERVAL_MS = 5000;
 
-const CACHED_QUERY_KEYS = [queryKeys.routes.lists, queryKeys.routeLists];
+const TRIGGER_QUERY_KEYS = [queryKeys.routes.lists, queryKeys.routeLists];
 
 /**
  * Syncs the offline cache at start, on reconnection, on return to the app and whenever the library's
@@ -33,7 +39,7 @@ export function useCacheSync() {
         if (
           event.type === 'updated' &&
           event.action.type === 'invalidate' &&
-          CACHED_QUERY_KEYS.some(queryKey => matchQuery({ queryKey }, event.query))
+          TRIGGER_QUERY_KEYS.some(queryKey => matchQuery({ queryKey }, event.query))
         ) {
           void queryClient.invalidateQueries({ queryKey: queryKeys.cacheSync });
         }
@@ -51,10 +57,26 @@ function useSyncQueryOptions() {
   const { cache } = useOfflineStorage();
   const userFingerprint = useUserFingerprint();
   return queryOptions<SyncResult | null>({
-    queryKey: queryKeys.cacheSync,
-    queryFn: ({ signal }) => syncCache(cache, { userFingerprint, signal }),
+    queryKey: [...queryKeys.cacheSync, userFingerprint],
+    async queryFn({ client, signal }) {
+      const startedAtMs = Date.now();
+      const result = await syncCache(cache, { userFingerprint, signal });
+      removeOlderQueries(client, startedAtMs);
+      return result;
+    },
     // An invalidation restarts a running query only when that query has data.
     initialData: null,
     initialDataUpdatedAt: 0,
   });
+}
+
+/** Offline, an older reply left in memory would be shown instead of the cached copy. */
+function removeOlderQueries(queryClient: QueryClient, syncStartedAtMs: number) {
+  for (const queryKey of [queryKeys.routes.all, queryKeys.analyses.histories]) {
+    queryClient.removeQueries({
+      queryKey,
+      predicate: query =>
+        query.getObserversCount() === 0 && query.state.dataUpdatedAt < syncStartedAtMs,
+    });
+  }
 }

@@ -54,7 +54,9 @@ export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'Hi
         header={
           <View style={styles.group}>
             {routeId && entries[0] ? (
-              <Text variant="routeTitle">{entries[0].routeName}</Text>
+              <Text variant="routeTitle" style={styles.routeName}>
+                {entries[0].routeName}
+              </Text>
             ) : null}
             {query.data && <OfflineBanner message={t('history.offline')} style={styles.banner} />}
           </View>
@@ -94,5 +96,6 @@ export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'Hi
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
+  routeName: { marginBottom: spacing.sm },
   banner: { marginVertical: spacing.xs },
 });

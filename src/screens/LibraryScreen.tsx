@@ -20,7 +20,7 @@ import { LibraryRouteCard } from '../components/library/LibraryRouteCard';
 import { LibraryToolbar, SortSheet } from '../components/library/LibraryToolbar';
 import { ListChips } from '../components/library/ListChips';
 import { PendingImportList } from '../components/library/PendingImportList';
-import { RouteMenu, type RouteMenuState } from '../components/library/RouteMenu';
+import { RouteCardMenu, type RouteCardMenuState } from '../components/library/RouteCardMenu';
 import { RouteCardSkeleton } from '../components/routes/RouteCard';
 import { useLibraryRoutes, useRefreshLibrary, useRouteCount } from '../hooks/useLibrary';
 import { useLibraryFilter } from '../hooks/useLibraryFilter';
@@ -44,7 +44,7 @@ export function LibraryScreen() {
   const pendingImports = selectVisibleImports(usePendingImports(), routes, filter);
   const refreshLibrary = useRefreshLibrary();
   const { startAnalysis, isStarting, confirmation } = useStartAnalysis();
-  const [routeMenu, setRouteMenu] = useState<RouteMenuState>();
+  const [routeMenu, setRouteMenu] = useState<RouteCardMenuState>();
   const [openSheet, setOpenSheet] = useState<'sort' | 'lists' | null>(null);
 
   if (openSheet === 'lists' && lists.length === 0) {
@@ -105,7 +105,12 @@ export function LibraryScreen() {
         )}
         header={
           <>
-            <OfflineBanner message={t('offlineMessage')} style={styles.banner} />
+            {query.data && (
+              <OfflineBanner
+                message={t('offlineMessage')}
+                style={hasFilters ? styles.bannerAboveToolbar : styles.banner}
+              />
+            )}
             {hasFilters && (
               <LibraryToolbar
                 sort={filter.sort}
@@ -130,12 +135,14 @@ export function LibraryScreen() {
             />
           )
         }
-        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        bottomPadding={isEmpty ? 0 : FLOATING_BUTTON_CLEARANCE}
         onRefresh={refreshLibrary}
         testID="library-list"
       />
       {!isEmpty && <Button {...importAction} isFloating style={styles.importButton} />}
-      {routeMenu && <RouteMenu {...routeMenu} onChange={setRouteMenu} />}
+      {routeMenu && (
+        <RouteCardMenu {...routeMenu} onChange={setRouteMenu} onAnalyse={startAnalysis} />
+      )}
       <SortSheet
         isOpen={openSheet === 'sort'}
         onClose={() => setOpenSheet(null)}
@@ -154,6 +161,7 @@ export function LibraryScreen() {
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.sm, paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
-  banner: { marginVertical: spacing.sm },
+  banner: { marginTop: spacing.xs, marginBottom: spacing.md },
+  bannerAboveToolbar: { marginTop: spacing.sm },
   importButton: { position: 'absolute', right: spacing.screen, bottom: spacing.lg },
 });

@@ -67,7 +67,7 @@ export function PagedList<Item>({
       data={query.data}
       contentContainerStyle={padding}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      onEndReached={() => query.hasNextPage && loadNextPage(query)}
       onEndReachedThreshold={1}
       ItemSeparatorComponent={ItemSeparator}
       ListHeaderComponent={
@@ -83,6 +83,14 @@ export function PagedList<Item>({
       }
     />
   );
+}
+
+/** Waits for a running refetch, because cancelling it would leave the loaded pages out of date. */
+async function loadNextPage(query: UseInfiniteQueryResult) {
+  if (query.isRefetching) {
+    await query.refetch({ cancelRefetch: false });
+  }
+  await query.fetchNextPage({ cancelRefetch: false });
 }
 
 function ItemSeparator() {

@@ -5,12 +5,22 @@ import { StyleSheet, View } from 'react-native';
 import { useReorderRouteLists } from '../../hooks/useRouteLists';
 import type { RouteList } from '../../lib/api.gen';
 import { spacing } from '../../styles';
-import { Button, IconButton, ListGroup, ListRow, Sheet, type SheetProps } from '../common';
+import {
+  Button,
+  ButtonRow,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Sheet,
+  type SheetProps,
+} from '../common';
+import { ListNameSheet } from '../routes/ListNameSheet';
 import { ListMenu, type ListMenuState } from './ListMenu';
 
 export function EditListsSheet({ lists, isOpen, onClose }: SheetProps & { lists: RouteList[] }) {
   const { t } = useTranslation(['library', 'common']);
   const reorderLists = useReorderRouteLists();
+  const [isCreatingList, setIsCreatingList] = useState(false);
   const [menu, setMenu] = useState<ListMenuState>();
 
   function moveList(list: RouteList, toIndex: number) {
@@ -61,8 +71,17 @@ export function EditListsSheet({ lists, isOpen, onClose }: SheetProps & { lists:
             />
           ))}
         </ListGroup>
-        <Button label={t('common:actions.done')} onPress={onClose} testID="edit-lists-done" />
+        <ButtonRow>
+          <Button
+            label={t('lists.new')}
+            icon="plus"
+            variant="secondary"
+            onPress={() => setIsCreatingList(true)}
+          />
+          <Button label={t('common:actions.done')} onPress={onClose} testID="edit-lists-done" />
+        </ButtonRow>
       </Sheet>
+      <ListNameSheet isOpen={isCreatingList} onClose={() => setIsCreatingList(false)} />
       {menu && <ListMenu {...menu} onChange={setMenu} />}
     </>
   );

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RouteList } from '../../lib/api.gen';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { showToast } from '../../stores/toast';
+import type { RouteList } from '../../lib/api.gen';
 import { Chip, ChipRow, PillButton } from '../common';
 import { ListNameSheet } from '../routes/ListNameSheet';
 
@@ -45,11 +44,7 @@ export function ListChips({ lists, routeCount, selectedListId, onSelect }: ListC
           testID="new-list-button"
         />
       </ChipRow>
-      <ListNameSheet
-        isOpen={isCreatingList}
-        onClose={() => setIsCreatingList(false)}
-        onSaved={() => showToast({ message: t('lists.created') })}
-      />
+      <ListNameSheet isOpen={isCreatingList} onClose={() => setIsCreatingList(false)} />
     </>
   );
 }

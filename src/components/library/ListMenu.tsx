@@ -36,6 +36,7 @@ export function ListMenu({ list, openSheet, onChange }: ListMenuProps) {
         isOpen={openSheet === 'actions'}
         onClose={closeSheet}
         title={list.name}
+        titleVariant="routeTitle"
         actions={[
           {
             icon: 'pencil-outline',
@@ -52,16 +53,12 @@ export function ListMenu({ list, openSheet, onChange }: ListMenuProps) {
           },
         ]}
       />
-      <ListNameSheet
-        list={list}
-        isOpen={openSheet === 'rename'}
-        onClose={closeSheet}
-        onSaved={() => showToast({ message: t('lists.renamed') })}
-      />
+      <ListNameSheet list={list} isOpen={openSheet === 'rename'} onClose={closeSheet} />
       <ConfirmSheet
         isOpen={openSheet === 'delete'}
         onClose={closeSheet}
-        title={t('deleteTitle', { name: list.name })}
+        title={t('lists.deleteTitle')}
+        description={list.name}
         message={t('lists.deleteMessage')}
         confirmLabel={t('lists.delete')}
         onConfirm={confirmDeletion}

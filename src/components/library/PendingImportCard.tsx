@@ -5,7 +5,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { getImportName, type PendingImport } from '../../offline/importQueue';
 import { useIsSendingImports } from '../../offline/usePendingImportUpload';
 import { spacing } from '../../styles';
-import { Card, Divider, IconButton, LabelBlock, PillButton, Row, Text } from '../common';
+import { Card, Divider, IconButton, IconText, PillButton, Row, Text } from '../common';
 import { useOutlineSize } from '../routes/RouteCard';
 import { TrackOutline } from '../routes/TrackOutline';
 import { ProgressCaption } from './ProgressCaption';
@@ -45,12 +45,9 @@ export function PendingImportCard({ pendingImport, onDiscard, onRetry }: Pending
       {rejection && (
         <>
           <Divider />
-          <LabelBlock
-            title={rejection.message}
-            titleVariant="secondaryStrong"
-            titleColor="danger"
-            description={rejection.detail}
-          />
+          <IconText icon="alert-circle-outline" iconColor="danger" color="text">
+            {rejection.message}
+          </IconText>
         </>
       )}
       {rejection?.code === 'library_full' && (
@@ -69,7 +66,7 @@ function ImportStatus({ isRejected }: { isRejected: boolean }) {
   }
   const waitingText = t(isOnline ? 'pending.retrying' : 'pending.waiting');
   return (
-    <Text variant="caption" color="textMuted">
+    <Text variant="caption" color={isRejected ? 'danger' : 'textMuted'}>
       {isRejected ? t('pending.rejected') : waitingText}
     </Text>
   );

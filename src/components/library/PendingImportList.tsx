@@ -26,7 +26,8 @@ export function PendingImportList({ pendingImports }: { pendingImports: PendingI
       <ConfirmSheet
         isOpen={discardTarget !== undefined}
         onClose={() => setDiscardKey(undefined)}
-        title={t('pending.discardTitle', { name: discardTarget && getImportName(discardTarget) })}
+        title={t('pending.discardTitle')}
+        description={discardTarget && getImportName(discardTarget)}
         message={t('pending.discardMessage')}
         confirmLabel={t('pending.discard')}
         onConfirm={() => discardTarget && removeImport.mutate(discardTarget)}

@@ -27,7 +27,8 @@ export function DeleteRouteSheet({ route, onDeleted, ...sheetProps }: DeleteRout
   return (
     <ConfirmSheet
       {...sheetProps}
-      title={t('deleteTitle', { name: route.name })}
+      title={t('deleteRoute.title')}
+      description={route.name}
       message={t(route.publicCopy ? 'deleteRoute.publishedMessage' : 'deleteRoute.message')}
       confirmLabel={t('deleteRoute.action')}
       onConfirm={confirmDeletion}

@@ -1,0 +1,128 @@
+import { TEST_LOGINS } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { EMPTY_GPX } from '../support/importFlow';
+import {
+  getRouteCards,
+  importSharedFile,
+  restartOfflineOnceCached,
+  setOffline,
+} from '../support/library';
+import { analyseRoute, createAnalysedRoute, readSample, uploadGpx } from '../support/routes';
+
+const LIBRARY_URL = /\/api\/routes\?.*sort=/;
+
+test('library and its sheets', async ({ page, createRider, openApp, captureScreen }) => {
+  async function captureSheet(name: string, ...testIds: string[]) {
+    for (const testId of testIds) {
+      await page.getByTestId(testId).first().click();
+    }
+    await captureScreen(name);
+    await page.reload();
+  }
+
+  await openApp(await createRider({ email: TEST_LOGINS.trial }));
+  await expect(getRouteCards(page).first()).toBeVisible();
+  await captureScreen('routes');
+  await captureSheet('sort', 'sort-button');
+  await captureSheet('new-list', 'new-list-button');
+  await captureSheet('edit-lists', 'edit-lists-button');
+  await captureSheet('delete-list', 'edit-lists-button', 'list-menu', 'list-action-delete');
+  await captureSheet('route-menu', 'route-card-menu');
+  await captureSheet('move-route', 'route-card-menu', 'route-action-move');
+  await captureSheet('rename-route', 'route-card-menu', 'route-action-rename');
+  await captureSheet('delete-route', 'route-card-menu', 'route-action-delete');
+
+  await page.getByTestId('library-search').fill('Tourmalet');
+  await expect(page.getByTestId('no-search-results')).toBeVisible();
+  await captureScreen('no-results');
+});
+
+test('history', async ({ page, createRider, openApp, captureScreen }) => {
+  await openApp(await createRider({ email: TEST_LOGINS.trial }));
+  await page.getByTestId('history-button').click();
+  await expect(page.getByTestId('history-card').first()).toBeVisible();
+  await captureScreen('history');
+
+  await page.reload();
+  await page.getByTestId('route-card-menu').first().click();
+  await page.getByTestId('route-action-history').click();
+  await expect(page.getByTestId('history-card').first()).toBeVisible();
+  await captureScreen('route-history');
+});
+
+test('offline reading', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider();
+  await createAnalysedRoute(rider, 'volta-coll-ordino.gpx');
+  await openApp(rider);
+  await restartOfflineOnceCached(page);
+  await expect(getRouteCards(page)).toBeVisible();
+  await captureScreen('offline');
+
+  await page.getByTestId('route-card-menu').click();
+  await captureScreen('offline-menu');
+
+  await page.getByTestId('route-action-history').click();
+  await captureScreen('offline-history');
+
+  await page.getByTestId('history-card').click();
+  await expect(page.getByTestId('route-name')).toBeVisible();
+  await captureScreen('offline-route');
+});
+
+test('empty states and pending imports', async ({ page, openApp, captureScreen }) => {
+  const rider = await openApp();
+  await page.getByTestId('history-button').click();
+  await expect(page.getByTestId('empty-history')).toBeVisible();
+  await captureScreen('history-empty');
+
+  await page.reload();
+  await expect(page.getByTestId('empty-library')).toBeVisible();
+  await setOffline(page, true);
+  await captureScreen('empty-offline');
+
+  await importSharedFile(page, 'fonts-i-refugis.gpx', EMPTY_GPX);
+  await expect(page.getByTestId('pending-import-card')).toBeVisible();
+  await importSharedFile(page, 'ride.gpx', await readSample(rider, 'arcalis.gpx'));
+  await expect(page.getByTestId('pending-import-card')).toHaveCount(2);
+  await captureScreen('waiting');
+
+  await rider.api.post('lists', { data: { name: 'Pirineus' } });
+  await setOffline(page, false);
+  await expect(page.getByTestId('cache-complete')).toBeVisible();
+  await captureScreen('rejected');
+
+  await page.getByTestId('list-chip').click();
+  await expect(page.getByTestId('empty-list')).toBeVisible();
+  await captureScreen('empty-list');
+});
+
+test('cards without a fresh analysis', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider({ hasExpiredTrial: true });
+  const route = await createAnalysedRoute(rider, 'la-rabassa.gpx');
+  await analyseRoute(rider, route.id);
+  await createAnalysedRoute(rider, 'rabassa-gallina.gpx');
+  await uploadGpx(rider, await readSample(rider, 'arcalis.gpx'), {
+    name: 'Sortida de diumenge a Arcalís per la Cortinada, Llorts i el Serrat, amb tornada',
+  });
+  await page.route(LIBRARY_URL, async request => {
+    const json = await (await request.fetch()).json();
+    json.items[1].status = 'failed';
+    json.items[2].status = 'analysing';
+    await request.fulfill({ json });
+  });
+  await openApp(rider);
+  await expect(page.getByTestId('route-card-analyse')).toHaveCount(2);
+  await captureScreen('card-states');
+  await page.unrouteAll({ behavior: 'wait' });
+});
+
+test('loading and failure', async ({ page, openApp, captureScreen }) => {
+  await page.route('**/api/routes?*', () => {});
+  await openApp();
+  await captureScreen('loading');
+
+  await page.route('**/api/routes?*', request => request.fulfill({ status: 500 }));
+  await page.reload();
+  await expect(page.getByTestId('error-state')).toBeVisible();
+  await captureScreen('error');
+});
