@@ -22,6 +22,8 @@ const (
 	// maxConcurrentRequests is below the five at which Open-Meteo starts to reject a client.
 	maxConcurrentRequests = 4
 	maxRetryDelay         = time.Hour
+	// timeoutRetryDelay keeps a source that hangs from occupying a worker for the timeout in every analysis.
+	timeoutRetryDelay = 30 * time.Second
 )
 
 // client fetches forecasts from a server that speaks the Open-Meteo protocol.
@@ -29,8 +31,9 @@ type client struct {
 	config       Config
 	now          func() time.Time
 	requestSlots *semaphore.Weighted
-	// retryAt is the time before which the source has asked not to be called.
-	retryAt atomic.Pointer[time.Time]
+	// retryAt is the time before which the source is not called.
+	retryAt    atomic.Pointer[time.Time]
+	replyCount atomic.Int64
 }
 
 func newClient(config Config, now func() time.Time) *client {
@@ -42,16 +45,22 @@ func newClient(config Config, now func() time.Time) *client {
 func (c *client) fetchForecasts(ctx context.Context, cells []cell) ([]*forecast, error) {
 	now := c.now()
 	if retryAt := c.retryAt.Load(); retryAt != nil && now.Before(*retryAt) {
-		return nil, fmt.Errorf("forecast source is rate limited until %s", retryAt.Format(time.RFC3339))
+		return nil, fmt.Errorf("forecast requests are suspended until %s", retryAt.Format(time.RFC3339))
 	}
 	requestURL, err := c.buildURL(cells, now)
 	if err != nil {
 		return nil, fmt.Errorf("parse FORECAST_URL: %w", removeURL(err))
 	}
+	previousReplyCount := c.replyCount.Load()
 	body, err := c.sendRequest(ctx, requestURL)
+	// A source that answered other requests in the meantime is only busy.
+	if errors.Is(err, context.DeadlineExceeded) && c.replyCount.Load() == previousReplyCount {
+		c.suspendRequests(timeoutRetryDelay)
+	}
 	if err != nil {
 		return nil, fmt.Errorf("request forecast for %d cells: %w", len(cells), removeURL(err))
 	}
+	c.replyCount.Add(1)
 	forecasts, err := parseReply(body, cells)
 	if err != nil {
 		return nil, err
@@ -131,7 +140,14 @@ func (c *client) sendRequest(ctx context.Context, requestURL string) ([]byte, er
 
 func (c *client) recordRetryAfter(response *http.Response) {
 	if seconds, err := strconv.ParseUint(response.Header.Get("Retry-After"), 10, 32); err == nil {
-		c.retryAt.Store(new(c.now().Add(min(time.Duration(seconds)*time.Second, maxRetryDelay))))
+		c.suspendRequests(min(time.Duration(seconds)*time.Second, maxRetryDelay))
+	}
+}
+
+// suspendRequests does not shorten a suspension that is in effect.
+func (c *client) suspendRequests(delay time.Duration) {
+	if current, next := c.retryAt.Load(), c.now().Add(delay); current == nil || next.After(*current) {
+		c.retryAt.Store(&next)
 	}
 }
 

@@ -2,6 +2,7 @@ package weather
 
 import (
 	"context"
+	"errors"
 	"math"
 	"net/http"
 	"net/url"
@@ -108,6 +109,19 @@ func TestClientSendsNothingUntilRetryAfter(t *testing.T) {
 	}
 
 	assert.Equal(t, []int{1, 1, 2}, requestCounts)
+}
+
+func TestClientDoesNotWaitForHangingSourceAgainWithin30Seconds(t *testing.T) {
+	source := startSource(t, http.HandlerFunc(waitUntilCancelled))
+	source.config.Timeout = 20 * time.Millisecond
+	client := newClient(source.config, source.getTime)
+	isTimedOutAt := func(elapsed time.Duration) bool {
+		source.now = testNow.Add(elapsed)
+		_, err := client.fetchForecasts(t.Context(), testCells)
+		return errors.Is(err, context.DeadlineExceeded)
+	}
+
+	assert.Equal(t, []bool{true, false, true}, []bool{isTimedOutAt(0), isTimedOutAt(29 * time.Second), isTimedOutAt(30 * time.Second)})
 }
 
 func TestConfigRejectsURLWithoutScheme(t *testing.T) {
