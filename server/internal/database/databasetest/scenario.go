@@ -1,7 +1,6 @@
 package databasetest
 
 import (
-	"context"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -32,13 +31,8 @@ func FindTablesWithText(t testing.TB, pool *pgxpool.Pool, text string) []string 
 // SimulateOutage closes the connections to pool's database and refuses new ones until the test ends.
 func SimulateOutage(t testing.TB, pool *pgxpool.Pool) {
 	t.Helper()
-	maintenancePool := connect(t, database.MaintenanceName)
 	name := pool.Config().ConnConfig.Database
-	execute := func(sql string, arguments ...any) {
-		_, err := maintenancePool.Exec(context.Background(), sql, arguments...)
-		require.NoError(t, err)
-	}
-	execute("ALTER DATABASE " + name + " ALLOW_CONNECTIONS false")
-	execute(`SELECT pg_terminate_backend(pid, timeout => 10000) FROM pg_stat_activity WHERE datname = $1`, name)
-	t.Cleanup(func() { execute("ALTER DATABASE " + name + " ALLOW_CONNECTIONS true") })
+	runMaintenanceStatement(t, "ALTER DATABASE "+name+" ALLOW_CONNECTIONS false")
+	runMaintenanceStatement(t, `SELECT pg_terminate_backend(pid, timeout => 10000) FROM pg_stat_activity WHERE datname = $1`, name)
+	t.Cleanup(func() { runMaintenanceStatement(t, "ALTER DATABASE "+name+" ALLOW_CONNECTIONS true") })
 }
