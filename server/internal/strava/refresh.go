@@ -16,6 +16,8 @@ const (
 	expiryMargin = time.Minute
 	// refreshTimeout covers waiting for another instance's refresh and then making one.
 	refreshTimeout = 2*oauthTimeout + time.Second
+
+	connectionsPerRefreshSlot = 4
 )
 
 // fetchAsUser gets an API resource with the user's access token, which it refreshes when expired or rejected.
@@ -44,6 +46,10 @@ func (s *Service) fetchAsUser(ctx context.Context, userID uuid.UUID, path string
 // A refresh invalidates the previous refresh token at once. Therefore a row lock serialises it across instances, and
 // cancelling ctx does not interrupt it.
 func (s *Service) refreshLink(ctx context.Context, staleRow linkRow) (tokenPair, error) {
+	if err := s.acquireRefreshSlot(ctx); err != nil {
+		return tokenPair{}, err
+	}
+	defer s.refreshSlots.Release(1)
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), refreshTimeout)
 	defer cancel()
 	var tokens tokenPair
@@ -74,6 +80,15 @@ func (s *Service) refreshLink(ctx context.Context, staleRow linkRow) (tokenPair,
 		return tokenPair{}, ErrAccessRevoked
 	}
 	return tokens, nil
+}
+
+func (s *Service) acquireRefreshSlot(ctx context.Context) error {
+	ctx, cancel := context.WithTimeout(ctx, oauthTimeout)
+	defer cancel()
+	if err := s.refreshSlots.Acquire(ctx, 1); err != nil {
+		return reportOutage(fmt.Errorf("wait for other token refreshes: %w", err))
+	}
+	return nil
 }
 
 func (s *Service) updateTokens(ctx context.Context, tx pgx.Tx, userID uuid.UUID, tokens tokenPair) error {

@@ -12,6 +12,7 @@ import (
 	"github.com/hashicorp/golang-lru/v2/expirable"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/sync/semaphore"
 
 	"voral/server/internal/account"
 	"voral/server/internal/database"
@@ -32,6 +33,8 @@ type Service struct {
 	client   client
 	cipher   tokenCipher
 	listings *expirable.LRU[listingKey, listing]
+	// refreshSlots leaves most of the pool free while Strava hangs, because a refresh holds a connection.
+	refreshSlots *semaphore.Weighted
 }
 
 // Link is a user's connection to a Strava athlete.
@@ -55,7 +58,10 @@ func NewService(pool *pgxpool.Pool, now func() time.Time, config Config, tokenKe
 		return nil, fmt.Errorf("create Strava token cipher: %w", err)
 	}
 	listings := expirable.NewLRU[listingKey, listing](cachedListingCount, nil, listingLifetime)
-	return &Service{pool: pool, now: now, config: config, client: newClient(config), cipher: cipher, listings: listings}, nil
+	return &Service{
+		pool: pool, now: now, config: config, client: newClient(config), cipher: cipher, listings: listings,
+		refreshSlots: semaphore.NewWeighted(int64(max(pool.Config().MaxConns/connectionsPerRefreshSlot, 1))),
+	}, nil
 }
 
 // IsConfigured reports whether the server has a Strava application.

@@ -1,0 +1,93 @@
+package httpapi_test
+
+import (
+	"context"
+	"net/http"
+	"net/http/httptest"
+	"sync"
+	"sync/atomic"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"voral/server/api"
+	"voral/server/internal/apitest"
+	"voral/server/internal/app"
+	"voral/server/internal/mail"
+)
+
+// hangingService is an HTTP handler and a mail.Sender that answers no call until isReleased is closed.
+type hangingService struct {
+	callCount  atomic.Int32
+	isReleased chan struct{}
+}
+
+func newHangingService() *hangingService {
+	return &hangingService{isReleased: make(chan struct{})}
+}
+
+func (s *hangingService) waitForRelease() {
+	s.callCount.Add(1)
+	<-s.isReleased
+}
+
+func (s *hangingService) ServeHTTP(w http.ResponseWriter, _ *http.Request) {
+	s.waitForRelease()
+	w.WriteHeader(http.StatusGatewayTimeout)
+}
+
+func (s *hangingService) Send(context.Context, mail.Message) error {
+	s.waitForRelease()
+	return nil
+}
+
+// assertConnectionsInUse sends as many simultaneous requests as the pool has connections, and checks the pool once
+// the first has reached the service.
+func (s *hangingService) assertConnectionsInUse(t *testing.T, server *apitest.Server, expected int32, sendRequest func()) {
+	var requests sync.WaitGroup
+	defer requests.Wait()
+	defer close(s.isReleased)
+	for range server.Pool.Config().MaxConns {
+		requests.Go(sendRequest)
+	}
+	require.Eventually(t, func() bool { return s.callCount.Load() > 0 }, time.Minute, time.Millisecond)
+
+	// Another rider's requests also give those that wait behind the first the time to arrive.
+	server.SignInTrialUser(t).ImportTrack(t, buildNorthRide(1000), nil)
+
+	assert.Eventually(t, func() bool { return server.Pool.Stat().AcquiredConns() <= expected }, 3*time.Second, time.Millisecond)
+}
+
+func TestHangingStravaOccupiesOneOfFourConnections(t *testing.T) {
+	t.Parallel()
+	fixture, service := startStravaFixture(t), newHangingService()
+	client := fixture.signInLinkedUser(t, allowAllRoutes)
+	fixture.Clock.Advance(24 * time.Hour)
+	fixture.replaceStrava(t, service.ServeHTTP)
+
+	service.assertConnectionsInUse(t, fixture.Server, 1, func() { client.Get(t, "/strava/routes") })
+}
+
+func TestHangingForecastSourceOccupiesNoConnection(t *testing.T) {
+	t.Parallel()
+	service := newHangingService()
+	source := httptest.NewServer(service)
+	t.Cleanup(source.Close)
+	server := apitest.Start(t, func(options *app.Options) { options.Config.Forecast.URL = source.URL })
+	client := server.SignInTrialUser(t)
+	path := apitest.GetRoutePath(client.ImportTrack(t, buildNorthRide(1000), nil).ID) + "/weather/starts?timeZone=UTC"
+
+	service.assertConnectionsInUse(t, server, 0, func() { client.Get(t, path) })
+}
+
+func TestHangingMailServerOccupiesNoConnection(t *testing.T) {
+	t.Parallel()
+	service := newHangingService()
+	server := apitest.Start(t, func(options *app.Options) { options.MailSender = service })
+
+	service.assertConnectionsInUse(t, server, 0, func() {
+		server.NewClient().Post(t, "/auth/code", api.SignInCodeRequest{Email: "rider@example.test", Language: api.LanguageEn})
+	})
+}
