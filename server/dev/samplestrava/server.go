@@ -2,9 +2,13 @@
 package samplestrava
 
 import (
+	"context"
 	"encoding/json"
 	"log/slog"
 	"net/http"
+	"net/http/httptest"
+	"net/url"
+	"strings"
 	"sync"
 
 	"voral/server/internal/strava"
@@ -63,6 +67,16 @@ func (s *Server) ServeHTTP(response http.ResponseWriter, request *http.Request) 
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	s.mux.ServeHTTP(response, request)
+}
+
+// AnswerConsent submits the consent page at consentURL with the form values in answer, and returns the callback URL to
+// which the browser is sent.
+func (s *Server) AnswerConsent(ctx context.Context, consentURL, answer string) (*url.URL, error) {
+	submission := httptest.NewRequestWithContext(ctx, http.MethodPost, consentURL, strings.NewReader(answer))
+	submission.Header.Set("Content-Type", "application/x-www-form-urlencoded")
+	recorder := httptest.NewRecorder()
+	s.ServeHTTP(recorder, submission)
+	return url.Parse(recorder.Header().Get("Location"))
 }
 
 // IsAuthorized reports whether the application holds valid tokens.

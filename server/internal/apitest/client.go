@@ -18,9 +18,10 @@ import (
 type Client struct {
 	Token string
 	// User is the account as it was at sign-in.
-	User    account.User
-	baseURL string
-	header  http.Header
+	User            account.User
+	baseURL         string
+	header          http.Header
+	skipsValidation bool
 }
 
 // WithHeader returns a copy that sends a header with every request.
@@ -29,6 +30,13 @@ func (c *Client) WithHeader(name, value string) *Client {
 	copied.header = http.Header{}
 	maps.Copy(copied.header, c.header)
 	copied.header.Set(name, value)
+	return &copied
+}
+
+// WithoutValidation returns a copy that spends no time on checking responses against the OpenAPI file.
+func (c *Client) WithoutValidation() *Client {
+	copied := *c
+	copied.skipsValidation = true
 	return &copied
 }
 
@@ -104,7 +112,9 @@ func (c *Client) Send(t testing.TB, method, path string, body any) Response {
 	content, err := io.ReadAll(httpResponse.Body)
 	require.NoError(t, err)
 	response := Response{StatusCode: httpResponse.StatusCode, Header: httpResponse.Header, Body: content}
-	validateResponse(t, request, response)
+	if !c.skipsValidation {
+		validateResponse(t, request, response)
+	}
 	return response
 }
 

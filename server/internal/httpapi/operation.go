@@ -57,6 +57,9 @@ func describeOperation(spec *openapi3.T, pattern string) operationPolicy {
 // validateRequest checks r against the operation's schemas and fills in their defaults. It leaves an upload's body
 // unread, for the handler to stream and check.
 func (p operationPolicy) validateRequest(r *http.Request) error {
+	if !p.isUpload && r.ContentLength > p.maxBodyBytes {
+		return &http.MaxBytesError{Limit: p.maxBodyBytes}
+	}
 	pathParameters := map[string]string{}
 	for _, parameter := range p.route.Operation.Parameters {
 		if parameter.Value.In == openapi3.ParameterInPath {

@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"net/url"
-	"strings"
 	"sync/atomic"
 	"testing"
 
@@ -59,11 +58,7 @@ func (f *stravaFixture) replaceStrava(t *testing.T, handler http.HandlerFunc) {
 func (f *stravaFixture) answerConsent(t *testing.T, client *apitest.Client, answer string) *url.URL {
 	t.Helper()
 	consent := apitest.Decode[api.StravaAuthorization](t, client.Post(t, "/strava/authorizations", nil), http.StatusCreated)
-	submission := httptest.NewRequestWithContext(t.Context(), http.MethodPost, consent.URL, strings.NewReader(answer))
-	submission.Header.Set("Content-Type", "application/x-www-form-urlencoded")
-	recorder := httptest.NewRecorder()
-	f.standIn.ServeHTTP(recorder, submission)
-	callbackURL, err := url.Parse(recorder.Header().Get("Location"))
+	callbackURL, err := f.standIn.AnswerConsent(t.Context(), consent.URL, answer)
 	require.NoError(t, err)
 	appURL, err := url.Parse(f.NewClient().Get(t, callbackURL.RequestURI()).Header.Get("Location"))
 	require.NoError(t, err)
