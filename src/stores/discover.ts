@@ -5,6 +5,7 @@ import { persist } from 'zustand/middleware';
 import type { Services } from '../services';
 import type { CameraPosition } from '../services/mapCamera';
 import { createPersistOptions, hydrateStore } from './persistence';
+import { useSessionStore } from './session';
 
 const discoverSchema = v.object({
   /** The last position of Discover's map; null before its first use. */
@@ -20,6 +21,13 @@ const DEFAULT_STATE: DiscoverState = { position: null };
 export const useDiscoverStore = create<DiscoverState>()(
   persist(() => DEFAULT_STATE, createPersistOptions('discover', 1)),
 );
+
+// The position is often the rider's home, so it does not outlast their session.
+useSessionStore.subscribe((session, previousSession) => {
+  if (previousSession.user && !session.user) {
+    useDiscoverStore.setState(DEFAULT_STATE);
+  }
+});
 
 export function hydrateDiscover({ keyValueStorage, crashReporter }: Services) {
   return hydrateStore<DiscoverState>(useDiscoverStore, {

@@ -27,6 +27,7 @@ import {
   TextField,
 } from '../common';
 import { PREVIEW_MAP_HEIGHT, PrivacyPreview } from './PrivacyPreview';
+import { UnnamedAuthorBanner } from './UnnamedAuthorBanner';
 import { UnpublishSheet } from './UnpublishSheet';
 
 const MAX_DESCRIPTION_LENGTH = 1000;
@@ -117,6 +118,7 @@ export function PublishForm({ route }: { route: Route }) {
           {t('publish.endsVisible')}
         </IconText>
       )}
+      <UnnamedAuthorBanner />
       {publicCopy && (
         <>
           <Banner
