@@ -13,6 +13,8 @@ export interface ImportOptions extends Omit<RouteUpload, 'file'> {
 
 export interface FileImport extends ImportOptions {
   file: LocalFile;
+  /** Shown while the import is pending, and never sent: the server chooses a better name. */
+  provisionalName?: string;
 }
 
 /** The server parses the file and stores nothing. */
