@@ -17,6 +17,8 @@ const (
 	// Coordinates with five decimals have this much error.
 	minNoiseM = 0.5
 	maxNoiseM = 15.0
+	// A track with less noise comes from a planner, whose steps vary in length for no physical reason.
+	minRecordingNoiseM = 1.5
 	// An error and its change follow Student's t distributions, whose heavy tails tolerate a stretch of poor reception.
 	distanceDegreesOfFreedom = 10.0
 	driftDegreesOfFreedom    = 3.0
@@ -29,8 +31,7 @@ const (
 	retracePerNoise = 9.0
 
 	// Relative to the median step, a step this long is a leap to a stray fix, or a loss of signal.
-	spikeStepRatio  = 4.0
-	outageStepRatio = 8.0
+	leapStepRatio = 4.0
 )
 
 // model holds the parameters that are estimated from each track.
@@ -43,9 +44,8 @@ type model struct {
 	spacingM float64
 	// maxRetraceM is the longest out-and-back that noise explains.
 	maxRetraceM float64
-	medianStepM float64
-	spikeStepM  float64
-	outageStepM float64
+	// leapStepM is the length from which a step of a recording is abnormal. It is infinite for a planned track.
+	leapStepM float64
 }
 
 func estimateModel(graph *roadgraph.Graph, ride track.Track) model {
@@ -57,17 +57,17 @@ func estimateModel(graph *roadgraph.Graph, ride track.Track) model {
 		}
 	}
 	noiseM := min(max(findQuantile(roadDistancesM, noiseQuantile), minNoiseM), maxNoiseM)
-	// Some planners write every point twice.
-	medianStepM := findQuantile(slices.DeleteFunc(stepsM, func(stepM float64) bool { return stepM == 0 }), 0.5)
+	leapStepM := math.Inf(1)
+	if noiseM >= minRecordingNoiseM {
+		leapStepM = max(findQuantile(stepsM, 0.5)*leapStepRatio, baseRadiusM)
+	}
 	radiusM := baseRadiusM + noiseM*radiusPerNoise
 	return model{
 		noiseM:      noiseM,
 		radiusM:     radiusM,
 		spacingM:    max(noiseM*spacingPerNoise, minSpacingM),
 		maxRetraceM: min(noiseM*retracePerNoise, radiusM),
-		medianStepM: medianStepM,
-		spikeStepM:  max(medianStepM*spikeStepRatio, baseRadiusM),
-		outageStepM: max(medianStepM, minSpacingM) * outageStepRatio,
+		leapStepM:   leapStepM,
 	}
 }
 

@@ -18,15 +18,23 @@ type observation struct {
 	distanceM float64
 	// movement leads here from the previous observation.
 	movement roadgraph.Vector
+	// followsLostFixes is true when a recording lacks fixes just before the point.
+	followsLostFixes bool
 }
 
 // selectObservations thins the points of one segment to the model's spacing. It keeps both ends and sharp corners.
 func (m model) selectObservations(points []track.Point, distancesM []float64) []observation {
-	observations := []observation{{point: points[0], distanceM: distancesM[0]}}
+	capacity := min(len(points), int((distancesM[len(points)-1]-distancesM[0])/m.spacingM)+2)
+	observations := append(make([]observation, 0, capacity), observation{point: points[0], distanceM: distancesM[0]})
 	keptIndex := 0
 	keepPoint := func(index int) {
-		movement := roadgraph.MeasureDisplacement(points[keptIndex], points[index])
-		observations, keptIndex = append(observations, observation{points[index], distancesM[index], movement}), index
+		observations = append(observations, observation{
+			point:            points[index],
+			distanceM:        distancesM[index],
+			movement:         roadgraph.MeasureDisplacement(points[keptIndex], points[index]),
+			followsLostFixes: distancesM[index]-distancesM[index-1] > m.leapStepM,
+		})
+		keptIndex = index
 	}
 	for index := 1; index < len(points); index++ {
 		if index < len(points)-1 && (!m.hasMoved(points, distancesM, keptIndex, index) || m.isSpike(points, distancesM, index)) {
@@ -66,8 +74,7 @@ func (m model) findCorner(points []track.Point, distancesM []float64, fromIndex,
 func (m model) isSpike(points []track.Point, distancesM []float64, index int) bool {
 	leapM := min(distancesM[index]-distancesM[index-1], distancesM[index+1]-distancesM[index])
 	// A planner's U-turn returns to the very same point, which a receiver never does.
-	return leapM > m.spikeStepM && m.noiseM > minNoiseM && points[index-1] != points[index+1] &&
-		measureChordM(points[index-1], points[index+1]) < m.radiusM
+	return leapM > m.leapStepM && points[index-1] != points[index+1] && measureChordM(points[index-1], points[index+1]) < m.radiusM
 }
 
 func measureChordM(from, to track.Point) float64 {

@@ -10,7 +10,7 @@ import (
 
 const (
 	// A receiver's error drifts: its autocorrelation falls to 1/e over this distance.
-	errorCorrelationM = 100.0
+	errorCorrelationM = 125.0
 
 	// The length by which a path typically exceeds its chord grows with the noise and with the step. A step under
 	// bendLengthM holds only part of a bend, so its share shrinks with it.
@@ -18,19 +18,29 @@ const (
 	detourPerNoise = 1.2
 	detourPerStep  = 0.32
 	bendLengthM    = 50.0
-	// The search for a path ends at this many times the step.
+	// The search for a path ends at this many times the step. Its work grows with the square of that, so for a long step
+	// it ends at the step plus maxSearchExcessShare of it plus maxSearchExcessM.
 	maxSearchCostPerStep = 4.0
+	maxSearchExcessShare = 0.4
+	maxSearchExcessM     = 2_000.0
 	// In the search, a cost of 1 is worth at most this length, so that a long step still finds its direct path.
 	maxPreferenceM = 20.0
 
 	// A longer step says too little about the road taken, unless it spans a tunnel or a road runs straight along it.
 	maxBlindStepM     = 1_000.0
 	maxBlindSinuosity = 1.01
-	// An outage outside a tunnel may be a straight line that the rider drew across open country. That is less likely
-	// when both its ends lie on the same road.
+	// A step spans a tunnel when at least this share of its path lies in one.
+	minTunnelShare = 0.25
+
+	// An outage is a step this many times as long as is typical of the neighbourCount steps on either side.
+	outageStepRatio = 6.0
+	neighbourCount  = 3
+	// Outside a tunnel, it may be a straight line that the rider drew across open country. That is less likely when
+	// both its ends lie on the same road.
 	maxOutageSinuosity   = 1.25
 	maxSameRoadSinuosity = 2.0
-	openAirOutageCost    = 4.0
+	// lostSignalCost is the cost of an outage, or of lost fixes, that no tunnel explains.
+	lostSignalCost = 4.0
 
 	uTurnCost         = 6.0
 	observedUTurnCost = 2.0
@@ -50,7 +60,9 @@ type step struct {
 	detourM       float64
 	maxSearchCost float64
 	uTurnCost     float64
-	isOutage      bool
+	// openAirCost is the cost of a path without a tunnel.
+	openAirCost float64
+	isOutage    bool
 }
 
 // describeStep describes the step that ends at observations[index].
@@ -58,9 +70,13 @@ func (m model) describeStep(observations []observation, index int) step {
 	previous, current, next := observations[index-1], observations[index], observations[min(index+1, len(observations)-1)]
 	lengthM := current.movement.LengthM()
 	// The chord across a hairpin is much shorter than the road, so the neighbouring steps also set the scale.
-	neighbourM := max(previous.movement.LengthM(), next.movement.LengthM())
-	scaleM := max(lengthM, min(neighbourM, m.medianStepM))
+	typicalStepM := findTypicalStepM(observations, index)
+	scaleM := max(lengthM, min(typicalStepM, maxBlindStepM))
 	correlation := math.Exp(-max(lengthM, m.spacingM) / errorCorrelationM)
+	costPerStep := maxSearchCostPerStep
+	if current.followsLostFixes {
+		costPerStep = maxTunnelSinuosity
+	}
 	described := step{
 		end:            current.point,
 		lengthM:        lengthM,
@@ -68,17 +84,26 @@ func (m model) describeStep(observations []observation, index int) step {
 		distanceWeight: (1 - correlation) / (1 + correlation),
 		driftWeight:    correlation / (1 - correlation*correlation),
 		detourM:        baseDetourM + m.noiseM*detourPerNoise + scaleM*detourPerStep*min(scaleM/bendLengthM, 1),
-		maxSearchCost:  scaleM*maxSearchCostPerStep + m.radiusM,
+		maxSearchCost:  min(scaleM*costPerStep+m.radiusM, scaleM*(1+maxSearchExcessShare)+maxSearchExcessM),
 		uTurnCost:      uTurnCost,
-		isOutage:       lengthM > m.outageStepM,
-	}
-	if lengthM > m.spikeStepM {
-		described.maxSearchCost = scaleM * maxTunnelSinuosity
+		isOutage:       lengthM > max(typicalStepM, m.spacingM)*outageStepRatio,
 	}
 	if current.movement.Dot(previous.movement) < 0 || current.movement.Dot(next.movement) < 0 {
 		described.uTurnCost = observedUTurnCost
 	}
+	if described.isOutage || current.followsLostFixes {
+		described.openAirCost = lostSignalCost
+	}
 	return described
+}
+
+// findTypicalStepM returns the median of the steps around index. A track that joins several sources has no single one.
+func findTypicalStepM(observations []observation, index int) float64 {
+	stepsM := make([]float64, 0, 2*neighbourCount+1)
+	for _, neighbour := range observations[max(index-neighbourCount, 1):min(index+neighbourCount+1, len(observations))] {
+		stepsM = append(stepsM, neighbour.movement.LengthM())
+	}
+	return findQuantile(stepsM, 0.5)
 }
 
 // calculatePathCost returns the cost of riding path after arrival, where chordM is the length that the step explains.
@@ -88,8 +113,8 @@ func (s *step) calculatePathCost(arrival roadgraph.Arc, path roadgraph.Path, cho
 		return math.Inf(1)
 	}
 	cost := math.Abs(lengthM-chordM) / s.detourM
-	if s.isOutage && tunnelM == 0 {
-		cost += openAirOutageCost
+	if tunnelM == 0 {
+		cost += s.openAirCost
 	}
 	for _, span := range path {
 		arc := span.Arc()
@@ -101,7 +126,7 @@ func (s *step) calculatePathCost(arrival roadgraph.Arc, path roadgraph.Path, cho
 
 func (s *step) admitsPath(arrival roadgraph.Arc, path roadgraph.Path, lengthM, tunnelM, chordM float64) bool {
 	switch {
-	case tunnelM > lengthM/2 && lengthM-tunnelM <= maxBlindStepM:
+	case tunnelM > lengthM*minTunnelShare && lengthM-tunnelM <= maxBlindStepM:
 		return true
 	case s.lengthM > maxBlindStepM:
 		return lengthM <= chordM*maxBlindSinuosity

@@ -54,7 +54,7 @@ func (m model) disconnectApproaches(sequence []*state, observations []observatio
 }
 
 func (m model) isApproach(from, to *state, stepM float64) bool {
-	if from.isInTunnel() || to.isInTunnel() || stepM > m.outageStepM {
+	if from.isInTunnel() || to.isInTunnel() {
 		return false
 	}
 	return to.Displacement.Subtract(from.Displacement).LengthM() > stepM*approachSlope ||

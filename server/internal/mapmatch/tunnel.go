@@ -24,7 +24,16 @@ func findGapTunnel(graph *roadgraph.Graph, before, after Piece, gapM float64) (r
 			return nil, false
 		}
 	}
-	path, _ := graph.FindPath(from, to, func(roadgraph.Arc) float64 { return 1 }, gapM*maxTunnelSinuosity)
+	// The open air is priced so that the search cannot stray far from the tunnels, however wide the gap is.
+	maxTunnelM := gapM * maxTunnelSinuosity
+	openAirCost := max(gapM/(2*maxPortalDistanceM), 1)
+	getCost := func(arc roadgraph.Arc) float64 {
+		if arc.Edge.Road.IsTunnel {
+			return 1
+		}
+		return openAirCost
+	}
+	path, _ := graph.FindPath(from, to, getCost, maxTunnelM+2*maxPortalDistanceM*openAirCost)
 	firstIndex := slices.IndexFunc(path, isTunnelSpan)
 	if firstIndex < 0 {
 		return nil, false

@@ -14,6 +14,9 @@ const (
 	// A line beside a tunnel may follow a road on the surface for a while, so a tunnel state is kept for longer.
 	tunnelBeamWidth = 120.0
 
+	// No real ride needs this much search, but points scattered over a city would need hours. The rest stays unmatched.
+	maxSettledCount = 1_500_000
+
 	// typicalStateCount is the number of states per observation that the buffers start with.
 	typicalStateCount = 4
 )
@@ -96,7 +99,7 @@ func (d *decoder) relaxJumps(firstIndex int) {
 // relaxPaths lowers the cost of each candidate that is cheaper to reach by road from the state at sourceIndex.
 func (d *decoder) relaxPaths(sourceIndex int) {
 	source := &d.states[sourceIndex]
-	if source.isOffNetwork() || d.step.lengthM > roadgraph.MaxStepM {
+	if source.isOffNetwork() || d.step.lengthM > roadgraph.MaxStepM || d.search.SettledCount > maxSettledCount {
 		return
 	}
 	d.isSearchStarted = false

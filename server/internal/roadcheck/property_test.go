@@ -49,6 +49,16 @@ func TestMeanWayAccuracyOnGeneratedRides(t *testing.T) {
 	assert.GreaterOrEqual(t, sparse/float64(seedCount), 0.997, "sparse")
 }
 
+func TestTrackWithDenseAndSparsePartsIsFullyChecked(t *testing.T) {
+	graph := roadtest.LoadBundledGraph(t)
+	for seed := range seedCount {
+		points := roadtest.GeneratePath(roadtest.NewRandom(seed), graph, roadtest.BundledBound, rideLengthM).ListPoints()
+		dense, sparse := points[:len(points)/2], roadtest.ResamplePoints(150, points[len(points)/2:]...)
+
+		assert.NotContains(t, listWayIDs(checkSegments(graph, slices.Concat(dense, sparse))), int64(0), "seed %d", seed)
+	}
+}
+
 // cutAtFirstRevisit ends path before it turns back: no track shows how far a ride went between two samples.
 func cutAtFirstRevisit(path roadgraph.Path) roadgraph.Path {
 	isVisited := map[roadgraph.Vertex]bool{}

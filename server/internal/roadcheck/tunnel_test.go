@@ -149,3 +149,15 @@ func TestRecordingThatEndsAtPortalIsNoTunnel(t *testing.T) {
 		assert.Empty(t, checkSegments(buildTunnelGraph(), recordLine(seed, 5, at(0, 0), at(1000, 0))).Hazards, "seed %d", seed)
 	}
 }
+
+func TestFewLostFixesRevealShortTunnelBesideStreet(t *testing.T) {
+	graph := roadtest.BuildGraph(
+		newWay(street, at(0, 0), at(500, 0), at(540, 0), at(1000, 0)),
+		newWay(tunnel, at(500, 0), at(520, 4), at(540, 0)),
+	)
+	for seed := range seedCount {
+		fixes := slices.Delete(recordLine(seed, 4, at(0, 0), at(1000, 0)), 71, 79)
+
+		assert.Equal(t, []hazard.Type{hazard.Tunnel}, listHazardTypes(checkSegments(graph, fixes)), "seed %d", seed)
+	}
+}

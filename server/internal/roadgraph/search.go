@@ -24,6 +24,8 @@ type Search struct {
 	// GetTurnCost, when set, gives the cost of passing from one arc to the next. It must not be negative. The search
 	// keeps one arrival per junction, so with turn costs the path is not always the cheapest.
 	GetTurnCost func(from, to Arc) float64
+	// SettledCount is the number of junctions settled since NewSearch, a measure of the work done.
+	SettledCount int
 
 	graph       *Graph
 	getCost     CostFunc
@@ -88,6 +90,7 @@ func (s *Search) AppendPath(path Path, target Location, maxCost float64) (Path, 
 		if settled.isSuperseded {
 			continue
 		}
+		s.SettledCount++
 		junction := settled.arc.EndVertex()
 		for _, entry := range entries {
 			if entry.StartVertex() == junction {

@@ -16,12 +16,12 @@ import (
 )
 
 const (
-	cacheCapacityBytes = 192 << 20
+	cacheCapacityBytes = 160 << 20
 	// A graph stops growing at either limit, so that no track can load a whole country. It has no roads beyond.
 	maxGraphSizeBytes = 128 << 20
 	maxGraphTileCount = 20_000
-	// One query loads the tiles of several hundred kilometres of track.
-	tilesPerQuery = 512
+	// One query loads the tiles of about 200 km of track.
+	tilesPerQuery = 256
 )
 
 // Store is the road network of one database. It is safe for concurrent use.
