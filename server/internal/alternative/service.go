@@ -12,6 +12,7 @@ import (
 	"voral/server/internal/account"
 	"voral/server/internal/analysis"
 	"voral/server/internal/apperror"
+	"voral/server/internal/database"
 	"voral/server/internal/detour"
 	"voral/server/internal/hazard"
 	"voral/server/internal/library"
@@ -110,14 +111,15 @@ func (s *Service) createAlternatives(ctx context.Context, route library.RouteDet
 		return nil, err
 	}
 	var batch pgx.Batch
+	alternatives := make([]Alternative, len(candidates))
 	for index, candidate := range candidates {
 		description, err := s.describeCandidate(candidate, problem.Result)
 		if err != nil {
 			return nil, err
 		}
-		batch.Queue(insertAlternative, hazardID, index, s.Now(), description, candidate.Track.Encode(), candidate.Result)
+		alternatives[index] = Alternative{ID: database.CreateID(), Detour: description, Result: candidate.Result}
+		batch.Queue(insertAlternative, alternatives[index].ID, hazardID, index, s.Now(), description, candidate.Track.Encode(), candidate.Result)
 	}
-	var alternatives []Alternative
 	err = library.RunLocked(ctx, s.Pool, route.OwnerID, func(tx pgx.Tx) error {
 		locked, err := library.GetOwnRoute(ctx, tx, route.OwnerID, route.ID)
 		if err != nil {
@@ -126,7 +128,7 @@ func (s *Service) createAlternatives(ctx context.Context, route library.RouteDet
 		if !s.isFresh(locked, route.Analysis.ID) {
 			return ErrAnalysisStale
 		}
-		alternatives, err = insertUnlessListed(ctx, tx, hazardID, &batch)
+		alternatives, err = insertUnlessListed(ctx, tx, hazardID, alternatives, &batch)
 		return err
 	})
 	return alternatives, err

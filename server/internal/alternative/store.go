@@ -15,7 +15,7 @@ import (
 )
 
 const insertAlternative = `
-	INSERT INTO alternatives (hazard_id, sort_order, analysed_at, detour, points, result) VALUES ($1, $2, $3, $4, $5, $6)`
+	INSERT INTO alternatives (id, hazard_id, sort_order, analysed_at, detour, points, result) VALUES ($1, $2, $3, $4, $5, $6, $7)`
 
 // storedVersion is the route that an alternative would create. Points and Result are nil once it has expired.
 type storedVersion struct {
@@ -35,16 +35,16 @@ func listAlternatives(ctx context.Context, querier database.Querier, hazardID uu
 	return alternatives, nil
 }
 
-// insertUnlessListed sends inserts, unless a simultaneous request has stored alternatives first, and returns those
-// that are stored. The caller holds the library's lock.
-func insertUnlessListed(ctx context.Context, tx pgx.Tx, hazardID uuid.UUID, inserts *pgx.Batch) ([]Alternative, error) {
+// insertUnlessListed sends inserts and returns created, unless a simultaneous request has stored alternatives first. It
+// then returns those. The caller holds the library's lock.
+func insertUnlessListed(ctx context.Context, tx pgx.Tx, hazardID uuid.UUID, created []Alternative, inserts *pgx.Batch) ([]Alternative, error) {
 	if existing, err := listAlternatives(ctx, tx, hazardID); err != nil || len(existing) > 0 {
 		return existing, err
 	}
 	if err := tx.SendBatch(ctx, inserts).Close(); err != nil {
 		return nil, fmt.Errorf("insert alternatives of hazard id=%s: %w", hazardID, err)
 	}
-	return listAlternatives(ctx, tx, hazardID)
+	return created, nil
 }
 
 func getOwnVersion(ctx context.Context, querier database.Querier, ownerID, alternativeID uuid.UUID) (storedVersion, error) {
