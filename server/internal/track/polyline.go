@@ -15,14 +15,14 @@ const OutlineVertexCount = 150
 
 const (
 	// maxSimplifiedPointCount bounds the quadratic worst case of Douglas-Peucker.
-	maxSimplifiedPointCount = 4000
+	maxSimplifiedPointCount = 1500
 	initialToleranceDeg     = 1e-5
 	toleranceGrowthFactor   = 1.4
 )
 
 // EncodePolylines returns one encoded polyline per segment, with precision 5.
 func (t Track) EncodePolylines() []string {
-	return encodeLines(t.selectLines(1))
+	return encodeLines(t.convertToLines())
 }
 
 // MeasureStepLengthsDm returns each point's distance from the previous one in decimetres. Rounding errors do not
@@ -40,10 +40,10 @@ func (t Track) MeasureStepLengthsDm() []int {
 // EncodeOutlines returns simplified encoded polylines with at most maxVertexCount vertices in total (at least 2).
 // Segments are joined only across gaps below the simplification tolerance.
 func (t Track) EncodeOutlines(maxVertexCount int) []string {
-	lines := t.selectLines(len(t.Points)/maxSimplifiedPointCount + 1)
+	lines := t.convertToLines()
 	toleranceDeg := initialToleranceDeg
 	for countVertices(lines) > max(maxVertexCount, 2) {
-		lines = simplify.DouglasPeucker(toleranceDeg).MultiLineString(joinLines(lines, toleranceDeg))
+		lines = simplify.DouglasPeucker(toleranceDeg).MultiLineString(thinLines(joinLines(lines, toleranceDeg)))
 		toleranceDeg *= toleranceGrowthFactor
 	}
 	return encodeLines(lines)
@@ -64,15 +64,26 @@ func DecodePolylines(polylines ...string) (Track, error) {
 	return New(segments...), nil
 }
 
-// selectLines returns every stride-th point and the last point of each segment.
-func (t Track) selectLines(stride int) orb.MultiLineString {
+func (t Track) convertToLines() orb.MultiLineString {
 	lines := make(orb.MultiLineString, len(t.SegmentStarts))
 	for segmentIndex, segment := range t.Segments() {
-		line := make(orb.LineString, 0, len(segment)/stride+1)
-		for index := 0; index < len(segment)-1; index += stride {
-			line = append(line, segment[index].ToOrb())
+		lines[segmentIndex] = make(orb.LineString, len(segment))
+		for index, point := range segment {
+			lines[segmentIndex][index] = point.ToOrb()
 		}
-		lines[segmentIndex] = append(line, segment[len(segment)-1].ToOrb())
+	}
+	return lines
+}
+
+// thinLines keeps, in place, the ends of each line and at most maxSimplifiedPointCount other points in total.
+func thinLines(lines orb.MultiLineString) orb.MultiLineString {
+	stride := countVertices(lines)/maxSimplifiedPointCount + 1
+	for lineIndex, line := range lines {
+		thinned := line[:0]
+		for index := 0; index < len(line)-1; index += stride {
+			thinned = append(thinned, line[index])
+		}
+		lines[lineIndex] = append(thinned, line[len(line)-1])
 	}
 	return lines
 }
