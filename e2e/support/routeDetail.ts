@@ -1,6 +1,24 @@
 import type { Page } from '@playwright/test';
 
-import { expect } from './fixtures';
+import type { Route } from '../../src/lib/api.gen';
+import { test as baseTest, expect, type TestRider } from './fixtures';
+import { createAnalysedRoute } from './routes';
+
+interface Fixtures {
+  /** Opens Route Detail on a sample that a new rider has analysed. */
+  openSample(fileName: string): Promise<{ rider: TestRider; route: Route }>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  openSample: ({ page, createRider, openApp }, provideFixture) =>
+    provideFixture(async fileName => {
+      const rider = await createRider();
+      const route = await createAnalysedRoute(rider, fileName);
+      await openApp(rider);
+      await openRouteDetail(page, route.name);
+      return { rider, route };
+    }),
+});
 
 /** Starts on Library, and resolves once the route's map is drawn. */
 export async function openRouteDetail(page: Page, routeName: string) {

@@ -1,12 +1,16 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStyles, radii, spacing } from '../../styles';
 import { SheetHandle, useBottomPadding } from '../common';
 
+const MAX_HEIGHT = 550;
+/** Leaves room for the map's controls. */
+const MIN_MAP_HEIGHT = 170;
 const ENTRY_OFFSET = 48;
 const CLOSING_DRAG_DISTANCE = 56;
 
@@ -32,6 +36,8 @@ export function MapPanel({
 }: MapPanelProps) {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
+  const freeHeight = useWindowDimensions().height - useSafeAreaInsets().top - MIN_MAP_HEIGHT;
+  const maxHeight = Math.min(freeHeight, MAX_HEIGHT);
   const offsetY = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useEffect(() => offsetY.set(withTiming(0)), [offsetY]);
@@ -51,7 +57,7 @@ export function MapPanel({
 
   return (
     <Animated.View
-      style={[styles.panel, { paddingBottom }, slideStyle]}
+      style={[styles.panel, { maxHeight, paddingBottom }, slideStyle]}
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeightChange(layout.height)}
       testID={testID}
     >
@@ -78,7 +84,6 @@ const useStyles = createStyles(({ colors, shadow }) => ({
     right: 0,
     bottom: 0,
     left: 0,
-    maxHeight: '64%',
     gap: spacing.sm,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

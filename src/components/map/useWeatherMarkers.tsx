@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { measureDistance } from '../../geometry/track';
+import { measureDistance, METRES_PER_DEGREE } from '../../geometry/track';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { WeatherSample } from '../../lib/api.gen';
 import type { Coordinate, MapMarker } from '../../services';
@@ -10,19 +10,25 @@ import { Text } from '../common';
 import { WindArrow } from '../weather/WindArrow';
 import { MARKER_Z_INDEXES } from './zIndexes';
 
-const MIN_SPACING_POINTS = 84;
-/** The label hangs below its position, clear of the track and of a pin there. */
+const MIN_SPACING_POINTS = 80;
+const PIN_CLEARANCE_POINTS = 48;
+const LABEL_CENTER_OFFSET_POINTS = 25;
+/** The label hangs below its position, clear of the track. */
 const LABEL_ANCHOR = { x: 0.5, y: 0 };
 
-/** Labels the samples that have room at `zoom` with their temperature and wind. */
-export function useWeatherMarkers(samples: readonly WeatherSample[], zoom: number): MapMarker[] {
+/** Labels the samples that have room between `pins` at `zoom` with their temperature and wind. */
+export function useWeatherMarkers(
+  samples: readonly WeatherSample[],
+  pins: readonly Coordinate[],
+  zoom: number,
+): MapMarker[] {
   const { formatDegrees, formatSpeed, formatTime } = useFormatter();
   const styles = useStyles();
   const forecasts = samples.flatMap(sample =>
     sample.values ? [{ ...sample, ...sample.values }] : [],
   );
 
-  return selectSpaced(forecasts, zoom).map(forecast => {
+  return selectSpaced(forecasts, pins, zoom).map(forecast => {
     const summary = `${formatTime(forecast.passAt)} · ${formatDegrees(forecast.tempC)}`;
     const wind = formatSpeed(forecast.windKmh);
     return {
@@ -54,11 +60,24 @@ export function useWeatherMarkers(samples: readonly WeatherSample[], zoom: numbe
   });
 }
 
-function selectSpaced<Item extends Coordinate>(items: readonly Item[], zoom: number): Item[] {
+function selectSpaced<Item extends Coordinate>(
+  items: readonly Item[],
+  pins: readonly Coordinate[],
+  zoom: number,
+): Item[] {
   const selected: Item[] = [];
   for (const item of items) {
-    const minSpacingM = MIN_SPACING_POINTS * calculateMetresPerPoint({ center: item, zoom });
-    if (selected.every(other => measureDistance(item, other) >= minSpacingM)) {
+    const metresPerPoint = calculateMetresPerPoint({ center: item, zoom });
+    const labelCenter = {
+      lat: item.lat - (LABEL_CENTER_OFFSET_POINTS * metresPerPoint) / METRES_PER_DEGREE,
+      lon: item.lon,
+    };
+    if (
+      pins.every(
+        pin => measureDistance(labelCenter, pin) >= PIN_CLEARANCE_POINTS * metresPerPoint,
+      ) &&
+      selected.every(other => measureDistance(item, other) >= MIN_SPACING_POINTS * metresPerPoint)
+    ) {
       selected.push(item);
     }
   }

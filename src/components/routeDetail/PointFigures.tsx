@@ -74,7 +74,6 @@ interface FigureProps {
   testID: string;
 }
 
-/** The value keeps to one line, so the sheet's height does not change during a drag. */
 function Figure({ label, value, isWide = false, testID }: FigureProps) {
   const { t } = useTranslation('explore');
   return (
@@ -82,12 +81,7 @@ function Figure({ label, value, isWide = false, testID }: FigureProps) {
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text
-        variant="bodyStrong"
-        color={value === null ? 'textMuted' : 'text'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <Text variant="bodyStrong" color={value === null ? 'textMuted' : 'text'} style={styles.value}>
         {value ?? t('point.noData')}
       </Text>
     </View>
@@ -96,7 +90,8 @@ function Figure({ label, value, isWide = false, testID }: FigureProps) {
 
 const styles = StyleSheet.create({
   rows: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'flex-end' },
-  figure: { flexShrink: 1, minWidth: '25%', paddingRight: spacing.xs },
-  wideFigure: { flexGrow: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  figure: { minWidth: '25%' },
+  wideFigure: { flexGrow: 1, flexBasis: '35%' },
+  value: { marginRight: spacing.sm },
 });

@@ -14,6 +14,7 @@ import type { LocationFix } from '../../services';
 import { showToast } from '../../stores/toast';
 import { spacing } from '../../styles';
 import { IconButton } from '../common';
+import { getHazards } from '../hazards/hazardGroups';
 import { LayerLegend } from '../map/LayerLegend';
 import { LayerSheet } from '../map/LayerSheet';
 import { createLocationMarker, LocateButton } from '../map/LocateButton';
@@ -67,7 +68,7 @@ export function RouteDetailMap({
     [analysis, layer],
   );
   const weatherSamples = layer === 'weather' ? analysis?.weather?.details?.samples : undefined;
-  const weatherMarkers = useWeatherMarkers(weatherSamples ?? [], zoom);
+  const weatherMarkers = useWeatherMarkers(weatherSamples ?? [], getHazards(route), zoom);
   const cursorPosition = useCursorPosition(track, selection.cursorM);
   const location = useLocation({ onLocate: showRider });
 
@@ -130,7 +131,9 @@ export function RouteDetailMap({
           style={styles.legend}
           onLayout={({ nativeEvent }) => setLegendHeight(nativeEvent.layout.height)}
         >
-          {analysis && layer !== 'hazards' && <LayerLegend layer={layer} analysis={analysis} />}
+          {analysis && layer !== 'hazards' && !selection.inspectedPoint && (
+            <LayerLegend layer={layer} analysis={analysis} />
+          )}
         </View>
         <View style={styles.buttons}>
           <IconButton

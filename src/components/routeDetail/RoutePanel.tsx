@@ -102,7 +102,7 @@ export function RoutePanel({
         ref={sheetRef}
         index={DEFAULT_INDEX}
         snapPoints={snapPoints}
-        topInset={Math.max(insets.top + HEADER_HEIGHT - headingHeight, 0)}
+        topInset={insets.top + HEADER_HEIGHT - headingHeight}
         enableDynamicSizing={false}
         animateOnMount={false}
         activeOffsetY={DRAG_OFFSETS_Y}
@@ -152,7 +152,7 @@ export function RoutePanel({
             <Text
               role="heading"
               variant="routeTitle"
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={1.3}
               style={styles.title}
             >
@@ -198,6 +198,6 @@ const useStyles = createStyles(({ colors, shadow }) => ({
   content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
   header: { position: 'absolute', top: 0, right: 0, left: 0, backgroundColor: colors.background },
   headerRow: { height: HEADER_HEIGHT, paddingLeft: spacing.xs, paddingRight: spacing.screen },
-  title: { flex: 1 },
+  title: { flex: 1, fontSize: 18, lineHeight: 21 },
   footer: { position: 'absolute', right: 0, bottom: 0, left: 0 },
 }));
