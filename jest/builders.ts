@@ -14,6 +14,11 @@ export function buildToken({ ageDays = 0 } = {}): string {
   return `header.${btoa(JSON.stringify(claims))}.signature`;
 }
 
+export const PREMIUM_USER: Partial<User> = {
+  entitlement: 'premium',
+  subscription: { plan: 'annual', expiresAt: '2028-05-06T10:00:00Z' },
+};
+
 export function buildUser(overrides: Partial<User> = {}): User {
   return {
     id: 'user-1',

@@ -158,6 +158,56 @@ describe('session', () => {
 
     expect(services.crashReporter.userId).toBe('user-1');
   });
+
+  test("signing out removes the user's id from the crash reporter", async () => {
+    const { services } = await renderSignedInApp();
+
+    await act(async () => endSession());
+
+    expect(services.crashReporter.userId).toBeNull();
+  });
+});
+
+describe('display name prompt', () => {
+  async function signInWithoutName({ createdAt = NOW, services = createFakeServices() } = {}) {
+    const user = buildUser({ createdAt, displayName: '' });
+    apiStub.onPost('/auth/verify').reply(200, { token: buildToken(), user });
+    await submitCode('482913', services);
+    await advanceTime(1_000);
+    return services;
+  }
+
+  test.each([
+    ['a new account', NOW, 1],
+    ['an existing account', '2027-01-01T00:00:00Z', 0],
+  ])('%s created at %s gets %i prompts', async (_account, createdAt, expected) => {
+    await signInWithoutName({ createdAt });
+
+    expect(screen.queryAllByText('What should we call you?')).toHaveLength(expected);
+  });
+
+  test('does not return after it is skipped', async () => {
+    const services = await signInWithoutName();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Not now' }));
+    await restartApp(services);
+    await advanceTime(1_000);
+
+    expect(screen.queryByText('What should we call you?')).toBeNull();
+  });
+
+  test('does not cover a file that was shared before sign-in', async () => {
+    const services = createFakeServices();
+    services.incomingItems.emit({
+      kind: 'file',
+      file: services.files.addLocalFile('a.gpx', '<gpx/>'),
+    });
+
+    await signInWithoutName({ services });
+
+    expect(getCurrentRoute().name).toBe('Import');
+    expect(screen.queryByText('What should we call you?')).toBeNull();
+  });
 });
 
 describe('settings', () => {

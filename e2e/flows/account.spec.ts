@@ -26,6 +26,21 @@ test('the name given after the first sign-in appears on Profile', async ({ page 
   await expect(page.getByTestId('profile-identity')).toContainText('Marta Serra');
 });
 
+test('dragging the speed slider past its end selects the highest speed', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+  await page.getByTestId('tab-profile').click();
+  await page.getByTestId('gravel-speed-row').click();
+
+  await page
+    .getByTestId('speed-slider')
+    .dragTo(page.getByRole('button', { name: 'Faster' }), { steps: 10 });
+
+  await expect(page.getByTestId('speed-value')).toHaveText('40 km/h');
+});
+
 test.describe('on the profile of a rider with a route', () => {
   let rider: TestRider;
 

@@ -107,6 +107,7 @@ test('a delayed purchase', async ({ page, openApp, captureScreen }) => {
 test('name prompt', async ({ page, captureScreen }) => {
   await page.goto('/');
   await signInThroughUi(page, createEmail(), { skipsName: false });
-  await page.getByTestId('sheet-input').fill('Marta Serra');
+  await expect(page.getByTestId('sheet-input')).toBeFocused();
+  await page.keyboard.type('Marta Serra');
   await captureScreen('sheet-name-prompt');
 });

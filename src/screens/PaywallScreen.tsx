@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
-import { Button, Logo, QueryState, Row, Screen, Text } from '../components/common';
+import { Banner, Button, Logo, QueryState, Row, Screen, Text } from '../components/common';
 import { CheckoutActions } from '../components/paywall/CheckoutActions';
 import { EntitlementStatus } from '../components/paywall/EntitlementStatus';
 import { FeatureList } from '../components/paywall/FeatureList';
@@ -12,12 +13,17 @@ import { useUser } from '../hooks/useUser';
 import type { ScreenProps } from '../navigation/types';
 import type { Plan } from '../services';
 import { showToast } from '../stores/toast';
+import { hasStoreSubscription } from '../utils/subscription';
+
+/** In a shorter window, the large title would push the plans out of view. */
+const LARGE_TITLE_MIN_WINDOW_HEIGHT = 740;
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation(['account', 'common']);
   const user = useUser();
   const productsQuery = useProducts();
   const isFocused = useIsFocused();
+  const hasLargeTitle = useWindowDimensions().height >= LARGE_TITLE_MIN_WINDOW_HEIGHT;
   const [plan, setPlan] = useState<Plan>('annual');
   const isSubscribed = user.entitlement === 'premium';
   const hasOfferedPlans = useRef(false);
@@ -40,7 +46,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         isSubscribed ? (
           <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
         ) : (
-          <CheckoutActions plan={productsQuery.data && plan} />
+          <CheckoutActions product={productsQuery.data?.find(product => product.plan === plan)} />
         )
       }
       testID="paywall-screen"
@@ -49,21 +55,17 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         <Logo size={48} />
         <EntitlementStatus user={user} />
       </Row>
-      <Text role="heading" variant="largeTitle">
+      <Text role="heading" variant={hasLargeTitle ? 'largeTitle' : 'title'}>
         {t(isSubscribed ? 'paywall.activeTitle' : 'paywall.title')}
       </Text>
       <FeatureList highlightedFeature={route.params?.feature} />
       {!isSubscribed && (
         <QueryState query={productsQuery} skeleton={<PlanPickerSkeleton />}>
-          {products => (
-            <>
-              <PlanPicker products={products} value={plan} onChange={setPlan} />
-              <Text variant="caption" color="textMuted" align="center">
-                {t('paywall.terms')}
-              </Text>
-            </>
-          )}
+          {products => <PlanPicker products={products} value={plan} onChange={setPlan} />}
         </QueryState>
+      )}
+      {hasStoreSubscription(user) && (
+        <Banner icon="credit-card-outline" message={t('paywall.manage')} />
       )}
     </Screen>
   );

@@ -31,3 +31,9 @@ export function calculateAnnualSavingPercent(products: Product[]): number {
 export function getActiveSubscription(user: User): User['subscription'] {
   return user.entitlement === 'premium' ? user.subscription : undefined;
 }
+
+/** True when the rider pays through a store, which is then the only place to cancel. */
+export function hasStoreSubscription(user: User): boolean {
+  const subscription = getActiveSubscription(user);
+  return subscription !== undefined && subscription.plan !== 'granted';
+}

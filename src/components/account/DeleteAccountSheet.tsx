@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteAccount } from '../../hooks/useAccount';
 import { useUser } from '../../hooks/useUser';
-import { getActiveSubscription } from '../../utils/subscription';
+import { hasStoreSubscription } from '../../utils/subscription';
 import { Banner, ConfirmSheet, IconText, type SheetProps } from '../common';
 
 export function DeleteAccountSheet(sheetProps: SheetProps) {
   const { t } = useTranslation('account', { keyPrefix: 'deletion' });
-  const subscription = getActiveSubscription(useUser());
+  const user = useUser();
   const deletion = useDeleteAccount();
   return (
     <ConfirmSheet
@@ -26,7 +26,7 @@ export function DeleteAccountSheet(sheetProps: SheetProps) {
       <IconText icon="comment-outline" color="text" iconColor="textMuted">
         {t('retained')}
       </IconText>
-      {subscription && subscription.plan !== 'granted' && (
+      {hasStoreSubscription(user) && (
         <Banner
           icon="credit-card-outline"
           tone="warning"

@@ -7,7 +7,7 @@ import { useIsPremium, usePremiumAction } from '../../hooks/usePremium';
 import { useUpdateUser, useUser } from '../../hooks/useUser';
 import type { BikeType } from '../../lib/api.gen';
 import { showToast } from '../../stores/toast';
-import { ListRow, PremiumTag, Sheet } from '../common';
+import { Icon, ListRow, Sheet } from '../common';
 import { SpeedForm } from './SpeedForm';
 
 const ICONS = { road: 'bike-fast', gravel: 'terrain' } as const;
@@ -28,9 +28,7 @@ export function SpeedRow({ bikeType }: { bikeType: BikeType }) {
   const speed = formatSpeed(user.appliedPace[fieldName]);
   const storedSpeed = formatSpeed(user[fieldName]);
   const lockedDescription =
-    storedSpeed === speed
-      ? t('speed.default', { speed })
-      : t('speed.notApplied', { speed, storedSpeed });
+    storedSpeed === speed ? t('speed.locked') : t('speed.notApplied', { storedSpeed });
 
   function saveSpeed(speedKmh: number) {
     userUpdate.mutate(
@@ -49,9 +47,13 @@ export function SpeedRow({ bikeType }: { bikeType: BikeType }) {
       <ListRow
         icon={ICONS[bikeType]}
         title={title}
+        value={speed}
         {...(isPremium
-          ? { value: speed, ...offlineProps }
-          : { description: lockedDescription, accessory: <PremiumTag /> })}
+          ? offlineProps
+          : {
+              description: lockedDescription,
+              accessory: <Icon name="lock-outline" color="textMuted" />,
+            })}
         onPress={() => runPremiumAction('pace', () => setIsSheetOpen(true))}
         testID={`${bikeType}-speed-row`}
       />

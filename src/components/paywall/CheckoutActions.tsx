@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { useCheckout, type CheckoutNotice } from '../../hooks/useBilling';
-import type { Plan } from '../../services';
-import { Banner, Button } from '../common';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { Product } from '../../services';
+import { Banner, Button, Text } from '../common';
 import type { BannerProps } from '../common/Banner';
 
 const NOTICE_STYLES: Record<CheckoutNotice['kind'], Pick<BannerProps, 'icon' | 'tone'>> = {
@@ -17,44 +18,52 @@ const NOTICE_STYLES: Record<CheckoutNotice['kind'], Pick<BannerProps, 'icon' | '
   refused: { icon: 'alert-circle-outline', tone: 'warning' },
 };
 
-/** Buy and Restore, under the outcome of the last attempt. `plan` is absent until prices load. */
-export function CheckoutActions({ plan }: { plan?: Plan }) {
-  const { t } = useTranslation('account');
+/** Buy and Restore, under the outcome of the last attempt. `product` is absent until prices load. */
+export function CheckoutActions({ product }: { product?: Product }) {
+  const { t } = useTranslation('account', { keyPrefix: 'paywall' });
+  const { formatPrice } = useFormatter();
   const { notice, isEnabled, pendingRequest, purchasePlan, restorePurchase, resendReceipt } =
     useCheckout();
   const isResending = pendingRequest === 'entitlement';
 
-  return (
-    <>
-      {notice && <NoticeBanner notice={notice} />}
-      {notice?.kind === 'undelivered' || isResending ? (
+  if (notice?.kind === 'undelivered' || isResending) {
+    return (
+      <>
+        <NoticeBanner notice={{ kind: 'undelivered' }} />
         <Button
-          label={t('paywall.activate')}
+          label={t('activate')}
           isLoading={isResending}
           onPress={resendReceipt}
           testID="activate-button"
         />
-      ) : (
+      </>
+    );
+  }
+  return (
+    <>
+      {notice && <NoticeBanner notice={notice} />}
+      {product && (
         <>
-          {plan && (
-            <Button
-              label={t(`paywall.buy.${plan}`)}
-              disabled={!isEnabled}
-              isLoading={pendingRequest === plan}
-              onPress={() => purchasePlan(plan)}
-              testID="buy-button"
-            />
-          )}
+          <Text variant="caption" color="textMuted" align="center">
+            {t(`terms.${product.plan}`, { price: formatPrice(product.price, product.currency) })}
+          </Text>
           <Button
-            label={t('paywall.restore')}
-            variant="link"
+            label={t(`buy.${product.plan}`)}
             disabled={!isEnabled}
-            isLoading={pendingRequest === 'restore'}
-            onPress={restorePurchase}
-            testID="restore-button"
+            isLoading={pendingRequest === product.plan}
+            onPress={() => purchasePlan(product.plan)}
+            testID="buy-button"
           />
         </>
       )}
+      <Button
+        label={t('restore')}
+        variant="link"
+        disabled={!isEnabled}
+        isLoading={pendingRequest === 'restore'}
+        onPress={restorePurchase}
+        testID="restore-button"
+      />
     </>
   );
 }
