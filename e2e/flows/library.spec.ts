@@ -26,62 +26,57 @@ test('acceptance check 1: a fresh account has an empty library with an Import bu
   await expect(page.getByTestId('import-screen')).toBeVisible();
 });
 
-test('a rider creates, fills, reorders, renames and deletes lists, and keeps the route', async ({
-  page,
-  createRider,
-  openApp,
-}) => {
-  const rider = await createRider();
-  await createAnalysedRoute(rider, 'la-rabassa.gpx');
-  await openApp(rider);
-  const chips = page.getByTestId('list-chip');
+test.describe('with an analysed route', () => {
+  test.beforeEach(async ({ createRider, openApp }) => {
+    const rider = await createRider();
+    await createAnalysedRoute(rider, 'la-rabassa.gpx');
+    await openApp(rider);
+  });
 
-  for (const name of ['Club rides', 'Gravel']) {
-    await page.getByTestId('new-list-button').click();
-    await submitName(page, name);
-  }
-  await chooseRouteAction(page, 'move');
-  await page.getByRole('radio', { name: 'Gravel' }).click();
-  await chips.getByText('Club rides').click();
-  await expect(page.getByText('This list is empty')).toBeVisible();
-  await chips.getByText('Gravel').click();
-  await expect(getRouteCards(page)).toContainText('La Rabassa');
+  test('a rider creates, fills, reorders, renames and deletes lists, and keeps the route', async ({
+    page,
+  }) => {
+    const chips = page.getByTestId('list-chip');
 
-  await page.getByTestId('edit-lists-button').click();
-  await page.getByRole('button', { name: 'Move Gravel up' }).click();
-  await page.getByRole('button', { name: 'Rename or delete Club rides' }).click();
-  await page.getByTestId('list-action-rename').click();
-  await submitName(page, 'Sundays');
-  await expect(chips).toHaveText(['Gravel', 'Sundays']);
+    for (const name of ['Club rides', 'Gravel']) {
+      await page.getByTestId('new-list-button').click();
+      await submitName(page, name);
+    }
+    await chooseRouteAction(page, 'move');
+    await page.getByRole('radio', { name: 'Gravel' }).click();
+    await chips.getByText('Club rides').click();
+    await expect(page.getByText('This list is empty')).toBeVisible();
+    await chips.getByText('Gravel').click();
+    await expect(getRouteCards(page)).toContainText('La Rabassa');
 
-  await page.getByRole('button', { name: 'Rename or delete Gravel' }).click();
-  await page.getByTestId('list-action-delete').click();
-  await page.getByTestId('sheet-confirm').click();
-  await page.getByTestId('edit-lists-done').click();
-  await expect(chips).toHaveText(['Sundays']);
-  await expect(getRouteCards(page)).toContainText('La Rabassa');
-});
+    await page.getByTestId('edit-lists-button').click();
+    await page.getByRole('button', { name: 'Move Gravel up' }).click();
+    await page.getByRole('button', { name: 'Rename or delete Club rides' }).click();
+    await page.getByTestId('list-action-rename').click();
+    await submitName(page, 'Sundays');
+    await expect(chips).toHaveText(['Gravel', 'Sundays']);
 
-test('a rider renames a route, finds it without accents and deletes it', async ({
-  page,
-  createRider,
-  openApp,
-}) => {
-  const rider = await createRider();
-  await createAnalysedRoute(rider, 'la-rabassa.gpx');
-  await openApp(rider);
+    await page.getByRole('button', { name: 'Rename or delete Gravel' }).click();
+    await page.getByTestId('list-action-delete').click();
+    await page.getByTestId('sheet-confirm').click();
+    await page.getByTestId('edit-lists-done').click();
+    await expect(chips).toHaveText(['Sundays']);
+    await expect(getRouteCards(page)).toContainText('La Rabassa');
+  });
 
-  await chooseRouteAction(page, 'rename');
-  await submitName(page, 'Pujada als Àngels');
-  await page.getByTestId('library-search').fill('rabassa');
-  await expect(page.getByText('No routes found')).toBeVisible();
-  await page.getByTestId('library-search').fill('ANGELS');
-  await expect(getRouteCards(page)).toContainText('Pujada als Àngels');
+  test('a rider renames a route, finds it without accents and deletes it', async ({ page }) => {
+    await chooseRouteAction(page, 'rename');
+    await submitName(page, 'Pujada als Àngels');
+    await page.getByTestId('library-search').fill('rabassa');
+    await expect(page.getByText('No routes found')).toBeVisible();
+    await page.getByTestId('library-search').fill('ANGELS');
+    await expect(getRouteCards(page)).toContainText('Pujada als Àngels');
 
-  await page.getByTestId('clear-search').click();
-  await chooseRouteAction(page, 'delete');
-  await page.getByTestId('sheet-confirm').click();
-  await expect(page.getByText('No routes yet')).toBeVisible();
+    await page.getByTestId('clear-search').click();
+    await chooseRouteAction(page, 'delete');
+    await page.getByTestId('sheet-confirm').click();
+    await expect(page.getByText('No routes yet')).toBeVisible();
+  });
 });
 
 test('scrolling loads the routes beyond the first page', async ({ page, createRider, openApp }) => {

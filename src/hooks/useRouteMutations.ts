@@ -38,7 +38,9 @@ export function useDeleteRoute() {
         queryKeys.discover.all,
         queryKeys.riders.all,
       ];
-      staleKeys.forEach(queryKey => void queryClient.invalidateQueries({ queryKey }));
+      for (const queryKey of staleKeys) {
+        void queryClient.invalidateQueries({ queryKey });
+      }
       await invalidateLibrary(queryClient);
     },
   });

@@ -25,6 +25,7 @@ const RECORD_FORMAT: StoredFormat<PendingImport> = {
     }),
     bikeType: v.picklist(['road', 'gravel']),
     name: v.optional(v.string()),
+    provisionalName: v.optional(v.string()),
     listId: v.optional(v.string()),
     createdAtMs: v.number(),
     routeId: v.optional(v.string()),
@@ -105,6 +106,6 @@ export function createImportQueue(
   };
 }
 
-export function getImportName({ name, file }: PendingImport): string {
-  return name ?? file.name;
+export function getImportName({ name, provisionalName, file }: PendingImport): string {
+  return name ?? provisionalName ?? file.name;
 }

@@ -61,14 +61,7 @@ export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'Hi
             {query.data && <OfflineBanner message={t('history.offline')} style={styles.banner} />}
           </View>
         }
-        skeleton={
-          <>
-            <Skeleton width="25%" height={18} />
-            {Array.from({ length: SKELETON_CARD_COUNT }, (_value, index) => (
-              <Skeleton key={index} height={92} radius={radii.card} />
-            ))}
-          </>
-        }
+        skeleton={<HistorySkeleton />}
         emptyState={
           <EmptyState
             icon="history"
@@ -91,6 +84,17 @@ export function HistoryScreen({ navigation, route: { params } }: ScreenProps<'Hi
         }
       />
     </Screen>
+  );
+}
+
+function HistorySkeleton() {
+  return (
+    <>
+      <Skeleton width="25%" height={18} />
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_value, index) => (
+        <Skeleton key={index} height={92} radius={radii.card} />
+      ))}
+    </>
   );
 }
 

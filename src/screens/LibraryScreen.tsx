@@ -8,13 +8,13 @@ import {
   Button,
   OfflineBanner,
   PagedList,
-  PillButton,
   Screen,
   SearchField,
   type ButtonProps,
 } from '../components/common';
 import { CacheStatus } from '../components/library/CacheStatus';
 import { EditListsSheet } from '../components/library/EditListsSheet';
+import { HistoryButton } from '../components/library/HistoryButton';
 import { LibraryEmptyState } from '../components/library/LibraryEmptyState';
 import { LibraryRouteCard } from '../components/library/LibraryRouteCard';
 import { LibraryToolbar, SortSheet } from '../components/library/LibraryToolbar';
@@ -64,14 +64,7 @@ export function LibraryScreen() {
     <Screen
       title={t('common:screens.library')}
       layout="fixed"
-      headerAccessory={
-        <PillButton
-          label={t('common:screens.history')}
-          icon="history"
-          onPress={() => navigation.navigate('History')}
-          testID="history-button"
-        />
-      }
+      headerAccessory={<HistoryButton />}
       testID="library-screen"
     >
       {hasFilters && (
@@ -122,9 +115,7 @@ export function LibraryScreen() {
           </>
         }
         footer={<CacheStatus />}
-        skeleton={Array.from({ length: SKELETON_CARD_COUNT }, (_value, index) => (
-          <RouteCardSkeleton key={index} />
-        ))}
+        skeleton={<LibrarySkeleton />}
         emptyState={
           isEmpty && (
             <LibraryEmptyState
@@ -157,6 +148,12 @@ export function LibraryScreen() {
       <AnalysisConfirmSheet {...confirmation} />
     </Screen>
   );
+}
+
+function LibrarySkeleton() {
+  return Array.from({ length: SKELETON_CARD_COUNT }, (_value, index) => (
+    <RouteCardSkeleton key={index} />
+  ));
 }
 
 const styles = StyleSheet.create({
