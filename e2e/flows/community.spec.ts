@@ -23,28 +23,75 @@ const test = baseTest.extend<{ author: TestRider; follower: TestRider; publicRou
     provideFixture(await publishSample(author, createUniqueText('Volta'))),
 });
 
-test('acceptance check 10: a rating updates the average and earns 2 XP, and another replaces it', async ({
-  page,
-  openApp,
-  follower,
-  publicRoute,
-}) => {
-  await openApp(follower);
-  await openFollowedRoute(page, publicRoute.name);
-
-  await page.getByRole('radio', { name: '4 stars' }).click();
-  await expect(page.getByTestId('average-rating')).toHaveText(/^4\.0\s*1 rating$/);
-  await expect.poll(() => fetchXp(follower)).toBe(2);
-
-  const secondReply = page.waitForResponse('**/rating');
-  await page.getByRole('radio', { name: '5 stars' }).click();
-  expect(await (await secondReply).json()).toEqual({
-    averageRating: 5,
-    ratingCount: 1,
-    xpAwarded: 0,
+test.describe("on another rider's route", () => {
+  test.beforeEach(async ({ page, openApp, follower, publicRoute }) => {
+    await openApp(follower);
+    await openFollowedRoute(page, publicRoute.name);
   });
-  await expect(page.getByTestId('average-rating')).toHaveText(/^5\.0\s*1 rating$/);
-  expect(await fetchXp(follower)).toBe(2);
+
+  test('acceptance check 10: a rating updates the average and earns 2 XP, and another replaces it', async ({
+    page,
+    follower,
+  }) => {
+    await page.getByRole('radio', { name: '4 stars' }).click();
+    await expect(page.getByTestId('average-rating')).toHaveText(/^4\.0\s*1 rating$/);
+    await expect.poll(() => fetchXp(follower)).toBe(2);
+
+    const secondReply = page.waitForResponse('**/rating');
+    await page.getByRole('radio', { name: '5 stars' }).click();
+    expect(await (await secondReply).json()).toEqual({
+      averageRating: 5,
+      ratingCount: 1,
+      xpAwarded: 0,
+    });
+    await expect(page.getByTestId('average-rating')).toHaveText(/^5\.0\s*1 rating$/);
+    expect(await fetchXp(follower)).toBe(2);
+  });
+
+  test('a rider unfollows and follows an author', async ({ page, follower, publicRoute }) => {
+    const fetchIsFollowed = async () =>
+      (await (await follower.api.get(`riders/${publicRoute.ownerId}`)).json()).isFollowed;
+
+    await page.getByRole('button', { name: 'Following', exact: true }).click();
+    await expect.poll(fetchIsFollowed).toBe(false);
+
+    await page.getByRole('button', { name: 'Follow', exact: true }).click();
+    await expect.poll(fetchIsFollowed).toBe(true);
+    await expect(page.getByTestId('rider-row')).toContainText('1 follower');
+  });
+
+  test('a free rider saves a copy without using an analysis', async ({
+    page,
+    follower,
+    publicRoute,
+  }) => {
+    await page.getByTestId('save-copy-button').click();
+    await page.getByTestId('open-copy-button').click();
+
+    await expect(page.getByTestId('route-name')).toHaveText(publicRoute.name);
+    await expect(page.getByTestId('route-score')).toBeVisible();
+    expect(await (await follower.api.get('me')).json()).toMatchObject({
+      entitlement: 'free',
+      analysesThisMonth: 0,
+    });
+  });
+
+  test('a comment written offline is kept and sent on Retry', async ({ page }) => {
+    const routeScreen = page.getByTestId('public-route-screen');
+    await expect(page.getByText('No comments yet')).toBeVisible();
+    await page.evaluate(() => window.voralPreview.setOffline(true));
+    await page.getByTestId('write-comment-button').click();
+    await page.getByTestId('sheet-input').fill('Water at km 12.');
+    await page.getByTestId('sheet-submit').click();
+    await expect(page.getByTestId('unsent-comment')).toContainText('Not sent');
+
+    await page.evaluate(() => window.voralPreview.setOffline(false));
+    await expect(routeScreen.getByTestId('offline-banner')).toBeHidden();
+    await page.getByTestId('unsent-comment').getByRole('button', { name: 'Retry' }).click();
+
+    await expect(page.getByTestId('comment')).toContainText('Water at km 12.');
+    await expect(page.getByTestId('unsent-comment')).toBeHidden();
+  });
 });
 
 test('acceptance check 11: a rider cannot follow themselves', async ({
@@ -61,25 +108,6 @@ test('acceptance check 11: a rider cannot follow themselves', async ({
   await expect(page.getByTestId('rider-row')).toContainText('0 followers');
   await expect(page.getByTestId('follow-button')).toHaveCount(0);
   await expect(followRider(author, author)).rejects.toThrow('self_follow');
-});
-
-test('a rider unfollows and follows an author', async ({
-  page,
-  openApp,
-  follower,
-  publicRoute,
-}) => {
-  const fetchIsFollowed = async () =>
-    (await (await follower.api.get(`riders/${publicRoute.ownerId}`)).json()).isFollowed;
-  await openApp(follower);
-  await openFollowedRoute(page, publicRoute.name);
-
-  await page.getByRole('button', { name: 'Following', exact: true }).click();
-  await expect.poll(fetchIsFollowed).toBe(false);
-
-  await page.getByRole('button', { name: 'Follow', exact: true }).click();
-  await expect.poll(fetchIsFollowed).toBe(true);
-  await expect(page.getByTestId('rider-row')).toContainText('1 follower');
 });
 
 test('another rider finds a published route in Discover', async ({
@@ -101,50 +129,6 @@ test('another rider finds a published route in Discover', async ({
   await openFollowedRoute(page, name);
 
   await expect(page.getByText('Quiet before nine.')).toBeVisible();
-});
-
-test('a free rider saves a copy without using an analysis', async ({
-  page,
-  openApp,
-  follower,
-  publicRoute,
-}) => {
-  await openApp(follower);
-  await openFollowedRoute(page, publicRoute.name);
-
-  await page.getByTestId('save-copy-button').click();
-  await page.getByTestId('open-copy-button').click();
-
-  await expect(page.getByTestId('route-name')).toHaveText(publicRoute.name);
-  await expect(page.getByTestId('route-score')).toBeVisible();
-  expect(await (await follower.api.get('me')).json()).toMatchObject({
-    entitlement: 'free',
-    analysesThisMonth: 0,
-  });
-});
-
-test('a comment written offline is kept and sent on Retry', async ({
-  page,
-  openApp,
-  follower,
-  publicRoute,
-}) => {
-  const routeScreen = page.getByTestId('public-route-screen');
-  await openApp(follower);
-  await openFollowedRoute(page, publicRoute.name);
-  await expect(page.getByText('No comments yet')).toBeVisible();
-  await page.evaluate(() => window.voralPreview.setOffline(true));
-  await page.getByTestId('write-comment-button').click();
-  await page.getByTestId('sheet-input').fill('Water at km 12.');
-  await page.getByTestId('sheet-submit').click();
-  await expect(page.getByTestId('unsent-comment')).toContainText('Not sent');
-
-  await page.evaluate(() => window.voralPreview.setOffline(false));
-  await expect(routeScreen.getByTestId('offline-banner')).toBeHidden();
-  await page.getByTestId('unsent-comment').getByRole('button', { name: 'Retry' }).click();
-
-  await expect(page.getByTestId('comment')).toContainText('Water at km 12.');
-  await expect(page.getByTestId('unsent-comment')).toBeHidden();
 });
 
 test('a moderator hides a reported comment, and its author is told', async ({

@@ -23,9 +23,7 @@ export function RiderListScreen({ navigation, route }: ScreenProps<'RiderList'>)
         query={query}
         keyExtractor={rider => rider.id}
         renderItem={({ item }) => <RiderRow rider={item} />}
-        skeleton={Array.from({ length: SKELETON_ROW_COUNT }, (_value, index) => (
-          <RiderRowSkeleton key={index} />
-        ))}
+        skeleton={<RiderListSkeleton />}
         emptyState={
           <EmptyState
             icon={kind === 'blocked' ? 'account-cancel-outline' : 'account-multiple-outline'}
@@ -39,4 +37,10 @@ export function RiderListScreen({ navigation, route }: ScreenProps<'RiderList'>)
       />
     </Screen>
   );
+}
+
+function RiderListSkeleton() {
+  return Array.from({ length: SKELETON_ROW_COUNT }, (_value, index) => (
+    <RiderRowSkeleton key={index} />
+  ));
 }

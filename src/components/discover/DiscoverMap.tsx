@@ -28,6 +28,8 @@ export function DiscoverMap({ discoverCamera, query, emptyResult }: DiscoverMapP
   const styles = useStyles();
   const [bottomInset, setBottomInset] = useState(0);
   const routes = query.data ?? NO_ROUTES;
+  // The previous area's empty result says nothing about this one.
+  const isEmpty = query.data?.length === 0 && !query.isPlaceholderData;
   const [selectedRoute, selectRoute] = useRouteSelection(routes);
   const polylines = useRouteOutlines(routes, selectedRoute?.id, selectRoute);
   const markers = useStartMarkers(routes, {
@@ -71,7 +73,7 @@ export function DiscoverMap({ discoverCamera, query, emptyResult }: DiscoverMapP
               testID="selected-route-card"
             />
           )}
-          {query.data?.length === 0 && <Banner {...emptyResult} testID="empty-map" />}
+          {isEmpty && <Banner {...emptyResult} testID="empty-map" />}
         </View>
       </View>
     </View>
