@@ -41,6 +41,8 @@ const (
 	maxSameRoadSinuosity = 2.0
 	// lostSignalCost is the cost of an outage, or of lost fixes, that no tunnel explains.
 	lostSignalCost = 4.0
+	// The search then prefers a tunnel that is longer than the open road by up to this share.
+	lostSignalSearchCost = 0.25
 
 	uTurnCost         = 6.0
 	observedUTurnCost = 2.0
@@ -154,7 +156,11 @@ func (s *step) calculateTurnCost(from, to roadgraph.Arc) float64 {
 
 // getSearchCost expresses the riding costs as length, so that the search finds the path that calculatePathCost prefers.
 func (s *step) getSearchCost(arc roadgraph.Arc) float64 {
-	return 1 + getRidingCostPerM(arc)*min(s.detourM, maxPreferenceM)
+	cost := 1 + getRidingCostPerM(arc)*min(s.detourM, maxPreferenceM)
+	if s.openAirCost > 0 && !arc.Edge.Road.IsTunnel {
+		cost += lostSignalSearchCost
+	}
+	return cost
 }
 
 func (s *step) getSearchTurnCost(from, to roadgraph.Arc) float64 {

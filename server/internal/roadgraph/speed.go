@@ -33,12 +33,16 @@ var speedPattern = regexp.MustCompile(`^(?:[A-Z]{2}:(?:zone:?)?)?(\d{1,3}(?:\.\d
 
 func parseMaxSpeedKmh(tags Tags, directionalKey string) int16 {
 	for _, key := range []string{directionalKey, "maxspeed", "maxspeed:type", "source:maxspeed", "zone:maxspeed", "zone:traffic"} {
-		if tags[key] == "ES:rural" && parseSurface(tags).IsUnpaved() {
+		limits, isTagged := tags[key]
+		if !isTagged {
+			continue
+		}
+		if limits == "ES:rural" && parseSurface(tags).IsUnpaved() {
 			return spanishUnpavedSpeedKmh
 		}
 		// Of several limits, the highest is the one that endangers the rider.
 		var highestKmh float64
-		for value := range strings.SplitSeq(tags[key], ";") {
+		for value := range strings.SplitSeq(limits, ";") {
 			highestKmh = max(highestKmh, parseSpeedKmh(strings.TrimSpace(value)))
 		}
 		if highestKmh > 0 {
