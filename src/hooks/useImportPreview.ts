@@ -14,10 +14,10 @@ import { findSizeFault, type ImportCandidate } from '../utils/importCandidate';
 const MAX_LOCAL_PARSE_BYTES = 256 * 1024;
 
 export type PreviewState =
-  | { status: 'loading'; name?: undefined }
-  | { status: 'ready'; name: string; preview: ImportPreview }
-  /** The server has not seen the file. `name` is absent when the phone could not read one. */
-  | { status: 'offline'; name?: string }
+  | { status: 'loading' }
+  | { status: 'ready'; preview: ImportPreview }
+  /** The server has not seen the file. The name is absent when the phone could not read one. */
+  | { status: 'offline'; provisionalName?: string }
   | { status: 'rejected'; message: string }
   | { status: 'failed'; message: string; onRetry?: () => void };
 
@@ -43,17 +43,17 @@ export function useImportPreview(candidate: ImportCandidate, isSubmitting: boole
     refetchOnWindowFocus: false,
   });
   const isOffline = !data && (isPaused || error instanceof ConnectionError);
-  const localName = useLocalRouteName(isOffline ? file : null);
+  const provisionalName = useLocalRouteName(isOffline ? file : null);
 
   if (sizeFault) {
     return { status: 'rejected', message: t(`file.${sizeFault}`) };
   }
   if (data) {
-    return { status: 'ready', name: data.name, preview: data };
+    return { status: 'ready', preview: data };
   }
   if (isOffline) {
     return file
-      ? { status: 'offline', name: localName }
+      ? { status: 'offline', provisionalName }
       : { status: 'failed', message: t('common:offline.message') };
   }
   if (!error) {

@@ -7,7 +7,7 @@ import { invalidateAnalysedRoute, requestAnalysis } from '../lib/analysisJobs';
 import type { Route } from '../lib/api.gen';
 import { ConnectionError, getErrorMessage, hasErrorCode } from '../lib/errors';
 import { createIdempotencyKey } from '../lib/idempotency';
-import { uploadRoute, type FileImport, type ImportOptions } from '../lib/imports';
+import { uploadRoute, type FileImport } from '../lib/imports';
 import { queryKeys } from '../lib/queryKeys';
 import { importStravaRoute } from '../lib/strava';
 import { useServices } from '../services';
@@ -18,7 +18,7 @@ import { useIsOnline } from './useIsOnline';
 import { useAddPendingImport } from './usePendingImports';
 import { usePaywall } from './usePremium';
 
-type ImportChoices = Omit<ImportOptions, 'idempotencyKey'>;
+type ImportChoices = Omit<FileImport, 'file' | 'idempotencyKey'>;
 
 /**
  * Stores `candidate` as a route, requests its analysis and leaves Import. Every attempt shares one

@@ -44,9 +44,9 @@ export function ImportForm({ candidate, listId }: ImportFormProps) {
     return <ImportFailure candidate={candidate} state={state} onChange={changeCandidate} />;
   }
 
-  // Without a name, the server takes the one in the file.
-  const name = customName ?? state.name;
-  const shownName = name ?? getCandidateName(candidate);
+  const name = customName ?? (state.status === 'ready' ? state.preview.name : undefined);
+  const provisionalName = state.status === 'offline' ? state.provisionalName : undefined;
+  const shownName = name ?? provisionalName ?? getCandidateName(candidate);
 
   function renameRoute(newName: string) {
     setCustomName(newName);
@@ -61,7 +61,7 @@ export function ImportForm({ candidate, listId }: ImportFormProps) {
           isQueued={isFile && !isOnline}
           disabled={state.status === 'loading'}
           isLoading={isSubmitting}
-          onPress={() => submitImport({ name, bikeType, listId })}
+          onPress={() => submitImport({ name, provisionalName, bikeType, listId })}
         />
       }
     >
