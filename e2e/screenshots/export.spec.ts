@@ -7,9 +7,10 @@ test('the export sheet', async ({ page, createRider, openApp, captureScreen }) =
   await openApp(rider);
   await page.getByTestId('route-card').click();
   await page.getByTestId('export-button').click();
-  await captureScreen('1-sheet');
   await page.getByTestId('device-guide-button').click();
   await captureScreen('2-guide');
+  await page.getByTestId('device-guide-back').click();
+  await captureScreen('1-sheet');
 });
 
 test('a partly checked route, offline', async ({ page, createRider, openApp, captureScreen }) => {

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
-import { createAnalysedRoute } from '../support/routes';
+import { SAMPLE_FILE_NAME } from '../support/importFlow';
+import { analyseRoute, createAnalysedRoute, readSample, uploadGpx } from '../support/routes';
 import { openWeather, selectStart } from '../support/weather';
-
-const SAMPLE_FILE_NAME = 'ordino-beixalis.gpx';
 
 function scrollToTop(page: Page, testId: string) {
   return page
@@ -66,4 +65,26 @@ test('a free rider', async ({ page, createRider, openApp, captureScreen }) => {
   await openApp(rider);
   await openWeather(page);
   await captureScreen('11-free');
+});
+
+test('missing elevation and forecast', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider();
+  const sample = await readSample(rider, 'els-angels.gpx');
+  const { id } = await uploadGpx(rider, sample.replace(/<ele>.*?<\/ele>/g, ''));
+  await analyseRoute(rider, id);
+  await openApp(rider);
+  await openWeather(page);
+  await scrollToTop(page, 'forecast-heading');
+  await captureScreen('12-no-elevation');
+
+  await page.route(/\/weather\?/, async request => {
+    const { weather } = await (await request.fetch()).json();
+    const start = { ...weather.start, values: undefined };
+    const unchecked = { ...weather, status: 'unchecked', start, details: undefined };
+    await request.fulfill({ json: { weather: unchecked, hazards: [], notices: [] } });
+  });
+  await selectStart(page, { dayIndex: 4, hour: 9 });
+  await scrollToTop(page, 'forecast-heading');
+  await captureScreen('13-unavailable');
+  await page.unrouteAll({ behavior: 'wait' });
 });
