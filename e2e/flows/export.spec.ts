@@ -40,39 +40,34 @@ async function downloadExport(page: Page) {
   };
 }
 
-test('acceptance check 8: a route with 4 hazards exports 4 waypoints', async ({
-  page,
-  createRider,
-  openApp,
-}) => {
-  const rider = await createRider();
-  await createFourHazardRoute(rider);
-  await openApp(rider);
-  await pressExport(page);
-  await expect(page.getByTestId('export-sheet')).toContainText('The track and 4 hazard waypoints');
+test.describe('a route with 4 hazards', () => {
+  test.beforeEach(async ({ page, createRider, openApp }) => {
+    const rider = await createRider();
+    await createFourHazardRoute(rider);
+    await openApp(rider);
+    await pressExport(page);
+  });
 
-  const file = await downloadExport(page);
+  test('acceptance check 8: its GPX file has 4 waypoints', async ({ page }) => {
+    await expect(page.getByTestId('export-sheet')).toContainText(
+      'The track and 4 hazard waypoints',
+    );
 
-  expect(file.fileName).toBe('anada-tornada-2.gpx');
-  expect(file.countElements('wpt')).toBe(4);
-});
+    const file = await downloadExport(page);
 
-test('a TCX course has a course point for each of 4 hazards', async ({
-  page,
-  createRider,
-  openApp,
-}) => {
-  const rider = await createRider();
-  await createFourHazardRoute(rider);
-  await openApp(rider);
-  await pressExport(page);
-  await page.getByTestId('export-format-tcx').click();
-  await page.getByTestId('warning-distance-200').click();
+    expect(file.fileName).toBe('anada-tornada-2.gpx');
+    expect(file.countElements('wpt')).toBe(4);
+  });
 
-  const file = await downloadExport(page);
+  test('its TCX course has 4 course points', async ({ page }) => {
+    await page.getByTestId('export-format-tcx').click();
+    await page.getByTestId('warning-distance-200').click();
 
-  expect(file.fileName).toBe('anada-tornada-2.tcx');
-  expect(file.countElements('CoursePoint')).toBe(4);
+    const file = await downloadExport(page);
+
+    expect(file.fileName).toBe('anada-tornada-2.tcx');
+    expect(file.countElements('CoursePoint')).toBe(4);
+  });
 });
 
 test('a route outside the road data gets its weather and an export', async ({

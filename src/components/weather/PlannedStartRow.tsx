@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles';
 import { Button, IconText, Row } from '../common';
@@ -16,9 +16,11 @@ export function PlannedStartRow({ startAt, disabled, onClear }: PlannedStartRowP
   const { formatStart } = useWeatherTexts();
   return (
     <Row style={styles.row} testID="planned-start">
-      <IconText icon="calendar-check-outline">
-        {t('planned.label', { start: formatStart(startAt) })}
-      </IconText>
+      <View style={styles.label}>
+        <IconText icon="calendar-check-outline">
+          {t('planned.label', { start: formatStart(startAt) })}
+        </IconText>
+      </View>
       <Button
         variant="link"
         label={t('planned.clear')}
@@ -33,5 +35,6 @@ export function PlannedStartRow({ startAt, disabled, onClear }: PlannedStartRowP
 
 const styles = StyleSheet.create({
   // The link's touch target reaches into the footer's padding.
-  row: { justifyContent: 'space-between', marginTop: -spacing.md, marginBottom: -spacing.sm },
+  row: { marginTop: -spacing.md, marginBottom: -spacing.sm },
+  label: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -140,10 +140,10 @@ export function TimelineHeader() {
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end', paddingVertical: spacing.sm },
-  location: { flexGrow: 1, flexBasis: 72 },
+  location: { flexGrow: 1, flexBasis: 70 },
   locationParts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  cell: { alignItems: 'flex-end', gap: 1 },
+  cell: { alignItems: 'flex-end', gap: 1, paddingLeft: spacing.xs },
   temperature: { minWidth: 38 },
   rain: { minWidth: 56 },
-  wind: { minWidth: 78 },
+  wind: { minWidth: 80 },
 });
