@@ -33,7 +33,7 @@ func IsUnavailable(err error) bool {
 	}
 	// pgx passes on the socket's error when an open connection breaks.
 	_, isNetworkError := errors.AsType[*net.OpError](err)
-	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || pgconn.SafeToRetry(err)
+	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed) || pgconn.SafeToRetry(err)
 }
 
 // explainConnectionError replaces pgx's report of every connection attempt with one line for the operator.
