@@ -42,7 +42,7 @@ func MatchTrack(graph *roadgraph.Graph, ride track.Track) []Piece {
 			continue
 		}
 		if len(pieces) > 0 {
-			if path, isTunnel := findGapTunnel(graph, pieces[len(pieces)-1], matched[0], gapM); isTunnel {
+			if path, isTunnel := decoder.findGapTunnel(pieces[len(pieces)-1], matched[0], gapM); isTunnel {
 				pieces, gapM = appendPieces(pieces, path, matched[0].StartDistanceM, matched[0].StartDistanceM), 0
 			}
 		}

@@ -14,13 +14,13 @@ const (
 )
 
 // findGapTunnel returns the road through the gap between two segments, if the gap's ends lie at a tunnel's portals.
-func findGapTunnel(graph *roadgraph.Graph, before, after Piece, gapM float64) (roadgraph.Path, bool) {
-	if !before.IsMatched() || !after.IsMatched() || gapM > roadgraph.MaxStepM {
+func (d *decoder) findGapTunnel(before, after Piece, gapM float64) (roadgraph.Path, bool) {
+	if !before.IsMatched() || !after.IsMatched() || !d.canSearch(gapM) {
 		return nil, false
 	}
 	from, to := before.InterpolateLocation(1), after.InterpolateLocation(0)
 	for _, end := range [...]roadgraph.Location{from, to} {
-		if _, isNear := graph.FindNearest(end.ToPoint(), maxPortalDistanceM, isTunnelRoad); !isNear {
+		if _, isNear := d.graph.FindNearest(end.ToPoint(), maxPortalDistanceM, isTunnelRoad); !isNear {
 			return nil, false
 		}
 	}
@@ -33,7 +33,10 @@ func findGapTunnel(graph *roadgraph.Graph, before, after Piece, gapM float64) (r
 		}
 		return openAirCost
 	}
-	path, _ := graph.FindPath(from, to, getCost, maxTunnelM+2*maxPortalDistanceM*openAirCost)
+	search := roadgraph.NewSearch(d.graph, getCost)
+	search.Start(from, to.ToPoint(), 0)
+	path, _ := search.AppendPath(nil, to, maxTunnelM+2*maxPortalDistanceM*openAirCost)
+	d.search.SettledCount += search.SettledCount
 	firstIndex := slices.IndexFunc(path, isTunnelSpan)
 	if firstIndex < 0 {
 		return nil, false

@@ -99,7 +99,7 @@ func (d *decoder) relaxJumps(firstIndex int) {
 // relaxPaths lowers the cost of each candidate that is cheaper to reach by road from the state at sourceIndex.
 func (d *decoder) relaxPaths(sourceIndex int) {
 	source := &d.states[sourceIndex]
-	if source.isOffNetwork() || d.step.lengthM > roadgraph.MaxStepM || d.search.SettledCount > maxSettledCount {
+	if source.isOffNetwork() || !d.canSearch(d.step.lengthM) {
 		return
 	}
 	d.isSearchStarted = false
@@ -114,6 +114,10 @@ func (d *decoder) relaxPaths(sourceIndex int) {
 			d.connectStates(sourceIndex, target)
 		}
 	}
+}
+
+func (d *decoder) canSearch(stepM float64) bool {
+	return stepM <= roadgraph.MaxStepM && d.search.SettledCount <= maxSettledCount
 }
 
 // connectStates records that d.path leads from the state at sourceIndex to target.
