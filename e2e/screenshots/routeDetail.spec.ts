@@ -1,3 +1,4 @@
+import type { Route } from '../../src/lib/api.gen';
 import { TEST_LOGINS } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { chooseRouteAction, openRouteDetail } from '../support/routeDetail';
@@ -47,6 +48,19 @@ test.describe('sample routes', () => {
     test(`${state} analysis`, async ({ page, captureScreen }) => {
       await openRouteDetail(page, routeName);
       await captureScreen(state);
+    });
+  }
+
+  for (const status of ['analysing', 'failed']) {
+    test(`${status}, without elevation`, async ({ page, captureScreen }) => {
+      await page.route('**/api/routes/*', async request => {
+        const route: Route = await (await request.fetch()).json();
+        route.profile.elevationsM.fill(null);
+        await request.fulfill({ json: { ...route, status, gainM: null } });
+      });
+      await openRouteDetail(page, "Port d'Envalira");
+      await captureScreen(`${status}-without-elevation`);
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
     });
   }
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiStub, getRequestBodies } from '../../jest/apiStub';
 import { buildAnalysisSummary, buildPage } from '../../jest/builders';
-import { advanceTime, getCurrentRoute } from '../../jest/render';
+import { getCurrentRoute } from '../../jest/render';
 import {
   buildAnalysis,
   buildCoordinate,

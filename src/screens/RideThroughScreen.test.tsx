@@ -14,10 +14,7 @@ const route = buildRoute();
 const openRide = () => openRouteScreen('RideThrough', route);
 
 // Reanimated stops its frame loop in a timer, which the next test's clock would discard.
-afterEach(async () => {
-  await screen.unmountAsync();
-  await advanceTime();
-});
+afterEach(() => advanceTime());
 
 /** How far the map's marker moves in two seconds, to the nearest 100 m. */
 async function measureAdvance() {
@@ -93,5 +90,6 @@ test('60 frames cause at most 8 renders', async () => {
     await advanceTime(16);
   }
 
+  expect(screen.getByTestId('ride-distance')).toHaveTextContent(/^1\d\d m/);
   expect(recordRender.mock.calls.length).toBeLessThanOrEqual(8);
 });

@@ -43,7 +43,10 @@ function ScoreCalculation({
   const { formatNumber, formatDistance } = useFormatter();
   const formatPoints = (points: number) =>
     formatNumber(points, { fractionDigits: Number.isInteger(points) ? 0 : 1 });
-  const formatPrecisely = (value: number) => formatNumber(value, { fractionDigits: 2 });
+  // Shown as 2.50, a penalty of 2.503 would seem to have been rounded the wrong way.
+  const isJustAboveHalf = penalty % 1 > 0.5 && penalty.toFixed(2).endsWith('.50');
+  const formatPrecisely = (value: number) =>
+    formatNumber(value, { fractionDigits: isJustAboveHalf ? 3 : 2 });
 
   return (
     <>

@@ -1,0 +1,132 @@
+import type { Locator } from '@playwright/test';
+
+import { expect } from '../support/fixtures';
+import { chooseRouteAction, test, waitForMap } from '../support/routeDetail';
+
+/** The north portal of the Tàpia tunnel, 59.6 km into the 60.4 km of rabassa-gallina.gpx. */
+const TUNNEL_PORTAL = { lat: 42.474, lon: 1.4905 };
+
+async function getCentre(locator: Locator) {
+  const { x, y, width, height } = (await locator.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+async function measureSeparation(first: Locator, second: Locator) {
+  const [from, to] = await Promise.all([getCentre(first), getCentre(second)]);
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+test('acceptance check 2: a 40 km GPX imported as road shows its track, score and distance', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+
+  await page.getByTestId('import-button').click();
+  await page.getByRole('button', { name: 'GPX file' }).click();
+  await page.getByRole('button', { name: "Coll d'Ordino i Beixalís" }).click();
+  await page.getByTestId('bike-type-road').click();
+  await page.getByTestId('import-submit-button').click();
+
+  await waitForMap(page, 'route-map');
+  await expect(page.getByTestId('route-map').getByLabel('Start and finish')).toBeInViewport();
+  await expect(page.getByTestId('route-score')).toHaveText(/^[1-5]\/5$/);
+  await expect(page.getByTestId('route-distance')).toContainText('40.1 km');
+});
+
+test('acceptance check 5: a tunnel has a pin at its location and on the profile', async ({
+  page,
+  openSample,
+}) => {
+  await openSample('rabassa-gallina.gpx');
+  await page.evaluate(position => window.voralPreview.setPosition(position), TUNNEL_PORTAL);
+  await page.getByTestId('locate-button').click();
+  await expect(page.getByTestId('location-marker')).toBeVisible();
+
+  await page.getByTestId('panel-handle').click();
+  await page.getByTestId('hazard-row-tunnel').click();
+
+  const profile = page.getByTestId('point-profile');
+  await expect(page.getByTestId('point-distance')).toContainText('59.6 km');
+  await expect(profile.getByTestId(/profile-pin-.*tunnel/)).toBeVisible();
+  await waitForMap(page, 'route-map');
+  await expect
+    .poll(() =>
+      measureSeparation(page.getByTestId('map-pin-tunnel'), page.getByTestId('location-marker')),
+    )
+    .toBeLessThan(3);
+});
+
+test('a drag along the profile moves the map marker before it ends', async ({
+  page,
+  openSample,
+}) => {
+  await openSample('la-rabassa.gpx');
+  await page.getByTestId('elevation-profile').hover();
+  const { x, y } = await getCentre(page.getByTestId('elevation-profile'));
+
+  await page.mouse.down();
+  await page.mouse.move(2 * x - 1, y, { steps: 8 });
+
+  const finishMarker = page.getByTestId('route-map').getByLabel('Finish');
+  await expect
+    .poll(() => measureSeparation(page.getByTestId('map-cursor'), finishMarker))
+    .toBeLessThan(2);
+  await page.mouse.up();
+  await expect(page.getByTestId('point-distance')).toContainText('26.6 km');
+});
+
+test('a drag on the panel expands it, and the header leads back to the map', async ({
+  page,
+  openSample,
+}) => {
+  await openSample('la-rabassa.gpx');
+  await page.getByTestId('route-distance').hover();
+
+  await page.mouse.down();
+  await page.mouse.move(60, 100, { steps: 8 });
+  await page.mouse.up();
+
+  const getFiguresY = async () => (await getCentre(page.getByTestId('route-distance'))).y;
+  await expect.poll(getFiguresY).toBeLessThan(200);
+  await page.getByRole('button', { name: 'Show the map' }).click();
+  await expect.poll(getFiguresY).toBeGreaterThan(400);
+});
+
+test('the ride-through runs from a chosen position to the finish, with the rider in view', async ({
+  page,
+  openSample,
+}) => {
+  await openSample('rabassa-gallina.gpx');
+  await page.getByTestId('ride-through-button').click();
+  const profile = page.getByTestId('ride-profile');
+  const { width, height } = (await profile.boundingBox())!;
+
+  await profile.click({ position: { x: 0.95 * width, y: height / 2 } });
+  await page.getByTestId('ride-speed-16').click();
+
+  await expect(page.getByRole('button', { name: 'Play again' })).toBeVisible();
+  await expect(page.getByTestId('ride-distance')).toHaveText(/^60\.4/);
+  await expect(page.getByTestId('rider-marker')).toBeInViewport();
+});
+
+test('Re-analyse returns to the route and compares it with the previous analysis', async ({
+  page,
+  openSample,
+}) => {
+  await openSample('la-rabassa.gpx');
+
+  await chooseRouteAction(page, 'action-reanalyse');
+
+  await expect(page.getByTestId('changes-card')).toBeVisible();
+});
+
+test('Delete returns to a library without the route', async ({ page, openSample }) => {
+  await openSample('la-rabassa.gpx');
+
+  await chooseRouteAction(page, 'route-action-delete');
+  await page.getByTestId('sheet-confirm').click();
+
+  await expect(page.getByTestId('library-screen')).toBeVisible();
+  await expect(page.getByTestId('route-card')).toHaveCount(0);
+});
