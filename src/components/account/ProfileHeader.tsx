@@ -9,6 +9,9 @@ import { calculateLevelProgress } from '../../utils/level';
 import { Avatar, Icon, LabelBlock, Row, Text, Touchable } from '../common';
 import { DisplayNameSheet } from './DisplayNameSheet';
 
+/** A longer name is set in smaller type. */
+const MAX_TITLE_LENGTH = 20;
+
 /** The avatar, the name, which a press edits, and the progress to the next level. */
 export function ProfileHeader({ user }: { user: User }) {
   const { t } = useTranslation('account');
@@ -33,7 +36,7 @@ export function ProfileHeader({ user }: { user: User }) {
           <Avatar rider={user} size={64} />
           <LabelBlock
             title={user.displayName || t('profile.addName')}
-            titleVariant="title"
+            titleVariant={user.displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
             titleColor={user.displayName ? 'text' : 'link'}
             description={t('profile.level', { level: user.level, xp: formatNumber(user.xp) })}
           />
