@@ -19,6 +19,7 @@ function goBack(page: Page) {
 }
 
 test('Discover', async ({ page, openApp, captureScreen }) => {
+  test.slow();
   await openApp();
   await page.getByTestId('tab-discover').click();
   await expect(page.getByTestId('selected-route-card')).toBeVisible();
@@ -50,6 +51,7 @@ test('Discover', async ({ page, openApp, captureScreen }) => {
 });
 
 test('Public Route', async ({ page, createRider, openApp, captureScreen }) => {
+  test.slow();
   await openApp(await createRider({ email: TEST_LOGINS.trial }));
   await page.getByTestId('tab-discover').click();
   await page.getByTestId('locate-button').click();

@@ -1,23 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { QueryState, Screen, SegmentedControl } from '../components/common';
-import { PublicRouteListSkeleton } from '../components/community/PublicRouteCard';
 import { DiscoverList } from '../components/discover/DiscoverList';
 import { DiscoverMap } from '../components/discover/DiscoverMap';
 import { FilterBar } from '../components/discover/FilterBar';
 import { useEmptyResult } from '../components/discover/useEmptyResult';
+import { RouteListSkeleton } from '../components/routes/RouteCard';
 import { useDiscoverCamera } from '../hooks/useDiscoverCamera';
 import { useDiscoveredRoutes } from '../hooks/useDiscoveredRoutes';
 import { createStyles, spacing } from '../styles';
 import { hasActiveFilter, NO_FILTERS } from '../utils/discoverFilters';
 
 const VIEW_MODES = ['map', 'list'] as const;
+/** At the default text size. In less, the large title does not fit beside the view switch. */
+const LARGE_TITLE_MIN_WIDTH = 350;
 
 export function DiscoverScreen() {
   const { t } = useTranslation(['community', 'common']);
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const [viewMode, setViewMode] = useState<(typeof VIEW_MODES)[number]>('map');
   const [filters, setFilters] = useState(NO_FILTERS);
   const discoverCamera = useDiscoverCamera();
@@ -32,6 +35,7 @@ export function DiscoverScreen() {
   return (
     <Screen
       title={t('common:screens.discover')}
+      titleVariant={width >= LARGE_TITLE_MIN_WIDTH * fontScale ? 'largeTitle' : 'title'}
       layout="fixed"
       headerAccessory={
         <SegmentedControl
@@ -49,7 +53,7 @@ export function DiscoverScreen() {
         query={{ ...initialCameraQuery, data: camera ?? undefined }}
         skeleton={
           <View style={styles.skeleton}>
-            <PublicRouteListSkeleton />
+            <RouteListSkeleton />
           </View>
         }
       >

@@ -9,10 +9,11 @@ import {
   useBottomPadding,
 } from '../components/common';
 import { BlockMenu } from '../components/community/BlockMenu';
-import { PublicRouteCard, PublicRouteListSkeleton } from '../components/community/PublicRouteCard';
+import { PublicRouteCard } from '../components/community/PublicRouteCard';
 import { RiderHeader } from '../components/community/RiderHeader';
 import { RiderRowSkeleton } from '../components/community/RiderRow';
 import { UnavailableState } from '../components/community/UnavailableState';
+import { RouteListSkeleton } from '../components/routes/RouteCard';
 import { useRider, useRiderRoutes, useUpdateBlock } from '../hooks/useRiders';
 import { useUser } from '../hooks/useUser';
 import type { Rider } from '../lib/api.gen';
@@ -48,7 +49,7 @@ export function RiderScreen({ navigation, route: { params } }: ScreenProps<'Ride
               header={<RiderHeader rider={rider} />}
               keyExtractor={route => route.id}
               renderItem={({ item }) => <PublicRouteCard route={item} />}
-              skeleton={<PublicRouteListSkeleton />}
+              skeleton={<RouteListSkeleton />}
               emptyState={
                 <NoRoutesState
                   rider={rider}
@@ -98,7 +99,7 @@ function RiderSkeleton() {
     <>
       <RiderRowSkeleton />
       <Skeleton height={72} radius={radii.card} />
-      <PublicRouteListSkeleton />
+      <RouteListSkeleton />
     </>
   );
 }

@@ -66,7 +66,7 @@ export function CommentRow({
 const styles = StyleSheet.create({
   // A deleted account's name is muted, not faded, so that it stays legible.
   author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, opacity: 1 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, paddingVertical: spacing.sm },
   menuButton: { marginRight: -spacing.sm },
   body: { gap: spacing.xs, marginTop: -spacing.sm, marginLeft: AVATAR_SIZE + spacing.md },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useComments, useDeleteComment, useUnsentComments } from '../../hooks/useComments';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -104,7 +105,7 @@ function SendFailure({ onRetry, onDiscard }: { onRetry(): void; onDiscard(): voi
       <IconText icon="alert-circle-outline" color="danger">
         {t('comments.notSent')}
       </IconText>
-      <Row gap="lg" canWrap>
+      <Row gap="lg" canWrap style={styles.failureActions}>
         <Button variant="link" label={t('common:actions.retry')} onPress={onRetry} />
         <Button variant="destructiveLink" label={t('common:discard.confirm')} onPress={onDiscard} />
       </Row>
@@ -169,3 +170,7 @@ function CommentSheets({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  failureActions: { rowGap: 0 },
+});

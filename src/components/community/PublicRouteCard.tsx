@@ -8,9 +8,7 @@ import type { RouteSummary } from '../../lib/api.gen';
 import type { Coordinate } from '../../services';
 import { getRouteStart } from '../../utils/discoverArea';
 import { Icon, Row, Text } from '../common';
-import { RouteCard, RouteCardSkeleton } from '../routes/RouteCard';
-
-const SKELETON_CARD_COUNT = 3;
+import { RouteCard } from '../routes/RouteCard';
 
 interface PublicRouteCardProps {
   route: RouteSummary;
@@ -57,12 +55,6 @@ export function PublicRouteCard({ route, riderPosition, ...cardProps }: PublicRo
       {...cardProps}
     />
   );
-}
-
-export function PublicRouteListSkeleton() {
-  return Array.from({ length: SKELETON_CARD_COUNT }, (_value, index) => (
-    <RouteCardSkeleton key={index} />
-  ));
 }
 
 const styles = StyleSheet.create({

@@ -47,7 +47,7 @@ export function PublicRouteContent({ route }: { route: Route }) {
       <PublicRouteBar route={route} isOpaque={isMapHidden} />
       <ScrollView
         ref={scrollRef}
-        scrollEventThrottle={32}
+        scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => setIsMapHidden(nativeEvent.contentOffset.y >= summaryOffset)}
       >
         {/* A still map, because a movable one would capture the gestures that scroll the screen. */}

@@ -5,7 +5,8 @@ import type { DiscoveredRoutesQuery } from '../../hooks/useDiscoveredRoutes';
 import type { Coordinate } from '../../services';
 import { spacing } from '../../styles';
 import { EmptyState, OfflineBanner, PagedList, Text } from '../common';
-import { PublicRouteCard, PublicRouteListSkeleton } from '../community/PublicRouteCard';
+import { PublicRouteCard } from '../community/PublicRouteCard';
+import { RouteListSkeleton } from '../routes/RouteCard';
 import type { EmptyResult } from './useEmptyResult';
 
 interface DiscoverListProps {
@@ -31,7 +32,7 @@ export function DiscoverList({ query, riderPosition, emptyResult }: DiscoverList
       header={query.data?.length ? header : undefined}
       keyExtractor={route => route.id}
       renderItem={({ item }) => <PublicRouteCard route={item} riderPosition={riderPosition} />}
-      skeleton={<PublicRouteListSkeleton />}
+      skeleton={<RouteListSkeleton />}
       emptyState={<EmptyState {...emptyResult} testID="empty-list" />}
       testID="discover-list"
     />

@@ -19,6 +19,7 @@ import { ScoreNotes } from './ScoreNotes';
 import { TrackOutline } from './TrackOutline';
 
 const NARROW_WINDOW_WIDTH = 360;
+const SKELETON_CARD_COUNT = 4;
 
 interface RouteCardProps {
   route: RouteSummary;
@@ -78,6 +79,12 @@ export function RouteCard({
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Card>
   );
+}
+
+export function RouteListSkeleton() {
+  return Array.from({ length: SKELETON_CARD_COUNT }, (_value, index) => (
+    <RouteCardSkeleton key={index} />
+  ));
 }
 
 export function RouteCardSkeleton() {
