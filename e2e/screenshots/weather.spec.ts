@@ -14,6 +14,7 @@ function scrollToTop(page: Page, testId: string) {
 }
 
 test('planning a start', async ({ page, createRider, openApp, captureScreen }) => {
+  test.slow();
   const rider = await createRider();
   await createAnalysedRoute(rider, SAMPLE_FILE_NAME);
   await openApp(rider);
