@@ -51,7 +51,8 @@ export function LibraryScreen() {
     setOpenSheet(null);
   }
 
-  const hasFilters = routeCount !== 0 || lists.length > 0 || searchText !== '';
+  const mayHaveRoutes = routeCount === undefined ? !query.isError : routeCount > 0;
+  const hasFilters = mayHaveRoutes || lists.length > 0 || searchText !== '';
   const isEmpty = query.data?.length === 0 && pendingImports.length === 0;
   const importAction: ButtonProps = {
     label: t('actions.import'),
