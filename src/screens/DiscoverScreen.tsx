@@ -1,27 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { QueryState, Screen, SegmentedControl } from '../components/common';
+import { QueryState, Screen } from '../components/common';
 import { DiscoverList } from '../components/discover/DiscoverList';
 import { DiscoverMap } from '../components/discover/DiscoverMap';
 import { FilterBar } from '../components/discover/FilterBar';
 import { useEmptyResult } from '../components/discover/useEmptyResult';
 import { RouteListSkeleton } from '../components/routes/RouteCard';
+import { ViewModeSwitch, type ViewMode } from '../components/discover/ViewModeSwitch';
 import { useDiscoverCamera } from '../hooks/useDiscoverCamera';
 import { useDiscoveredRoutes } from '../hooks/useDiscoveredRoutes';
 import { createStyles, spacing } from '../styles';
 import { hasActiveFilter, NO_FILTERS } from '../utils/discoverFilters';
 
-const VIEW_MODES = ['map', 'list'] as const;
-/** At the default text size. In less, the large title does not fit beside the view switch. */
-const LARGE_TITLE_MIN_WIDTH = 350;
-
 export function DiscoverScreen() {
   const { t } = useTranslation(['community', 'common']);
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const [viewMode, setViewMode] = useState<(typeof VIEW_MODES)[number]>('map');
+  const [viewMode, setViewMode] = useState<ViewMode>('map');
   const [filters, setFilters] = useState(NO_FILTERS);
   const discoverCamera = useDiscoverCamera();
   const { camera, position, location, initialCameraQuery, nearestSearch } = discoverCamera;
@@ -35,17 +31,8 @@ export function DiscoverScreen() {
   return (
     <Screen
       title={t('common:screens.discover')}
-      titleVariant={width >= LARGE_TITLE_MIN_WIDTH * fontScale ? 'largeTitle' : 'title'}
       layout="fixed"
-      headerAccessory={
-        <SegmentedControl
-          label={t('discover.view')}
-          options={VIEW_MODES.map(value => ({ value, label: t(`discover.${value}`) }))}
-          value={viewMode}
-          onChange={setViewMode}
-          testID="view-mode"
-        />
-      }
+      headerAccessory={<ViewModeSwitch value={viewMode} onChange={setViewMode} />}
       testID="discover-screen"
     >
       <FilterBar filters={filters} onChange={setFilters} />
