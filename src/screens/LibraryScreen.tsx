@@ -21,7 +21,7 @@ import { LibraryToolbar, SortSheet } from '../components/library/LibraryToolbar'
 import { ListChips } from '../components/library/ListChips';
 import { PendingImportList } from '../components/library/PendingImportList';
 import { RouteCardMenu, type RouteCardMenuState } from '../components/library/RouteCardMenu';
-import { RouteCardSkeleton } from '../components/routes/RouteCard';
+import { RouteListSkeleton } from '../components/routes/RouteCard';
 import { useLibraryRoutes, useRefreshLibrary, useRouteCount } from '../hooks/useLibrary';
 import { useLibraryFilter } from '../hooks/useLibraryFilter';
 import { usePendingImports } from '../hooks/usePendingImports';
@@ -30,7 +30,6 @@ import { useStartAnalysis } from '../hooks/useStartAnalysis';
 import { selectVisibleImports } from '../offline/routeFilter';
 import { sizes, spacing } from '../styles';
 
-const SKELETON_CARD_COUNT = 4;
 const FLOATING_BUTTON_CLEARANCE = sizes.button + 2 * spacing.lg;
 
 export function LibraryScreen() {
@@ -116,7 +115,7 @@ export function LibraryScreen() {
           </>
         }
         footer={<CacheStatus />}
-        skeleton={<LibrarySkeleton />}
+        skeleton={<RouteListSkeleton />}
         emptyState={
           isEmpty && (
             <LibraryEmptyState
@@ -149,12 +148,6 @@ export function LibraryScreen() {
       <AnalysisConfirmSheet {...confirmation} />
     </Screen>
   );
-}
-
-function LibrarySkeleton() {
-  return Array.from({ length: SKELETON_CARD_COUNT }, (_value, index) => (
-    <RouteCardSkeleton key={index} />
-  ));
 }
 
 const styles = StyleSheet.create({
