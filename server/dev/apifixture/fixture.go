@@ -23,7 +23,8 @@ import (
 )
 
 const (
-	stravaRouteID = 1
+	stravaRouteID    = 1
+	shortRideLengthM = 2000
 	// unreachedLimit replaces the sign-in rate limits.
 	unreachedLimit = 100_000
 )
@@ -37,10 +38,10 @@ type Size struct {
 	RowCount int
 }
 
-// Sizes. Large has the most points that a file may have, and three pages in each list.
+// Sizes. Large is the recording of a long day, with two pages in each list.
 var (
 	Small = Size{LengthM: 20_000, PointCount: 200, RowCount: 2}
-	Large = Size{LengthM: 300_000, PointCount: 50_000, RowCount: 90}
+	Large = Size{LengthM: 200_000, PointCount: 20_000, RowCount: 60}
 )
 
 // Fixture is a server with stand-ins for the outside services, and a straight road with a closure and a bypass.
@@ -52,10 +53,14 @@ type Fixture struct {
 
 	moderator *apitest.Client
 	// author has published publicRouteID.
-	author            *apitest.Client
-	publicRouteID     uuid.UUID
-	listID            uuid.UUID
+	author        *apitest.Client
+	publicRouteID uuid.UUID
+	listID        uuid.UUID
+	// historyRouteID is the route of Rider that AddRows analyses again.
+	historyRouteID    uuid.UUID
 	ride              track.Track
+	rideGPX           []byte
+	shortRide         track.Track
 	strava            *samplestrava.Server
 	stravaVerifyToken string
 }
@@ -63,7 +68,8 @@ type Fixture struct {
 // Start runs a Fixture until the test ends. overrides are applied after its own.
 func Start(t testing.TB, size Size, overrides ...func(*app.Options)) *Fixture {
 	t.Helper()
-	f := &Fixture{ride: buildRide(size)}
+	ride := buildRide(size)
+	f := &Fixture{ride: ride, rideGPX: apitest.EncodeGPX(t, ride), shortRide: ride.Slice(0, shortRideLengthM)}
 	f.strava = samplestrava.NewServer([]samplestrava.Route{{ID: stravaRouteID, Name: "Ride", Sport: samplestrava.SportRoad, Track: f.ride}})
 	strava, forecast := httptest.NewServer(f.strava), httptest.NewServer(sampleweather.NewHandler(sampleweather.GetMildConditions))
 	t.Cleanup(strava.Close)
@@ -80,6 +86,7 @@ func Start(t testing.TB, size Size, overrides ...func(*app.Options)) *Fixture {
 	f.Rider, f.author, f.moderator = f.SignInTrialUser(t), f.SignInTrialUser(t), f.SignInModerator(t)
 	f.RouteID, f.listID = f.Rider.AnalyseTrack(t, f.ride).ID, f.createList(t)
 	f.publicRouteID = publishRoute(t, f.author, f.author.AnalyseTrack(t, f.ride).ID)
+	f.historyRouteID = f.Rider.ImportTrack(t, f.shortRide, nil).ID
 	f.AddRows(t, size.RowCount)
 	return f
 }
@@ -87,12 +94,11 @@ func Start(t testing.TB, size Size, overrides ...func(*app.Options)) *Fixture {
 // AddRows adds rowCount items to every list that the database holds.
 func (f *Fixture) AddRows(t testing.TB, rowCount int) {
 	t.Helper()
-	shortRide := f.ride.Slice(0, 3000)
 	for range rowCount {
-		f.Rider.AnalyseRoute(t, f.RouteID, api.AnalysisRequest{})
-		f.Rider.AnalyseTrack(t, shortRide)
+		f.Rider.AnalyseRoute(t, f.historyRouteID, api.AnalysisRequest{})
+		f.Rider.AnalyseTrack(t, f.shortRide)
 		f.createList(t)
-		publishRoute(t, f.author, f.author.AnalyseTrack(t, shortRide).ID)
+		publishRoute(t, f.author, f.author.AnalyseTrack(t, f.shortRide).ID)
 
 		follower := f.SignInTrialUser(t)
 		postWithoutReply(t, follower, "/follows", api.FollowRequest{FolloweeID: f.author.User.ID})

@@ -43,7 +43,7 @@ func (f *Fixture) prepareLibraryRequest(t testing.TB, operationID string) *Reque
 	case "listRoutes", "listRouteLists":
 		return &Request{}
 	case "previewImport", "importRoute":
-		return &Request{Body: Upload{"ride.gpx", apitest.EncodeGPX(t, f.ride), map[string]string{"bikeType": "road"}}}
+		return &Request{Body: Upload{"ride.gpx", f.rideGPX, map[string]string{"bikeType": "road"}}}
 	case "getRoute", "exportRoute":
 		return &Request{PathValue: f.RouteID}
 	case "updateRoute":
@@ -69,7 +69,9 @@ func (f *Fixture) prepareAnalysisRequest(t testing.TB, operationID string) *Requ
 	switch operationID {
 	case "listAnalyses":
 		return &Request{}
-	case "analyseRoute", "getAnalysisProgress", "listRouteAnalyses":
+	case "listRouteAnalyses":
+		return &Request{PathValue: f.historyRouteID}
+	case "analyseRoute", "getAnalysisProgress":
 		return &Request{PathValue: f.RouteID}
 	case "streamAnalysisProgress":
 		return &Request{PathValue: f.RouteID, Header: map[string]string{

@@ -35,7 +35,7 @@ var badValues = []string{
 // jsonEscaper leaves invalid UTF-8 and lone surrogates as they are, which json.Marshal would repair.
 var jsonEscaper = strings.NewReplacer("\x00", `\u0000`, "\t", `\t`, "\n", `\n`)
 
-// input is one place in a request that takes a value.
+// input is a parameter, a member of a body or a member of a cursor.
 type input struct {
 	name     string
 	setValue func(request *apifixture.Request, value string)
