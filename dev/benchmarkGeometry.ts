@@ -1,4 +1,4 @@
-// Run with `node --jitless`, whose interpreter is about as fast as Hermes on a phone.
+// Run with `node --jitless`, whose interpreter approximates Hermes.
 import { buildLongRoute } from '../jest/longRoute';
 import { buildBands, createPlot, layOutPins } from '../src/components/elevation/chartLayout';
 import { createClusterIndex } from '../src/components/map/clusterIndex';

@@ -3,16 +3,16 @@ import type { Locator } from '@playwright/test';
 import { expect } from '../support/fixtures';
 import { chooseRouteAction, test, waitForMap } from '../support/routeDetail';
 
-/** The north portal of the Tàpia tunnel, 59.6 km into the 60.4 km of rabassa-gallina.gpx. */
+/** The entrance of the tunnel on the CG-1, 59.6 km into the 60.4 km of rabassa-gallina.gpx. */
 const TUNNEL_PORTAL = { lat: 42.474, lon: 1.4905 };
 
-async function getCentre(locator: Locator) {
+async function getCenter(locator: Locator) {
   const { x, y, width, height } = (await locator.boundingBox())!;
   return { x: x + width / 2, y: y + height / 2 };
 }
 
 async function measureSeparation(first: Locator, second: Locator) {
-  const [from, to] = await Promise.all([getCentre(first), getCentre(second)]);
+  const [from, to] = await Promise.all([getCenter(first), getCenter(second)]);
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
@@ -63,7 +63,7 @@ test('a drag along the profile moves the map marker before it ends', async ({
 }) => {
   await openSample('la-rabassa.gpx');
   await page.getByTestId('elevation-profile').hover();
-  const { x, y } = await getCentre(page.getByTestId('elevation-profile'));
+  const { x, y } = await getCenter(page.getByTestId('elevation-profile'));
 
   await page.mouse.down();
   await page.mouse.move(2 * x - 1, y, { steps: 8 });
@@ -87,7 +87,7 @@ test('a drag on the panel expands it, and the header leads back to the map', asy
   await page.mouse.move(60, 100, { steps: 8 });
   await page.mouse.up();
 
-  const getFiguresY = async () => (await getCentre(page.getByTestId('route-distance'))).y;
+  const getFiguresY = async () => (await getCenter(page.getByTestId('route-distance'))).y;
   await expect.poll(getFiguresY).toBeLessThan(200);
   await page.getByRole('button', { name: 'Show the map' }).click();
   await expect.poll(getFiguresY).toBeGreaterThan(400);

@@ -40,16 +40,16 @@ export function calculateOverviewTolerance({ bounds }: Track): number {
   return measureDistance(southWest, northEast) / OVERVIEW_RESOLUTION;
 }
 
-/** Adds to `overviewIndexes` the points that the track needs inside `window`. */
+/** Adds to `overviewIndexes` the points that the track needs inside `detailWindow`. */
 export function refineVertices(
   track: Track,
   overviewIndexes: readonly number[],
-  window: DetailWindow,
+  detailWindow: DetailWindow,
 ): number[] {
   const detailVertices = overviewIndexes.slice(1).flatMap((lastIndex, position) => {
     const firstIndex = overviewIndexes[position]!;
-    return intersectsBounds(track, firstIndex, lastIndex, window.bounds)
-      ? rankVertices(track, firstIndex, lastIndex, window.toleranceM).filter(
+    return intersectsBounds(track, firstIndex, lastIndex, detailWindow.bounds)
+      ? rankVertices(track, firstIndex, lastIndex, detailWindow.toleranceM).filter(
           ({ index }) => index !== firstIndex && index !== lastIndex,
         )
       : [];

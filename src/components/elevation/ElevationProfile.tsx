@@ -39,6 +39,7 @@ export function ElevationProfile({
   ...interaction
 }: ElevationProfileProps) {
   const { profile } = route;
+  const { cursorM, selectedHazardId } = interaction;
   const { t } = useTranslation('route');
   const { formatDistance, formatElevation } = useFormatter();
   // The usual width serves until the first layout, so the first frame is not empty.
@@ -50,7 +51,10 @@ export function ElevationProfile({
     () => createPlot(profile, width, chartHeight - DISTANCE_AXIS_HEIGHT),
     [profile, width, chartHeight],
   );
-  const pins = useMemo(() => layOutPins(plot, profile, hazards), [plot, profile, hazards]);
+  const pins = useMemo(
+    () => layOutPins(plot, profile, hazards, selectedHazardId),
+    [plot, profile, hazards, selectedHazardId],
+  );
   const { gesture, accessibilityProps } = useProfileGesture(plot, pins, interaction);
 
   const summary = [
@@ -82,19 +86,17 @@ export function ElevationProfile({
               height={totalHeight}
             />
           </View>
-          {interaction.cursorM && (
-            <ProfileCursor cursorM={interaction.cursorM} profile={profile} plot={plot} />
-          )}
+          {cursorM && <ProfileCursor cursorM={cursorM} profile={profile} plot={plot} />}
           {pins.map(pin => (
             <View
-              key={pin.x}
+              key={pin.hazards[0]?.id}
               style={[styles.pin, { left: pin.x, top: pin.y }]}
               testID={`profile-pin-${pin.hazards.map(({ type }) => type).join()}`}
             >
               <HazardPin
                 hazards={pin.hazards}
                 size={CHART_PIN_SIZE}
-                selectedHazardId={interaction.selectedHazardId}
+                selectedHazardId={selectedHazardId}
               />
             </View>
           ))}

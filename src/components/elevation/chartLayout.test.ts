@@ -67,6 +67,19 @@ test('overlapping pins are grouped under the most severe hazard', () => {
   ]);
 });
 
+test.each([
+  ['its most severe hazard', undefined, 2300],
+  ['its selected hazard', 'mild', 2000],
+])('a grouped pin sits on %s', (_name, selectedHazardId, expectedDistanceM) => {
+  const { profile } = buildRoute();
+  const plot = createPlot(profile, 358, 96);
+  const hazards = [buildHazard({ id: 'mild' }), buildHazard({ startDistanceM: 2300, severity: 3 })];
+
+  const [pin] = layOutPins(plot, profile, hazards, selectedHazardId);
+
+  expect(pin.x).toBe(convertDistanceToX(plot, expectedDistanceM));
+});
+
 test("ticks are round in the rider's unit", () => {
   const ticksM = listTicks(0, 44_700, 1609.344, 6);
 

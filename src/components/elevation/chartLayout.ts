@@ -109,23 +109,31 @@ export function buildBands(
   }));
 }
 
-/** Hazards whose pins would overlap share the pin of the first. */
-export function layOutPins(plot: Plot, profile: Profile, hazards: readonly Hazard[]): ChartPin[] {
+/** Hazards whose pins would overlap share one, which sits on the selected or most severe of them. */
+export function layOutPins(
+  plot: Plot,
+  profile: Profile,
+  hazards: readonly Hazard[],
+  selectedHazardId?: string,
+): ChartPin[] {
+  const locatePin = ({ startDistanceM }: Hazard) => ({
+    x: convertDistanceToX(plot, startDistanceM),
+    y: convertElevationToY(plot, getElevationAt(profile, startDistanceM)) - PIN_CLEARANCE,
+  });
   const pins: ChartPin[] = [];
-  const hazardsInOrder = [...hazards].sort(
-    (first, second) => first.startDistanceM - second.startDistanceM,
-  );
-  for (const hazard of hazardsInOrder) {
-    const x = convertDistanceToX(plot, hazard.startDistanceM);
-    const previousPin = pins.at(-1);
-    if (previousPin && x - previousPin.x < CHART_PIN_SIZE) {
-      previousPin.hazards.push(hazard);
+  for (const hazard of sortBySeverity(hazards)) {
+    const { x, y } = locatePin(hazard);
+    const overlappingPin = findPinAt(pins, x, y, CHART_PIN_SIZE);
+    if (overlappingPin) {
+      overlappingPin.hazards.push(hazard);
     } else {
-      const lineY = convertElevationToY(plot, getElevationAt(profile, hazard.startDistanceM));
-      pins.push({ x, y: lineY - PIN_CLEARANCE, hazards: [hazard] });
+      pins.push({ x, y, hazards: [hazard] });
     }
   }
-  return pins.map(pin => ({ ...pin, hazards: sortBySeverity(pin.hazards) }));
+  return pins.map(pin => {
+    const selectedHazard = pin.hazards.find(({ id }) => id === selectedHazardId);
+    return selectedHazard ? { ...pin, ...locatePin(selectedHazard) } : pin;
+  });
 }
 
 /** Returns the nearest pin within `radius` of a touch. */

@@ -29,7 +29,7 @@ import type { RouteSelection } from './useRouteSelection';
 /** Beyond this, centring on the rider would leave the route out of sight. */
 const FAR_FROM_ROUTE_M = 2000;
 /** With the camera's padding, it keeps the route clear of the buttons on the right. */
-const CONTROLS_INSET = 40;
+const CONTROLS_INSET = 52;
 
 interface RouteDetailMapProps {
   route: Route;

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { HttpStatusCode } from 'axios';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useRouteDetail } from '../../hooks/useRouteDetail';
 import type { Route } from '../../lib/api.gen';
@@ -10,8 +10,7 @@ import { hasErrorStatus } from '../../lib/errors';
 import { createStyles, radii, spacing } from '../../styles';
 import { BackButton, EmptyState, QueryState, Row, Screen, Skeleton } from '../common';
 import { MapTopBar } from '../map/MapTopBar';
-
-const SKELETON_MAP_HEIGHT = 340;
+import { useDefaultPanelHeight } from './RoutePanel';
 
 interface RouteMapScreenProps {
   routeId: string;
@@ -52,10 +51,11 @@ export function RouteMapScreen({ routeId, analysisId, testID, children }: RouteM
 }
 
 function RouteSkeleton() {
+  const mapHeight = useWindowDimensions().height - useDefaultPanelHeight();
   const styles = useStyles();
   return (
     <View>
-      <Skeleton height={SKELETON_MAP_HEIGHT} radius={0} />
+      <Skeleton height={mapHeight + radii.sheet} radius={0} />
       <View style={styles.skeletonPanel}>
         <Row>
           <View style={styles.skeletonTexts}>
