@@ -22,6 +22,12 @@ const (
 // span is a continuous interval of a track, in distances along it.
 type span struct{ startM, endM float64 }
 
+// boundedSpan is a span with the bounding box of its points.
+type boundedSpan struct {
+	span
+	bound orb.Bound
+}
+
 // sample is a position on a track, with its relation to an incident's line.
 type sample struct {
 	// positionM is measured along the track, offsetM along the line, and separationM between the two.
@@ -33,10 +39,13 @@ type planarLine struct {
 	lonScale float64
 	points   []orb.Point
 	offsetsM []float64
+	// searchBound, in degrees, contains every position within matchRadiusM.
+	searchBound orb.Bound
 }
 
 func newPlanarLine(points ...orb.Point) planarLine {
 	line := planarLine{lonScale: math.Cos(points[0].Lat() * math.Pi / 180)}
+	line.searchBound = orb.MultiPoint(points).Bound().Pad(matchRadiusM / (line.lonScale * metresPerDegree))
 	line.points, line.offsetsM = []orb.Point{line.projectPoint(points[0])}, []float64{0}
 	for index, point := range points {
 		line.points = append(line.points, line.projectPoint(point))
@@ -73,9 +82,12 @@ func (l planarLine) takeSample(route track.Track, positionM, maxSeparationM floa
 }
 
 // listNearSamples returns a sample every sampleSpacingM wherever spans of route are within matchRadiusM of the line.
-func (l planarLine) listNearSamples(route track.Track, spans []span) []sample {
+func (l planarLine) listNearSamples(route track.Track, spans []boundedSpan) []sample {
 	var samples []sample
 	for _, span := range spans {
+		if !span.bound.Intersects(l.searchBound) {
+			continue
+		}
 		maxSeparationM := math.Inf(1)
 		for positionM := span.startM; positionM < span.endM; {
 			current := l.takeSample(route, positionM, maxSeparationM)
@@ -91,13 +103,15 @@ func (l planarLine) listNearSamples(route track.Track, spans []span) []sample {
 }
 
 // listSpans cuts a track at its gaps and at steps too long to follow a road.
-func listSpans(route track.Track) []span {
-	var spans []span
+func listSpans(route track.Track) []boundedSpan {
+	var spans []boundedSpan
 	for _, firstIndex := range route.SegmentStarts {
 		_, lastIndex := route.FindSegmentRange(firstIndex)
 		isJump := func(fromM, toM float64) bool { return toM-fromM > roadgraph.MaxStepM }
 		for _, distancesM := range splitRuns(route.DistancesM[firstIndex:lastIndex+1], isJump) {
-			spans = append(spans, span{distancesM[0], distancesM[len(distancesM)-1]})
+			part := track.Track{Points: route.Points[firstIndex : firstIndex+len(distancesM)]}
+			spans = append(spans, boundedSpan{span{distancesM[0], distancesM[len(distancesM)-1]}, part.CalculateBound()})
+			firstIndex += len(distancesM)
 		}
 	}
 	return spans

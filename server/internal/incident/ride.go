@@ -35,7 +35,7 @@ type Ride struct {
 type course struct {
 	ride  Ride
 	line  track.Track
-	spans []span
+	spans []boundedSpan
 	// pieceSpans is parallel to ride.Pieces.
 	pieceSpans []span
 }
