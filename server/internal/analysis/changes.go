@@ -8,13 +8,6 @@ import (
 	"voral/server/internal/track"
 )
 
-const (
-	// samePointToleranceM absorbs the rounding of stored coordinates.
-	samePointToleranceM = 0.1
-	// sameHazardToleranceM absorbs a feed's or a map's small correction of a position.
-	sameHazardToleranceM = 30
-)
-
 // ChangeKind is the way in which a hazard differs from the previous analysis.
 type ChangeKind string
 
@@ -56,7 +49,7 @@ func FindChanges(previous, current Version) Changes {
 		if previousStatus == hazard.StatusUnchecked {
 			continue
 		}
-		// Partial roads lack the same stretches each time, whereas a feed or a forecast can fail anywhere.
+		// Segments locate what partial roads lack, whereas a feed or a forecast can fail anywhere.
 		isCompared[source] = currentStatus == hazard.StatusChecked || source == SourceRoads && currentStatus == previousStatus
 		if !isCompared[source] {
 			changes.NotRecheckedSources = append(changes.NotRecheckedSources, source)
@@ -82,14 +75,28 @@ func FindChanges(previous, current Version) Changes {
 		}
 	}
 	for previousIndex, before := range previous.Result.Hazards {
-		if isCompared[getSource(before.Type)] && !hasSuccessor[previousIndex] {
+		source := getSource(before.Type)
+		// The analysis of a gravel bike does not look for unpaved stretches.
+		isIgnored := before.Type == hazard.Unpaved && current.Result.BikeType == BikeGravel
+		if !isCompared[source] || hasSuccessor[previousIndex] || isIgnored {
+			continue
+		}
+		if source != SourceRoads || current.Result.isMatchedThroughout(alignment.convertExtent(before.Extent)) {
 			changes.Items = append(changes.Items, Change{Kind: ChangeGone, Hazard: before})
+		} else if !slices.Contains(changes.NotRecheckedSources, source) {
+			changes.NotRecheckedSources = slices.Insert(changes.NotRecheckedSources, 0, source)
 		}
 	}
 	slices.SortStableFunc(changes.Items, func(a, b Change) int {
 		return cmp.Compare(a.Hazard.StartDistanceM, b.Hazard.StartDistanceM)
 	})
 	return changes
+}
+
+func (r Result) isMatchedThroughout(extent hazard.Extent) bool {
+	return !slices.ContainsFunc(r.Segments, func(segment hazard.RoadSegment) bool {
+		return !segment.IsMatched() && hasOverlap(extent, segment.Extent, 0)
+	})
 }
 
 func getSource(hazardType hazard.Type) Source {
@@ -106,48 +113,4 @@ func getSource(hazardType hazard.Type) Source {
 // isSameKind tells wind from rain, so that one replacing the other is reported.
 func isSameKind(before, after hazard.Hazard) bool {
 	return before.Type == after.Type && (before.Type != hazard.Weather || before.Cause == after.Cause)
-}
-
-// trackAlignment describes two tracks that share a prefix and a suffix. For equal tracks, each is the whole track.
-type trackAlignment struct {
-	prefixEndM float64
-	// suffixStartM is a distance along the current track, and suffixShiftM converts one from the previous track.
-	suffixStartM float64
-	suffixShiftM float64
-}
-
-func alignTracks(previous, current track.Track) trackAlignment {
-	previousCount, currentCount := len(previous.Points), len(current.Points)
-	isSamePoint := func(previousIndex, currentIndex int) bool {
-		return track.MeasureDistanceM(previous.Points[previousIndex], current.Points[currentIndex]) <= samePointToleranceM
-	}
-	alignment := trackAlignment{suffixStartM: current.LengthM(), suffixShiftM: current.LengthM() - previous.LengthM()}
-	pointCount := min(previousCount, currentCount)
-	for index := 0; index < pointCount && isSamePoint(index, index); index++ {
-		alignment.prefixEndM = current.DistancesM[index]
-	}
-	for offset := 1; offset <= pointCount && isSamePoint(previousCount-offset, currentCount-offset); offset++ {
-		alignment.suffixStartM = current.DistancesM[currentCount-offset]
-	}
-	return alignment
-}
-
-// isSamePosition compares distances on the shared parts, which keeps two passes through one place apart, and
-// coordinates between them.
-func (a trackAlignment) isSamePosition(before, after hazard.Extent) bool {
-	beforeEndM := before.EndDistanceM + a.suffixShiftM
-	isInPrefix := max(before.StartDistanceM, after.StartDistanceM) <= a.prefixEndM
-	isInSuffix := min(beforeEndM, after.EndDistanceM) >= a.suffixStartM
-	if isInPrefix || isInSuffix {
-		return isInPrefix && hasOverlap(before, after, 0) || isInSuffix && hasOverlap(before, after, a.suffixShiftM)
-	}
-	from, to := track.Point{Lat: before.Lat, Lon: before.Lon}, track.Point{Lat: after.Lat, Lon: after.Lon}
-	return track.MeasureDistanceM(from, to) <= sameHazardToleranceM
-}
-
-// hasOverlap is false for two stretches that only touch, such as the parts of one long run.
-func hasOverlap(before, after hazard.Extent, shiftM float64) bool {
-	overlapM := min(before.EndDistanceM+shiftM, after.EndDistanceM) - max(before.StartDistanceM+shiftM, after.StartDistanceM)
-	shorterM := min(before.EndDistanceM-before.StartDistanceM, after.EndDistanceM-after.StartDistanceM)
-	return overlapM >= min(shorterM-sameHazardToleranceM, sameHazardToleranceM)
 }

@@ -119,6 +119,37 @@ func TestFindChangesCallsNothingGoneThatWasNotRechecked(t *testing.T) {
 	}
 }
 
+func TestFindChangesWithUnmatchedStretch(t *testing.T) {
+	current := newVersion(straightTrack)
+	current.Result.Segments = []hazard.RoadSegment{
+		{OSMWayID: 1, Extent: hazard.Extent{EndDistanceM: 19_000}},
+		{Extent: hazard.Extent{StartDistanceM: 19_000, EndDistanceM: 20_000}},
+	}
+
+	t.Run("does not call a hazard on it gone", func(t *testing.T) {
+		previous := newVersion(straightTrack, newHazard(hazard.Tunnel, 2, 19_200, 19_800))
+
+		assert.Equal(t, []string{"roads not rechecked"}, describeChanges(previous, current))
+	})
+	t.Run("does not call a hazard on it gone after undoing a detour", func(t *testing.T) {
+		previous := newVersion(detourTrack, newHazard(hazard.Tunnel, 2, 20_200, 20_800))
+
+		assert.Equal(t, []string{"roads not rechecked"}, describeChanges(previous, current))
+	})
+	t.Run("calls a hazard elsewhere gone", func(t *testing.T) {
+		previous := newVersion(straightTrack, newHazard(hazard.Unpaved, 2, 3000, 4000))
+
+		assert.Equal(t, []string{"gone unpaved at 3000"}, describeChanges(previous, current))
+	})
+}
+
+func TestFindChangesDoesNotCallUnpavedStretchGoneForGravelBike(t *testing.T) {
+	current := newVersion(straightTrack)
+	current.Result.BikeType = BikeGravel
+
+	assert.Empty(t, describeChanges(newVersion(straightTrack, newHazard(hazard.Unpaved, 3, 700, 1900)), current))
+}
+
 func TestFindChangesSkipsASourceThatWasUncheckedBefore(t *testing.T) {
 	previous := newVersion(straightTrack)
 	previous.Result.Checks[SourceIncidents] = SourceCheck{Status: hazard.StatusUnchecked}
