@@ -99,3 +99,17 @@ func (p Problem) listSections(anchors []anchor) []section {
 	}
 	return slices.Compact(sections)
 }
+
+// listOneSidedSections returns the sections that have one end of wide and the other end of a narrower section.
+func (p Problem) listOneSidedSections(anchors []anchor, wide section) []section {
+	var earlierEnds, laterStarts []section
+	for _, narrow := range p.listSections(anchors) {
+		if narrow.endIndex < wide.endIndex {
+			earlierEnds = append(earlierEnds, section{wide.startIndex, narrow.endIndex})
+		}
+		if narrow.startIndex > wide.startIndex {
+			laterStarts = append(laterStarts, section{narrow.startIndex, wide.endIndex})
+		}
+	}
+	return slices.Compact(append(earlierEnds, laterStarts...))
+}

@@ -2,7 +2,6 @@ package detour
 
 import (
 	"cmp"
-	"math"
 	"slices"
 
 	"voral/server/internal/analysis"
@@ -99,10 +98,6 @@ func compareCandidates(a, b Candidate) int {
 	return cmp.Or(
 		cmp.Compare(b.Result.Score.Value, a.Result.Score.Value),
 		cmp.Compare(a.Result.Score.WeightedSum, b.Result.Score.WeightedSum),
-		cmp.Compare(a.measureChangeM(), b.measureChangeM()),
+		compareChanges(a.Detour, b.Detour),
 	)
-}
-
-func (c Candidate) measureChangeM() float64 {
-	return c.EndDistanceM - c.StartDistanceM + math.Abs(c.AddedDistanceM)
 }

@@ -1,6 +1,7 @@
 package detour
 
 import (
+	"cmp"
 	"math"
 	"slices"
 
@@ -29,6 +30,14 @@ type Detour struct {
 
 func (d Detour) estimateAddedDistanceM() float64 {
 	return d.Path.LengthM() - (d.EndDistanceM - d.StartDistanceM)
+}
+
+// compareChanges orders detours by the length that they replace plus the length that they add or save.
+func compareChanges(a, b Detour) int {
+	measureChangeM := func(d Detour) float64 {
+		return d.EndDistanceM - d.StartDistanceM + math.Abs(d.estimateAddedDistanceM())
+	}
+	return cmp.Compare(measureChangeM(a), measureChangeM(b))
 }
 
 func (d Detour) isTooLong(addedDistanceM float64) bool {

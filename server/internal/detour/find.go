@@ -92,12 +92,40 @@ func (s *search) searchSection(graph *roadgraph.Graph, searched section) {
 			s.costs.strategy++
 			continue
 		}
-		s.costs.penalisePath(proposed.Path)
-		if s.screenDetour(graph, proposed) {
-			s.pending = append(s.pending, proposed)
+		if len(s.listSelected()) == 0 {
+			s.selectOneSidedDetour(graph, searched, proposed)
 		}
-		s.screened = append(s.screened, proposed)
+		s.costs.penalisePath(proposed.Path)
+		s.selectDetour(graph, proposed)
 	}
+}
+
+// selectOneSidedDetour selects the smallest detour that changes less than wide by staying near the hazard on one side.
+func (s *search) selectOneSidedDetour(graph *roadgraph.Graph, searched section, wide Detour) {
+	parallel := *s.planner
+	parallel.costs.strategy = max(s.costs.strategy, strategyParallel)
+	var smaller []Detour
+	for _, oneSided := range s.listOneSidedSections(s.anchors, searched) {
+		proposed, isFound := parallel.proposeDetour(graph, oneSided)
+		if isFound && !proposed.isTooLong(proposed.estimateAddedDistanceM()) && compareChanges(proposed, wide) < 0 {
+			smaller = append(smaller, proposed)
+		}
+	}
+	slices.SortStableFunc(smaller, compareChanges)
+	for _, proposed := range smaller {
+		if s.selectDetour(graph, proposed) {
+			return
+		}
+	}
+}
+
+// selectDetour adds proposed to s.pending if it passes screenDetour.
+func (s *search) selectDetour(graph *roadgraph.Graph, proposed Detour) (isSelected bool) {
+	if isSelected = s.screenDetour(graph, proposed); isSelected {
+		s.pending = append(s.pending, proposed)
+	}
+	s.screened = append(s.screened, proposed)
+	return isSelected
 }
 
 // screenDetour applies the rules that need only the road graph, and reports whether a full analysis is worthwhile.

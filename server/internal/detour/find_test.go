@@ -83,6 +83,19 @@ func TestSectionWidensWhenNearDetourIsTooLong(t *testing.T) {
 	assert.Equal(t, []outline{{500, 4500, 1000}}, listOutlines(roads.avoidFirstHazard(t)))
 }
 
+func TestSectionWidensOnOneSideWhenThatSuffices(t *testing.T) {
+	roads := &network{graph: roadtest.BuildGraph(
+		roadtest.NewWay(quietRoad, at(0, 0), at(1000, 0), at(2950, 0), at(2980, 0)),
+		roadtest.NewWay(tunnelRoad, at(2980, 0), at(3020, 0)),
+		roadtest.NewWay(quietRoad, at(3020, 0), at(3050, 0), at(5500, 0), at(6000, 0)),
+		buildBypass(quietRoad, 2950, 3050, 150),
+		roadtest.NewWay(quietRoad, at(1000, 0), at(1000, 150), at(2950, 150)),
+		roadtest.NewWay(quietRoad, at(3050, 150), at(5500, 150), at(5500, 0)))}
+	current := roads.analyseTrack(track.New(listEastboundPoints(0, 6000)))
+
+	assert.Equal(t, outline{1000, 3050, 300}, listOutlines(roads.findCandidates(t, current, 0))[0])
+}
+
 func TestSectionWidensAlongOtherHazardsOfTrack(t *testing.T) {
 	const fastTunnel = "highway=trunk maxspeed=100 tunnel=yes"
 	roads := &network{graph: roadtest.BuildGraph(
