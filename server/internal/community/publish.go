@@ -38,6 +38,8 @@ type PublicationRequest struct {
 type Preview struct {
 	Source      library.Route
 	PublicTrack track.Track
+	// zoneCount is the number of zones that trimmed PublicTrack.
+	zoneCount int
 }
 
 // PreviewPublication stores the privacy zones that the route needs, so that PublishRoute gives the same track.
@@ -57,16 +59,20 @@ func (s *Service) PreviewPublication(ctx context.Context, request PublicationReq
 	if err != nil {
 		return Preview{}, err
 	}
-	return Preview{Source: source, PublicTrack: privacy.TrimTrack(ride, zones)}, nil
+	return Preview{Source: source, PublicTrack: privacy.TrimTrack(ride, zones), zoneCount: len(zones)}, nil
 }
 
-// PublishRoute creates a route's public copy, or updates it and keeps its id, ratings and comments.
+// PublishRoute creates a route's public copy, or updates it and keeps its id, ratings and comments. It then
+// applies new privacy zones to the owner's other copies.
 func (s *Service) PublishRoute(ctx context.Context, request PublicationRequest) (publicID uuid.UUID, xpAwarded int, err error) {
 	preview, err := s.PreviewPublication(ctx, request)
 	if err != nil {
 		return uuid.Nil, 0, err
 	}
-	content, err := s.analysePreview(ctx, preview)
+	if preview.PublicTrack.LengthM() == 0 {
+		return uuid.Nil, 0, ErrNothingToPublish
+	}
+	content, err := s.analysePublicTrack(ctx, preview.PublicTrack, preview.Source.BikeType)
 	if err != nil {
 		return uuid.Nil, 0, err
 	}
@@ -79,14 +85,17 @@ func (s *Service) PublishRoute(ctx context.Context, request PublicationRequest) 
 		if publicID, err = library.SavePublicCopy(ctx, tx, source, content); err != nil {
 			return err
 		}
-		target, err := savePublication(ctx, tx, publicID, request)
+		target, err := savePublication(ctx, tx, publicID, request, preview.zoneCount)
 		if err != nil || source.Source == library.SourceCopy {
 			return err
 		}
 		xpAwarded, err = s.awardXP(ctx, tx, request.OwnerID, xpPublish, target)
 		return err
 	})
-	return publicID, xpAwarded, err
+	if err != nil {
+		return uuid.Nil, 0, err
+	}
+	return publicID, xpAwarded, s.applyNewZones(ctx, request.OwnerID)
 }
 
 // UnpublishRoute deletes a public copy with its ratings and comments. routeID is the copy or its source.
@@ -98,11 +107,15 @@ func (s *Service) UnpublishRoute(ctx context.Context, ownerID, routeID uuid.UUID
 		if err != nil {
 			return fmt.Errorf("find source of route id=%s: %w", routeID, database.MapNoRows(err))
 		}
-		if _, err := tx.Exec(ctx, `DELETE FROM routes WHERE source_route_id = $1`, sourceID); err != nil {
-			return fmt.Errorf("delete public copy of route id=%s: %w", sourceID, err)
-		}
-		return touchRoute(ctx, tx, sourceID)
+		return deletePublicCopy(ctx, tx, sourceID)
 	})
+}
+
+func deletePublicCopy(ctx context.Context, tx pgx.Tx, sourceID uuid.UUID) error {
+	if _, err := tx.Exec(ctx, `DELETE FROM routes WHERE source_route_id = $1`, sourceID); err != nil {
+		return fmt.Errorf("delete public copy of route id=%s: %w", sourceID, err)
+	}
+	return touchRoute(ctx, tx, sourceID)
 }
 
 func getPublishableRoute(ctx context.Context, querier database.Querier, request PublicationRequest) (library.Route, error) {
@@ -128,34 +141,31 @@ func getPublishableRoute(ctx context.Context, querier database.Querier, request 
 	return route, nil
 }
 
-// analysePreview analyses the public track on its own. Nothing comes from the author's analysis, which would disclose
+// analysePublicTrack analyses publicTrack on its own. Nothing comes from the author's analysis, which would disclose
 // hidden stretches, the planned start and the author's speeds.
-func (s *Service) analysePreview(ctx context.Context, preview Preview) (library.NewAnalysis, error) {
-	if preview.PublicTrack.LengthM() == 0 {
-		return library.NewAnalysis{}, ErrNothingToPublish
-	}
+func (s *Service) analysePublicTrack(ctx context.Context, publicTrack track.Track, bikeType analysis.BikeType) (library.NewAnalysis, error) {
 	now := s.Now()
 	result, err := s.Analyser.Analyse(ctx, analysis.Request{
-		Track: preview.PublicTrack, BikeType: preview.Source.BikeType, Speeds: account.DefaultSpeeds, StartAt: now, SkipsWeather: true,
+		Track: publicTrack, BikeType: bikeType, Speeds: account.DefaultSpeeds, StartAt: now, SkipsWeather: true,
 	})
 	if err != nil {
-		return library.NewAnalysis{}, fmt.Errorf("analyse public track of route id=%s: %w", preview.Source.ID, err)
+		return library.NewAnalysis{}, fmt.Errorf("analyse public track: %w", err)
 	}
 	result.StartAt = nil
-	return library.NewAnalysis{Track: preview.PublicTrack, Result: result, Reason: library.ReasonFirst, CreatedAt: now}, nil
+	return library.NewAnalysis{Track: publicTrack, Result: result, Reason: library.ReasonFirst, CreatedAt: now}, nil
 }
 
-func savePublication(ctx context.Context, tx pgx.Tx, publicID uuid.UUID, request PublicationRequest) (xpTarget, error) {
+func savePublication(ctx context.Context, tx pgx.Tx, publicID uuid.UUID, request PublicationRequest, zoneCount int) (xpTarget, error) {
 	if request.Description != nil {
 		request.Description = new(cleanText(*request.Description))
 	}
 	target := xpTarget{UserID: request.OwnerID}
 	err := tx.QueryRow(ctx, `
-		INSERT INTO publications (route_id, description, hides_ends, import_fingerprint)
-		SELECT $1, coalesce($2, ''), $3, fingerprint FROM route_tracks WHERE route_id = $4 AND previous_track_id IS NULL
-		ON CONFLICT (route_id) DO UPDATE SET description = coalesce($2, publications.description), hides_ends = $3
+		INSERT INTO publications (route_id, description, hides_ends, zone_count, import_fingerprint)
+		SELECT $1, coalesce($2, ''), $3, $5, fingerprint FROM route_tracks WHERE route_id = $4 AND previous_track_id IS NULL
+		ON CONFLICT (route_id) DO UPDATE SET description = coalesce($2, publications.description), hides_ends = $3, zone_count = $5
 		RETURNING import_fingerprint`,
-		publicID, request.Description, !request.ShowsEnds, request.RouteID).Scan(&target.Fingerprint)
+		publicID, request.Description, !request.ShowsEnds, request.RouteID, zoneCount).Scan(&target.Fingerprint)
 	if err != nil {
 		return xpTarget{}, fmt.Errorf("save publication of route id=%s: %w", request.RouteID, err)
 	}

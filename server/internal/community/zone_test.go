@@ -56,6 +56,15 @@ func collectPositions(t *testing.T, server *apitest.Server, key string, value an
 	return positions
 }
 
+// measureNearestM returns the distance from origin to the nearest position in a JSON value.
+func measureNearestM(t *testing.T, server *apitest.Server, origin track.Point, value any) float64 {
+	nearestM := math.Inf(1)
+	for _, position := range collectPositions(t, server, "", value) {
+		nearestM = min(nearestM, track.MeasureDistanceM(origin, position))
+	}
+	return nearestM
+}
+
 func TestLoopFromHome(t *testing.T) {
 	server := startServer(t)
 	home, inbound := northRide.Points[0], slices.Clone(northRide.Points)
@@ -84,12 +93,7 @@ func TestLoopFromHome(t *testing.T) {
 	require.NoError(t, err)
 
 	t.Run("gives another rider no position within 300 m of home", func(t *testing.T) {
-		nearestM := math.Inf(1)
-		for _, position := range collectPositions(t, server, "", replies) {
-			nearestM = min(nearestM, track.MeasureDistanceM(home, position))
-		}
-
-		assert.InDelta(t, 500, nearestM, 200)
+		assert.InDelta(t, 500, measureNearestM(t, server, home, replies), 200)
 	})
 
 	t.Run("does not name the home street", func(t *testing.T) {
@@ -180,5 +184,69 @@ func TestPrivacyZones(t *testing.T) {
 
 	t.Run("prevent publishing a route that they cover", func(t *testing.T) {
 		author.Post(t, getPublishPath(shortRouteID), nil).RequireError(t, http.StatusUnprocessableEntity, "nothing_to_publish")
+	})
+}
+
+// publishFromMidpoint gives author a zone within 200 m of km 5 of northRide.
+func publishFromMidpoint(t *testing.T, author *apitest.Client) {
+	t.Helper()
+	publishRoute(t, author, author.AnalyseTrack(t, northRide.Slice(5000, 10_000)).ID, nil)
+}
+
+func TestEarlierPublicCopyThroughNewZone(t *testing.T) {
+	server := startServer(t)
+	route := createPublishedRoute(t, server)
+	rateRoute(t, route.reader, route.ID, 4)
+	route.author.Patch(t, apitest.GetRoutePath(route.sourceID), map[string]string{"name": "Private name"}).RequireStatus(t, http.StatusOK)
+
+	publishFromMidpoint(t, route.author)
+
+	t.Run("has no position within 300 m of the new start", func(t *testing.T) {
+		reply := getBody[any](t, route.reader, route.path)
+
+		assert.InDelta(t, 500, measureNearestM(t, server, roadtest.At(0, 5000), reply), 200)
+	})
+
+	t.Run("keeps its rating", func(t *testing.T) {
+		assert.Equal(t, new(4.0), route.reader.GetRoute(t, route.ID).AverageRating)
+	})
+
+	t.Run("keeps its published name", func(t *testing.T) {
+		assert.Equal(t, "Ride", route.reader.GetRoute(t, route.ID).Name)
+	})
+}
+
+func TestNewPrivacyZone(t *testing.T) {
+	server := startServer(t)
+
+	t.Run("does not trim a copy that shows its ends", func(t *testing.T) {
+		route := createPublishedRoute(t, server)
+		publishRoute(t, route.author, route.sourceID, api.PublicationRequest{HidesEnds: new(false)})
+
+		publishFromMidpoint(t, route.author)
+
+		assert.InDelta(t, 10_000, route.reader.GetRoute(t, route.ID).DistanceM, 1)
+	})
+
+	t.Run("does not analyse a copy that lies outside it", func(t *testing.T) {
+		route := createPublishedRoute(t, server)
+
+		publishRoute(t, route.author, route.author.AnalyseTrack(t, track.New(tracktest.BuildLine(20_000, 25_000, 50))).ID, nil)
+
+		assert.Equal(t, route.Analysis.ID, route.reader.GetRoute(t, route.ID).Analysis.ID)
+	})
+
+	t.Run("unpublishes a copy that it covers", func(t *testing.T) {
+		author := server.SignInTrialUser(t)
+		// These zones leave 200 m around km 5.
+		for _, centre := range []track.Point{roadtest.At(0, 4400), roadtest.At(0, 5600)} {
+			_, err := server.Pool.Exec(t.Context(), `INSERT INTO privacy_zones VALUES ($1, $2, $3)`, author.User.ID, centre.Lat, centre.Lon)
+			require.NoError(t, err)
+		}
+		covered := publishRoute(t, author, author.AnalyseTrack(t, northRide.Slice(4400, 5600)).ID, nil)
+
+		publishFromMidpoint(t, author)
+
+		author.Get(t, apitest.GetRoutePath(covered.ID)).RequireStatus(t, http.StatusNotFound)
 	})
 }

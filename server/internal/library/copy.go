@@ -15,7 +15,8 @@ import (
 // holds only the track and result of content, whose TrackID is ignored. Call it within RunLocked.
 func SavePublicCopy(ctx context.Context, tx pgx.Tx, source Route, content NewAnalysis) (uuid.UUID, error) {
 	content.TrackID = database.CreateID()
-	publicCopy, start := Route{IsPublic: true}, content.Track.Points[0]
+	start := content.Track.Points[0]
+	var publicID uuid.UUID
 	err := tx.QueryRow(ctx, `
 		INSERT INTO routes (id, owner_id, source_route_id, name, folded_name, bike_type, source, track_id,
 			distance_m, start_lat, start_lon, created_at)
@@ -23,20 +24,30 @@ func SavePublicCopy(ctx context.Context, tx pgx.Tx, source Route, content NewAna
 		ON CONFLICT (source_route_id) DO UPDATE SET name = excluded.name, folded_name = excluded.folded_name
 		RETURNING id`,
 		database.CreateID(), source.OwnerID, source.ID, source.Name, source.BikeType, source.Source, content.TrackID,
-		content.Track.LengthM(), start.Lat, start.Lon, content.CreatedAt).Scan(&publicCopy.ID)
+		content.Track.LengthM(), start.Lat, start.Lon, content.CreatedAt).Scan(&publicID)
 	if err != nil {
 		return uuid.Nil, fmt.Errorf("save public copy of route id=%s: %w", source.ID, err)
 	}
-	if err := insertTrack(ctx, tx, content.TrackID, publicCopy.ID, nil, content.Track); err != nil {
-		return uuid.Nil, err
+	return publicID, savePublicTrack(ctx, tx, publicID, content)
+}
+
+// ReplacePublicTrack is SavePublicCopy for an existing public copy that keeps its name.
+func ReplacePublicTrack(ctx context.Context, tx pgx.Tx, publicID uuid.UUID, content NewAnalysis) error {
+	content.TrackID = database.CreateID()
+	return savePublicTrack(ctx, tx, publicID, content)
+}
+
+func savePublicTrack(ctx context.Context, tx pgx.Tx, publicID uuid.UUID, content NewAnalysis) error {
+	if err := insertTrack(ctx, tx, content.TrackID, publicID, nil, content.Track); err != nil {
+		return err
 	}
-	if err := SaveAnalysis(ctx, tx, publicCopy, content); err != nil {
-		return uuid.Nil, err
+	if err := SaveAnalysis(ctx, tx, Route{ID: publicID, IsPublic: true}, content); err != nil {
+		return err
 	}
-	if _, err := tx.Exec(ctx, `DELETE FROM route_tracks WHERE route_id = $1 AND id <> $2`, publicCopy.ID, content.TrackID); err != nil {
-		return uuid.Nil, fmt.Errorf("delete replaced track of public copy id=%s: %w", publicCopy.ID, err)
+	if _, err := tx.Exec(ctx, `DELETE FROM route_tracks WHERE route_id = $1 AND id <> $2`, publicID, content.TrackID); err != nil {
+		return fmt.Errorf("delete replaced track of public copy id=%s: %w", publicID, err)
 	}
-	return publicCopy.ID, nil
+	return nil
 }
 
 // CopyRoute adds an analysed route to ownerID's library, with its analysis and that analysis's date. Copying the same
