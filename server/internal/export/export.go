@@ -33,7 +33,7 @@ func BuildCourse(route library.RouteDetail, reader locale.Locale, warningDistanc
 		waypoint := locateWarning(route.Track, found.Extent, warningDistanceM)
 		waypoint.Name = reader.Translate("waypoint."+string(found.Type), nil)
 		waypoint.ShortName = reader.Translate("course_point."+string(found.Type), nil)
-		waypoint.Description = hazardtext.FormatDetail(reader, found)
+		waypoint.Description = hazardtext.FormatDetail(hazardtext.Reader{Locale: reader}, found)
 		course.Waypoints = append(course.Waypoints, waypoint)
 	}
 	return course, nil

@@ -14,8 +14,25 @@ import (
 // namedSurfaces have a text of their own. Any other is called unpaved.
 var namedSurfaces = []string{"compacted", "gravel", "dirt", "grass", "sand", "mud", "rock"}
 
+// forecastMessageIDs quote a forecast's value. Each has a variant with the suffix "_without_value".
+var forecastMessageIDs = []string{"hazard.wind", "hazard.rain", "hazard.heat", "hazard.cold", "hazard.ice", "notice.gusts"}
+
+// Reader is the rider for whom a text is rendered.
+type Reader struct {
+	locale.Locale
+	// OmitsForecastValues gives "Strong wind" instead of "Wind of 42 km/h".
+	OmitsForecastValues bool
+}
+
+func (r Reader) translateCondition(messageID string, values locale.Values) string {
+	if r.OmitsForecastValues && slices.Contains(forecastMessageIDs, messageID) {
+		messageID += "_without_value"
+	}
+	return r.Translate(messageID, values)
+}
+
 // FormatDetail returns a short description, such as "CG-3, no shoulder recorded".
-func FormatDetail(reader locale.Locale, found hazard.Hazard) string {
+func FormatDetail(reader Reader, found hazard.Hazard) string {
 	facts := found.Facts
 	clauses := []string{GetRoadLabel(facts.RoadRef, facts.RoadName)}
 	if found.Type == hazard.Tunnel && found.Cause == hazard.CauseBicycleBan {
@@ -35,7 +52,7 @@ func FormatDetail(reader locale.Locale, found hazard.Hazard) string {
 }
 
 // FormatAdvice returns one line on how to ride through the hazard.
-func FormatAdvice(reader locale.Locale, found hazard.Hazard) string {
+func FormatAdvice(reader Reader, found hazard.Hazard) string {
 	subject := string(found.Cause)
 	switch {
 	case found.Type == hazard.DangerousRoad && found.Facts.HasCyclewayBeside:
@@ -49,16 +66,16 @@ func FormatAdvice(reader locale.Locale, found hazard.Hazard) string {
 }
 
 // FormatNotice returns a short description, such as "Steep descent, up to 12%".
-func FormatNotice(reader locale.Locale, notice hazard.Notice) string {
+func FormatNotice(reader Reader, notice hazard.Notice) string {
 	values := formatValues(reader, notice.Extent, notice.Facts)
 	if notice.Cause != "" {
 		values["Cause"] = formatCause(reader, notice.Cause, notice.Extent, notice.Facts)
 	}
-	return joinClauses(GetRoadLabel(notice.Facts.RoadRef, notice.Facts.RoadName), reader.Translate("notice."+string(notice.Kind), values))
+	return joinClauses(GetRoadLabel(notice.Facts.RoadRef, notice.Facts.RoadName), reader.translateCondition("notice."+string(notice.Kind), values))
 }
 
 // FormatFinding returns the line that is shown beside a score, such as "Closed at km 4.2".
-func FormatFinding(reader locale.Locale, finding hazard.Finding) string {
+func FormatFinding(reader Reader, finding hazard.Finding) string {
 	if notice := finding.Notice; notice != nil {
 		return joinClauses(reader.Translate("notice."+string(notice.Kind), nil) + " " + reader.FormatPosition(notice.StartDistanceM))
 	}
@@ -78,12 +95,12 @@ func GetRoadLabel(ref, name string) string {
 	return cmp.Or(strings.TrimSpace(firstRef), name)
 }
 
-func formatCause(reader locale.Locale, cause hazard.Cause, extent hazard.Extent, facts hazard.Facts) string {
+func formatCause(reader Reader, cause hazard.Cause, extent hazard.Extent, facts hazard.Facts) string {
 	messageID := "hazard." + string(cause)
 	if cause == hazard.CauseSurface && slices.Contains(namedSurfaces, facts.Surface) {
 		messageID += "_" + facts.Surface
 	}
-	return reader.Translate(messageID, formatValues(reader, extent, facts))
+	return reader.translateCondition(messageID, formatValues(reader, extent, facts))
 }
 
 func selectShoulderMessage(facts hazard.Facts) string {
@@ -97,7 +114,7 @@ func selectShoulderMessage(facts hazard.Facts) string {
 	}
 }
 
-func formatValues(reader locale.Locale, extent hazard.Extent, facts hazard.Facts) locale.Values {
+func formatValues(reader Reader, extent hazard.Extent, facts hazard.Facts) locale.Values {
 	values := locale.Values{
 		"Length":        reader.FormatDistance(extent.LengthM),
 		"SpeedLimit":    reader.FormatSpeed(float64(facts.MaxSpeedKmh)),

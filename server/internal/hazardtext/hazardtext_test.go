@@ -14,10 +14,10 @@ import (
 )
 
 var (
-	english  = locale.Locale{Language: locale.English}
-	spanish  = locale.Locale{Language: locale.Spanish}
-	catalan  = locale.Locale{Language: locale.Catalan}
-	imperial = locale.Locale{Language: locale.English, Units: locale.Imperial}
+	english  = Reader{Locale: locale.Locale{Language: locale.English}}
+	spanish  = Reader{Locale: locale.Locale{Language: locale.Spanish}}
+	catalan  = Reader{Locale: locale.Locale{Language: locale.Catalan}}
+	imperial = Reader{Locale: locale.Locale{Language: locale.English, Units: locale.Imperial}}
 )
 
 func newHazard(hazardType hazard.Type, cause hazard.Cause, facts hazard.Facts) hazard.Hazard {
@@ -32,7 +32,7 @@ func newClosure(endDay int) hazard.Hazard {
 
 func TestFormatDetail(t *testing.T) {
 	for _, testCase := range []struct {
-		reader   locale.Locale
+		reader   Reader
 		found    hazard.Hazard
 		expected string
 	}{
@@ -80,7 +80,7 @@ func TestEveryValueOfTheAPIHasACompleteText(t *testing.T) {
 	require.NoError(t, err)
 	const completeText = `^[^<>{}_]+$`
 	for _, language := range locale.Languages {
-		reader := locale.Locale{Language: language}
+		reader := Reader{Locale: locale.Locale{Language: language}}
 		for _, cause := range spec.Components.Schemas["HazardCause"].Value.Enum {
 			found := newHazard("", hazard.Cause(cause.(string)), hazard.Facts{TempC: new(0.0)})
 			assert.Regexp(t, completeText, FormatDetail(reader, found), "%s %s", language, cause)
@@ -94,5 +94,18 @@ func TestEveryValueOfTheAPIHasACompleteText(t *testing.T) {
 			notice := hazard.Notice{Kind: hazard.NoticeKind(kind.(string)), Cause: hazard.CauseWorks}
 			assert.Regexp(t, completeText, FormatNotice(reader, notice), "%s %s", language, kind)
 		}
+	}
+}
+
+func TestWeatherTextsWithoutForecastValuesHaveNoNumber(t *testing.T) {
+	const onlyWords = `^\pL[\pL :]*\pL$`
+	facts := hazard.Facts{WindKmh: 42, PrecipMm: 3, TempC: new(-2.0)}
+	for _, language := range locale.Languages {
+		reader := Reader{Locale: locale.Locale{Language: language}, OmitsForecastValues: true}
+		for _, cause := range []hazard.Cause{hazard.CauseWind, hazard.CauseRain, hazard.CauseHeat, hazard.CauseCold, hazard.CauseIce} {
+			assert.Regexp(t, onlyWords, FormatDetail(reader, newHazard(hazard.Weather, cause, facts)))
+			assert.Regexp(t, onlyWords, FormatNotice(reader, hazard.Notice{Kind: hazard.NoticeWeatherIfSlower, Cause: cause, Facts: facts}))
+		}
+		assert.Regexp(t, onlyWords, FormatNotice(reader, hazard.Notice{Kind: hazard.NoticeGusts, Facts: facts}))
 	}
 }

@@ -7,7 +7,7 @@ import (
 
 	"voral/server/api"
 	"voral/server/internal/alternative"
-	"voral/server/internal/locale"
+	"voral/server/internal/hazardtext"
 )
 
 func (h *handler) ListAlternatives(ctx context.Context, request api.ListAlternativesRequestObject) (api.ListAlternativesResponseObject, error) {
@@ -17,7 +17,7 @@ func (h *handler) ListAlternatives(ctx context.Context, request api.ListAlternat
 	}
 	return api.ListAlternatives200JSONResponse{
 		Items: mapSlice(offer.Alternatives, func(offered alternative.Alternative) api.Alternative {
-			return mapAlternative(getLocale(ctx), request.ID, offered)
+			return mapAlternative(getReader(ctx), request.ID, offered)
 		}),
 		BetterStart: mapBestStart(offer.BetterStart),
 	}, nil
@@ -39,7 +39,7 @@ func (h *handler) UndoDetour(ctx context.Context, request api.UndoDetourRequestO
 	return api.UndoDetour200JSONResponse(h.mapRoute(ctx, detail)), nil
 }
 
-func mapAlternative(reader locale.Locale, hazardID uuid.UUID, offered alternative.Alternative) api.Alternative {
+func mapAlternative(reader hazardtext.Reader, hazardID uuid.UUID, offered alternative.Alternative) api.Alternative {
 	mapped := api.Alternative{
 		ID:             offered.ID,
 		HazardID:       hazardID,

@@ -6,8 +6,8 @@ import (
 	"voral/server/api"
 	"voral/server/internal/analysis"
 	"voral/server/internal/analysisjob"
+	"voral/server/internal/hazardtext"
 	"voral/server/internal/library"
-	"voral/server/internal/locale"
 	"voral/server/internal/page"
 )
 
@@ -32,16 +32,16 @@ func (h *handler) GetAnalysis(ctx context.Context, request api.GetAnalysisReques
 
 func (h *handler) ListAnalyses(ctx context.Context, request api.ListAnalysesRequestObject) (api.ListAnalysesResponseObject, error) {
 	history, err := h.Library.ListHistory(ctx, getUser(ctx).ID, page.Request{Cursor: request.Params.Cursor, Limit: *request.Params.Limit})
-	return api.ListAnalyses200JSONResponse(mapHistory(getLocale(ctx), history)), err
+	return api.ListAnalyses200JSONResponse(mapHistory(getReader(ctx), history)), err
 }
 
 func (h *handler) ListRouteAnalyses(ctx context.Context, request api.ListRouteAnalysesRequestObject) (api.ListRouteAnalysesResponseObject, error) {
 	pageRequest := page.Request{Cursor: request.Params.Cursor, Limit: *request.Params.Limit}
 	history, err := h.Library.ListRouteHistory(ctx, getUser(ctx).ID, request.ID, pageRequest)
-	return api.ListRouteAnalyses200JSONResponse(mapHistory(getLocale(ctx), history)), err
+	return api.ListRouteAnalyses200JSONResponse(mapHistory(getReader(ctx), history)), err
 }
 
-func mapHistory(reader locale.Locale, history page.Page[library.HistoryEntry]) api.HistoryPage {
+func mapHistory(reader hazardtext.Reader, history page.Page[library.HistoryEntry]) api.HistoryPage {
 	return api.HistoryPage{
 		NextCursor: history.NextCursor,
 		Items: mapSlice(history.Items, func(entry library.HistoryEntry) api.HistoryEntry {

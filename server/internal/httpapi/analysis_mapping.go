@@ -8,12 +8,11 @@ import (
 	"voral/server/internal/hazard"
 	"voral/server/internal/hazardtext"
 	"voral/server/internal/library"
-	"voral/server/internal/locale"
 	"voral/server/internal/track"
 )
 
 func mapAnalysis(ctx context.Context, ride track.Track, stored library.Analysis) api.Analysis {
-	user, reader, result := getUser(ctx), getLocale(ctx), stored.Result
+	user, reader, result := getUser(ctx), getReader(ctx), stored.Result
 	mapped := api.Analysis{
 		AnalysisSummary: mapAnalysisSummary(reader, stored.AnalysisSummary),
 		IsCurrent:       stored.IsCurrent,
@@ -47,7 +46,7 @@ func mapAnalysis(ctx context.Context, ride track.Track, stored library.Analysis)
 	return mapped
 }
 
-func mapAnalysisSummary(reader locale.Locale, summary library.AnalysisSummary) api.AnalysisSummary {
+func mapAnalysisSummary(reader hazardtext.Reader, summary library.AnalysisSummary) api.AnalysisSummary {
 	return api.AnalysisSummary{
 		ScoreSummary: mapScoreSummary(reader, summary.Summary),
 		ID:           summary.ID,
@@ -58,7 +57,7 @@ func mapAnalysisSummary(reader locale.Locale, summary library.AnalysisSummary) a
 	}
 }
 
-func mapScoreSummary(reader locale.Locale, summary analysis.Summary) api.ScoreSummary {
+func mapScoreSummary(reader hazardtext.Reader, summary analysis.Summary) api.ScoreSummary {
 	mapped := api.ScoreSummary{
 		Score:            summary.Score,
 		HazardCount:      summary.HazardCount,
@@ -73,7 +72,7 @@ func mapScoreSummary(reader locale.Locale, summary analysis.Summary) api.ScoreSu
 	return mapped
 }
 
-func mapStoredHazards(reader locale.Locale, ride track.Track, stored library.Analysis) []api.Hazard {
+func mapStoredHazards(reader hazardtext.Reader, ride track.Track, stored library.Analysis) []api.Hazard {
 	schedule := stored.Result.BuildSchedule()
 	hazards := make([]api.Hazard, len(stored.Result.Hazards))
 	for index, found := range stored.Result.Hazards {
@@ -118,7 +117,7 @@ func mapScoreBreakdown(score hazard.Score, coverage hazard.Coverage) api.ScoreBr
 	}
 }
 
-func mapChanges(reader locale.Locale, stored library.Analysis) api.AnalysisChanges {
+func mapChanges(reader hazardtext.Reader, stored library.Analysis) api.AnalysisChanges {
 	previous := stored.Changes.Previous
 	return api.AnalysisChanges{
 		PreviousAnalysisID:  previous.ID,

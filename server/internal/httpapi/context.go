@@ -7,6 +7,7 @@ import (
 	"net/netip"
 
 	"voral/server/internal/account"
+	"voral/server/internal/hazardtext"
 	"voral/server/internal/locale"
 )
 
@@ -48,4 +49,9 @@ func getLocale(ctx context.Context) locale.Locale {
 		Language: locale.MatchLanguage(getRequest(ctx).Header.Get("Accept-Language"), cmp.Or(user.Language, locale.English)),
 		Units:    cmp.Or(user.Units, locale.Metric),
 	}
+}
+
+// getReader returns how hazards are worded for the user. A free user gets forecast values only for the start.
+func getReader(ctx context.Context) hazardtext.Reader {
+	return hazardtext.Reader{Locale: getLocale(ctx), OmitsForecastValues: !getUser(ctx).HasPremiumAccess()}
 }

@@ -4,12 +4,11 @@ import (
 	"voral/server/api"
 	"voral/server/internal/hazard"
 	"voral/server/internal/hazardtext"
-	"voral/server/internal/locale"
 	"voral/server/internal/track"
 )
 
 // mapHazard leaves ID and PassAt to the caller.
-func mapHazard(reader locale.Locale, ride track.Track, found hazard.Hazard) api.Hazard {
+func mapHazard(reader hazardtext.Reader, ride track.Track, found hazard.Hazard) api.Hazard {
 	startIndex, endIndex := findPointRange(ride, found.Extent)
 	return api.Hazard{
 		Extent:     mapExtent(found.Extent),
@@ -26,7 +25,7 @@ func mapHazard(reader locale.Locale, ride track.Track, found hazard.Hazard) api.
 	}
 }
 
-func mapNotice(reader locale.Locale, notice hazard.Notice) api.Notice {
+func mapNotice(reader hazardtext.Reader, notice hazard.Notice) api.Notice {
 	return api.Notice{
 		Extent: mapExtent(notice.Extent),
 		Kind:   api.NoticeKind(notice.Kind),
@@ -50,7 +49,7 @@ func mapSegment(ride track.Track, segment hazard.RoadSegment) api.Segment {
 	}
 }
 
-func mapFinding(reader locale.Locale, finding hazard.Finding) api.WorstFinding {
+func mapFinding(reader hazardtext.Reader, finding hazard.Finding) api.WorstFinding {
 	mapped := api.WorstFinding{Text: hazardtext.FormatFinding(reader, finding)}
 	if found := finding.Hazard; found != nil {
 		mapped.HazardType, mapped.StartDistanceM = new(api.HazardType(found.Type)), roundMetres(found.StartDistanceM)

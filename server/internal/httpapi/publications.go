@@ -68,7 +68,7 @@ func readPublicationRequest(ctx context.Context, routeID uuid.UUID, body api.Pub
 }
 
 func mapPublicRoute(ctx context.Context, route community.PublicRoute) api.RouteSummary {
-	return addPublication(mapRouteSummary(getLocale(ctx), route.Route), route.Publication)
+	return addPublication(mapRouteSummary(getReader(ctx), route.Route), route.Publication)
 }
 
 func addPublication(summary api.RouteSummary, publication community.Publication) api.RouteSummary {

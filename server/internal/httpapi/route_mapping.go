@@ -4,15 +4,15 @@ import (
 	"context"
 
 	"voral/server/api"
+	"voral/server/internal/hazardtext"
 	"voral/server/internal/library"
-	"voral/server/internal/locale"
 )
 
 // mapRoute renders a route for the signed-in user, whose speeds, entitlement and locale it depends on.
 func (h *handler) mapRoute(ctx context.Context, detail library.RouteDetail) api.Route {
 	schedule := detail.BuildRide(getUser(ctx).AppliedSpeeds()).Schedule
 	route := api.Route{
-		RouteSummary:   mapRouteSummary(getLocale(ctx), detail.Route),
+		RouteSummary:   mapRouteSummary(getReader(ctx), detail.Route),
 		DurationS:      int(schedule.EstimateElapsed(detail.Track.LengthM()).Seconds()),
 		Polylines:      detail.Track.EncodePolylines(),
 		StepLengthsDm:  detail.Track.MeasureStepLengthsDm(),
@@ -32,7 +32,7 @@ func (h *handler) mapRoute(ctx context.Context, detail library.RouteDetail) api.
 	return route
 }
 
-func mapRouteSummary(reader locale.Locale, route library.Route) api.RouteSummary {
+func mapRouteSummary(reader hazardtext.Reader, route library.Route) api.RouteSummary {
 	summary := api.RouteSummary{
 		ID:        route.ID,
 		OwnerID:   route.OwnerID,

@@ -21,7 +21,7 @@ func (h *handler) ListRoutes(ctx context.Context, request api.ListRoutesRequestO
 	if err != nil {
 		return nil, err
 	}
-	reader := getLocale(ctx)
+	reader := getReader(ctx)
 	return api.ListRoutes200JSONResponse{
 		Items:      mapSlice(routes.Items, func(route library.Route) api.RouteSummary { return mapRouteSummary(reader, route) }),
 		NextCursor: routes.NextCursor,

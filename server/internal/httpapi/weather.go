@@ -27,7 +27,7 @@ func (h *handler) PreviewRouteWeather(ctx context.Context, request api.PreviewRo
 	if err != nil {
 		return nil, err
 	}
-	reader := getLocale(ctx)
+	reader := getReader(ctx)
 	return api.PreviewRouteWeather200JSONResponse{
 		Weather: mapRouteWeather(report, true),
 		Hazards: mapSlice(report.Hazards, func(found hazard.Hazard) api.Hazard {

@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"encoding/json"
 	"io"
 	"math"
 	"net/http"
@@ -121,6 +122,18 @@ func TestRouteWeatherOfFreeUser(t *testing.T) {
 	})
 	t.Run("hazards use pass times", func(t *testing.T) {
 		assert.Len(t, route.Analysis.Hazards, 1)
+	})
+	t.Run("hazard has no value", func(t *testing.T) {
+		assert.Equal(t, "Strong wind", route.Analysis.Hazards[0].Detail)
+	})
+	t.Run("notice has no value", func(t *testing.T) {
+		assert.Equal(t, "Strong gusts", route.Analysis.Notices[0].Detail)
+	})
+	t.Run("data export has the hazard without its value", func(t *testing.T) {
+		actual := string(apitest.Decode[map[string]json.RawMessage](t, client.Get(t, "/me/export"), http.StatusOK)["analyses"])
+
+		assert.Contains(t, actual, `"cause":"wind"`)
+		assert.NotContains(t, actual, "windKmh")
 	})
 	for name, path := range map[string]string{"preview": windyPreviewPath, "comparison": madridStartsPath} {
 		t.Run(name+" requires premium", func(t *testing.T) {

@@ -21,11 +21,15 @@ var (
 			source_route_id AS "sourceRouteId", distance_m AS "distanceM", gain_m AS "gainM", score, geohash,
 			planned_start_at AS "plannedStartAt", track_id AS "trackId", analysis_id AS "analysisId", created_at AS "createdAt"
 		FROM routes WHERE owner_id = $1 ORDER BY created_at, id`)
-	// ExportAnalyses omits the profile, road segments and forecast, which are large and describe the map, not the user.
+	// ExportAnalyses omits what describes the map and the weather instead of the user: the profile, road segments,
+	// forecast and the facts of each hazard and notice.
 	ExportAnalyses = account.ExportRows(`
-		SELECT a.id, a.route_id AS "routeId", a.track_id AS "trackId", a.created_at AS "createdAt", result.*
+		SELECT a.id, a.route_id AS "routeId", a.track_id AS "trackId", a.created_at AS "createdAt",
+			result."bikeType", result.pace, result."startAt", result.score, result.checks,
+			ARRAY(SELECT hazard - 'facts' FROM unnest(result.hazards) hazard) AS hazards,
+			ARRAY(SELECT notice - 'facts' FROM unnest(result.notices) notice) AS notices
 		FROM analyses a JOIN routes r ON r.id = a.route_id,
-			json_to_record(a.result) AS result("bikeType" json, pace json, "startAt" json, score json, hazards json, notices json, checks json)
+			json_to_record(a.result) AS result("bikeType" json, pace json, "startAt" json, score json, hazards jsonb[], notices jsonb[], checks json)
 		WHERE r.owner_id = $1 ORDER BY a.created_at, a.id`)
 )
 
