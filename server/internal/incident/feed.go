@@ -5,11 +5,12 @@ import (
 	"errors"
 	"fmt"
 	"maps"
-	"net/url"
 	"slices"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geojson"
+
+	"voral/server/internal/httpurl"
 )
 
 var worldBound = orb.Bound{Min: orb.Point{-180, -90}, Max: orb.Point{180, 90}}
@@ -34,7 +35,7 @@ func ValidateFeeds(feeds []Feed) error {
 		if formats := slices.Sorted(maps.Keys(readerByFormat)); !slices.Contains(formats, feed.Format) {
 			return fmt.Errorf("incident feed %q: format %q is not one of %v", feed.Name, feed.Format, formats)
 		}
-		if address, err := url.Parse(feed.URL); err != nil || address.Host == "" || address.Scheme != "http" && address.Scheme != "https" {
+		if !httpurl.IsValid(feed.URL) {
 			return fmt.Errorf("incident feed %q: URL must be an absolute http or https address", feed.Name)
 		}
 	}

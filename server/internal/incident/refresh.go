@@ -8,6 +8,8 @@ import (
 	"net/http"
 	"sync"
 	"time"
+
+	"voral/server/internal/httpurl"
 )
 
 const (
@@ -70,7 +72,7 @@ func (r Refresher) fetchPublication(ctx context.Context, feed Feed) (Publication
 	}
 	response, err := r.Client.Do(request)
 	if err != nil {
-		return Publication{}, err
+		return Publication{}, httpurl.RemoveFromError(err)
 	}
 	defer response.Body.Close()
 	if response.StatusCode != http.StatusOK {

@@ -245,3 +245,11 @@ func TestValidateIncidentNamesTheFault(t *testing.T) {
 		assert.ErrorContains(t, incident.Validate(testNow), expected)
 	}
 }
+
+func TestErrorOfFailedFetchOmitsFeedURL(t *testing.T) {
+	f := newFixture(t)
+	feed := f.startFeed(func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) })
+	feed.URL += "?apikey=secret"
+
+	assert.EqualError(t, f.refreshWith(feed), `refresh incident feed "north": EOF`)
+}

@@ -3,7 +3,8 @@ package strava
 import (
 	"errors"
 	"fmt"
-	"net/url"
+
+	"voral/server/internal/httpurl"
 )
 
 // Config holds the settings of a Strava application. Without a ClientID, Strava is switched off.
@@ -35,14 +36,9 @@ func (c Config) Validate() error {
 		}
 	}
 	requireSetting(c.ClientSecret != "", "STRAVA_CLIENT_SECRET is required")
-	requireSetting(isHTTPURL(c.OAuthURL), "STRAVA_OAUTH_URL must be an http or https URL")
-	requireSetting(isHTTPURL(c.APIURL), "STRAVA_API_URL must be an http or https URL")
-	requireSetting(isHTTPURL(c.CallbackURL), "STRAVA_CALLBACK_URL must be an http or https URL")
+	requireSetting(httpurl.IsValid(c.OAuthURL), "STRAVA_OAUTH_URL must be an http or https URL")
+	requireSetting(httpurl.IsValid(c.APIURL), "STRAVA_API_URL must be an http or https URL")
+	requireSetting(httpurl.IsValid(c.CallbackURL), "STRAVA_CALLBACK_URL must be an http or https URL")
 	requireSetting(c.WebhookVerifyToken != "", "STRAVA_WEBHOOK_VERIFY_TOKEN is required")
 	return errors.Join(problems...)
-}
-
-func isHTTPURL(address string) bool {
-	parsed, err := url.Parse(address)
-	return err == nil && parsed.Host != "" && (parsed.Scheme == "http" || parsed.Scheme == "https")
 }

@@ -13,6 +13,8 @@ import (
 	"time"
 
 	"golang.org/x/sync/semaphore"
+
+	"voral/server/internal/httpurl"
 )
 
 const (
@@ -49,7 +51,7 @@ func (c *client) fetchForecasts(ctx context.Context, cells []cell) ([]*forecast,
 	}
 	requestURL, err := c.buildURL(cells, now)
 	if err != nil {
-		return nil, fmt.Errorf("parse FORECAST_URL: %w", removeURL(err))
+		return nil, fmt.Errorf("parse FORECAST_URL: %w", httpurl.RemoveFromError(err))
 	}
 	previousReplyCount := c.replyCount.Load()
 	body, err := c.sendRequest(ctx, requestURL)
@@ -58,7 +60,7 @@ func (c *client) fetchForecasts(ctx context.Context, cells []cell) ([]*forecast,
 		c.suspendRequests(timeoutRetryDelay)
 	}
 	if err != nil {
-		return nil, fmt.Errorf("request forecast for %d cells: %w", len(cells), removeURL(err))
+		return nil, fmt.Errorf("request forecast for %d cells: %w", len(cells), httpurl.RemoveFromError(err))
 	}
 	c.replyCount.Add(1)
 	forecasts, err := parseReply(body, cells)
@@ -157,12 +159,4 @@ func joinCoordinates(cells []cell, getCoordinate func(cell) float64) string {
 		texts[index] = strconv.FormatFloat(getCoordinate(key), 'f', -1, 64)
 	}
 	return strings.Join(texts, ",")
-}
-
-// removeURL keeps the API key and the route's coordinates out of the log.
-func removeURL(err error) error {
-	if urlError, isURLError := errors.AsType[*url.Error](err); isURLError {
-		return urlError.Err
-	}
-	return err
 }

@@ -4,8 +4,9 @@ import (
 	"cmp"
 	"errors"
 	"fmt"
-	"net/url"
 	"time"
+
+	"voral/server/internal/httpurl"
 )
 
 const defaultTimeout = 5 * time.Second
@@ -31,11 +32,7 @@ func (c Config) Validate() error {
 }
 
 func validateURL(settingName, value string) error {
-	if value == "" {
-		return nil
-	}
-	address, err := url.Parse(value)
-	if err != nil || address.Host == "" || (address.Scheme != "http" && address.Scheme != "https") {
+	if value != "" && !httpurl.IsValid(value) {
 		return fmt.Errorf("%s must be an absolute http or https URL", settingName)
 	}
 	return nil
