@@ -43,6 +43,7 @@ var seededLibraries = map[string][]seededRoute{
 		{fileName: sample.Envalira, listName: passesListName, analysisAgesDays: []int{0}},
 		{fileName: sample.Arcalis, listName: passesListName, analysisAgesDays: []int{0}},
 		{fileName: sample.SoldeuTracks, listName: gravelListName, analysisAgesDays: []int{0}},
+		{fileName: sample.CanilloEncamp, analysisAgesDays: []int{0}},
 		{fileName: sample.RabassaGallina, listName: clubListName, analysisAgesDays: []int{2}},
 		{fileName: sample.OrdinoLoop, listName: clubListName, analysisAgesDays: []int{2, 0}},
 		{fileName: sample.Rabassa, listName: passesListName, analysisAgesDays: []int{0}},

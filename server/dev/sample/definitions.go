@@ -14,6 +14,7 @@ const (
 	PalTracks      = "pal-botella.gpx"
 	SeuUrgell      = "seu-urgell.gpx"
 	Angels         = "els-angels.gpx"
+	CanilloEncamp  = "canillo-encamp.gpx"
 )
 
 var (
@@ -87,5 +88,8 @@ var definitions = []struct {
 			{42.0050, 2.9520, 150}, {42.0180, 2.9330, 110}, {42.0430, 2.9140, 45}, {42.0320, 2.8800, 60},
 			{42.0260, 2.8480, 60}, {42.0100, 2.8300, 65}, {41.9950, 2.8240, 68}, {41.9794, 2.8214, 70},
 		},
+	}},
+	{"De Canillo a Encamp pels colls", CanilloEncamp, analysis.BikeRoad, Plan{
+		Waypoints: [][2]float64{canillo, collOrdino, ordino, beixalis, {42.5325, 1.5752}, {42.5360, 1.5830}},
 	}},
 }

@@ -30,16 +30,18 @@ func TestSampleIncidents(t *testing.T) {
 	require.NoError(t, err)
 	client := server.SignInTrialUser(t)
 
-	var closure api.Hazard
+	scoreByFile, detoursByFile := map[string]*int{}, map[string][]api.Alternative{}
 	causesByFile, statusByFile := map[string][]api.HazardCause{}, map[string]api.SourceStatus{}
 	for _, route := range routes {
 		analysis := client.AnalyseTrack(t, route.Track).Analysis
+		scoreByFile[route.FileName] = analysis.Score
 		if status := analysis.Sources.Incidents.Status; status != api.SourceStatusChecked {
 			statusByFile[route.FileName] = status
 		}
 		for _, found := range analysis.Hazards {
 			if found.Type == api.HazardTypeClosure {
-				closure = found
+				response := client.Get(t, "/hazards/"+found.ID.String()+"/alternatives")
+				detoursByFile[route.FileName] = apitest.Decode[api.AlternativePage](t, response, http.StatusOK).Items
 			}
 			if found.Type == api.HazardTypeClosure || found.Type == api.HazardTypeRoadworks {
 				causesByFile[route.FileName] = append(causesByFile[route.FileName], found.Cause)
@@ -52,6 +54,7 @@ func TestSampleIncidents(t *testing.T) {
 			sample.OrdinoLoop:     {"road_closed"},
 			sample.OrdinoBeixalis: {"alternating_traffic"},
 			sample.Envalira:       {"works", "works"},
+			sample.CanilloEncamp:  {"alternating_traffic", "road_closed"},
 			sample.SoldeuTracks:   {"works"},
 		}
 		assert.Equal(t, expected, causesByFile)
@@ -60,12 +63,17 @@ func TestSampleIncidents(t *testing.T) {
 		assert.Equal(t, map[string]api.SourceStatus{sample.SeuUrgell: "partial", sample.Angels: "unchecked"}, statusByFile)
 	})
 	t.Run("closure has detours with a known gain", func(t *testing.T) {
-		actual := apitest.Decode[api.AlternativePage](t, client.Get(t, "/hazards/"+closure.ID.String()+"/alternatives"), http.StatusOK)
+		actual := detoursByFile[sample.OrdinoLoop]
 
-		require.NotEmpty(t, actual.Items)
-		for _, item := range actual.Items {
+		require.NotEmpty(t, actual)
+		for _, item := range actual {
 			assert.NotContains(t, item.Result.HazardTypes, api.HazardTypeClosure)
 			assert.NotNil(t, item.AddedGainM)
 		}
+	})
+	t.Run("one route's detour raises its score", func(t *testing.T) {
+		actual := []int{*scoreByFile[sample.CanilloEncamp], detoursByFile[sample.CanilloEncamp][0].NewScore}
+
+		assert.Equal(t, []int{1, 4}, actual)
 	})
 }
