@@ -103,7 +103,7 @@ func resolveOnGraph(graph *roadgraph.Graph, location Location) Location {
 	var wayIDs []int64
 	if len(location.Points) == 2 {
 		path := findRoadPath(graph, location)
-		location.Path = convertToLineString(path.ListPoints())
+		location.Path = track.ToLineString(path.ListPoints())
 		for _, span := range path {
 			// A short piece of an edge at either end is the error of the published position.
 			if span.LengthM() >= min(minRiddenLengthM, span.Edge.LengthM) {
@@ -128,7 +128,7 @@ func findRoadPath(graph *roadgraph.Graph, location Location) roadgraph.Path {
 	toSnaps := listSnaps(graph, location.Points[1], location.RoadRef)
 	for _, from := range listSnaps(graph, location.Points[0], location.RoadRef) {
 		search := roadgraph.NewSearch(graph, buildSameRoadCost(from.Edge.Road, location.RoadRef))
-		search.Start(from.Location, convertToTrackPoint(location.Points[1]), refSnapRadiusM)
+		search.Start(from.Location, track.FromOrb(location.Points[1]), refSnapRadiusM)
 		for _, to := range toSnaps {
 			path, isFound := search.AppendPath(nil, to.Location, maxPathLengthM*otherRoadCost)
 			cost := path.LengthM() + (from.DistanceM+to.DistanceM)*snapCostPerM
@@ -159,7 +159,7 @@ func buildSameRoadCost(start *roadgraph.Road, roadRef string) roadgraph.CostFunc
 // listSnaps returns the positions on the graph that point can stand for, nearest first.
 func listSnaps(graph *roadgraph.Graph, point orb.Point, roadRef string) []roadgraph.Projection {
 	var numbered, near []roadgraph.Projection
-	for _, snap := range graph.AppendNearby(nil, convertToTrackPoint(point), refSnapRadiusM, nil) {
+	for _, snap := range graph.AppendNearby(nil, track.FromOrb(point), refSnapRadiusM, nil) {
 		if road := snap.Edge.Road; hasRoadRef(road.Ref, roadRef) {
 			numbered = append(numbered, snap)
 		} else if snap.DistanceM <= matchRadiusM && (roadRef == "" || !road.Class.IsPath()) {
@@ -177,7 +177,7 @@ func listSnaps(graph *roadgraph.Graph, point orb.Point, roadRef string) []roadgr
 func listSideRoadIDs(graph *roadgraph.Graph, location Location) []int64 {
 	var wayIDs []int64
 	for _, point := range location.Points {
-		for _, snap := range graph.AppendNearby(nil, convertToTrackPoint(point), matchRadiusM, nil) {
+		for _, snap := range graph.AppendNearby(nil, track.FromOrb(point), matchRadiusM, nil) {
 			road := snap.Edge.Road
 			if (isOneWayRoad(road) && !road.Class.IsPath() || road.Class == roadgraph.ClassService) && !hasRoadRef(road.Ref, location.RoadRef) {
 				wayIDs = append(wayIDs, road.WayID)
@@ -192,16 +192,4 @@ func (l Location) estimateMaxPathLengthM() float64 {
 		return l.estimateLengthM()*maxPublishedLengthRatio + lengthToleranceM
 	}
 	return l.estimateLengthM()*maxChordRatio + lengthToleranceM
-}
-
-func convertToTrackPoint(point orb.Point) track.Point {
-	return track.Point{Lat: point.Lat(), Lon: point.Lon()}
-}
-
-func convertToLineString(points []track.Point) orb.LineString {
-	var line orb.LineString
-	for _, point := range points {
-		line = append(line, point.ToOrb())
-	}
-	return line
 }

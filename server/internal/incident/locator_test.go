@@ -12,7 +12,7 @@ import (
 )
 
 func buildLocation(roadRef string, points ...track.Point) Location {
-	return Location{RoadRef: roadRef, Points: orb.MultiPoint(convertToLineString(points))}
+	return Location{RoadRef: roadRef, Points: orb.MultiPoint(track.ToLineString(points))}
 }
 
 func TestPathFollowsNumberedRoadAndNotShortcut(t *testing.T) {

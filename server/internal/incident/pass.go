@@ -7,6 +7,8 @@ import (
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
+
+	"voral/server/internal/track"
 )
 
 const (
@@ -114,7 +116,7 @@ func (c course) tracePath(location Location) orb.LineString {
 				continue
 			}
 			shortestM = math.Abs(to.startM - from.startM)
-			path = convertToLineString(c.line.Slice(min(from.startM, to.startM), max(from.startM, to.startM)).Points)
+			path = track.ToLineString(c.line.Slice(min(from.startM, to.startM), max(from.startM, to.startM)).Points)
 			if to.startM < from.startM {
 				slices.Reverse(path)
 			}

@@ -68,7 +68,7 @@ func matchRide(graph *roadgraph.Graph, route track.Track) Ride {
 
 // buildIncident returns an incident on mainRoad, at one point or along a path.
 func buildIncident(cause hazard.Cause, points ...track.Point) Incident {
-	line := convertToLineString(points)
+	line := track.ToLineString(points)
 	location := Location{RoadRef: "N 1", Points: orb.MultiPoint(line)}
 	if len(line) > 0 {
 		location.OSMWayIDs = []int64{mainRoad.wayID}

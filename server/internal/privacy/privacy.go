@@ -22,8 +22,6 @@ const (
 	minVisibleLengthM = 50.0
 )
 
-var metresPerDegree = track.MeasureDistanceM(track.Point{}, track.Point{Lat: 1})
-
 // Zone is the centre of a circle that a public track does not enter.
 type Zone struct {
 	Lat float64
@@ -97,11 +95,11 @@ func (z Zone) findPasses(ride track.Track) []interval {
 
 // intersectStep returns the fractions of a step at which it enters and leaves the zone. entry >= exit when it misses.
 func (z Zone) intersectStep(from, to track.Point) (entry, exit float64) {
-	northM, stepNorthM := (from.Lat-z.Lat)*metresPerDegree, (to.Lat-from.Lat)*metresPerDegree
+	northM, stepNorthM := (from.Lat-z.Lat)*track.MetresPerDegree, (to.Lat-from.Lat)*track.MetresPerDegree
 	if math.Abs(northM) > zoneRadiusM+math.Abs(stepNorthM) {
 		return 0, 0
 	}
-	metresPerLonDegree := metresPerDegree * math.Cos(z.Lat*math.Pi/180)
+	metresPerLonDegree := track.MetresPerDegree * math.Cos(z.Lat*math.Pi/180)
 	eastM := math.Remainder(from.Lon-z.Lon, 360) * metresPerLonDegree
 	stepEastM := math.Remainder(to.Lon-from.Lon, 360) * metresPerLonDegree
 

@@ -67,10 +67,7 @@ func DecodePolylines(polylines ...string) (Track, error) {
 func (t Track) convertToLines() orb.MultiLineString {
 	lines := make(orb.MultiLineString, len(t.SegmentStarts))
 	for segmentIndex, segment := range t.Segments() {
-		lines[segmentIndex] = make(orb.LineString, len(segment))
-		for index, point := range segment {
-			lines[segmentIndex][index] = point.ToOrb()
-		}
+		lines[segmentIndex] = ToLineString(segment)
 	}
 	return lines
 }

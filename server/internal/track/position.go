@@ -2,6 +2,7 @@ package track
 
 import (
 	"math"
+	"slices"
 	"sort"
 
 	"github.com/paulmach/orb"
@@ -14,6 +15,20 @@ const headingReachM = 25
 // ToOrb returns the point as longitude and latitude.
 func (p Point) ToOrb() orb.Point {
 	return orb.Point{p.Lon, p.Lat}
+}
+
+// FromOrb is the inverse of ToOrb. The point has no elevation.
+func FromOrb(point orb.Point) Point {
+	return Point{Lat: point.Lat(), Lon: point.Lon()}
+}
+
+// ToLineString applies ToOrb to each of points. It returns nil when there are none.
+func ToLineString(points []Point) orb.LineString {
+	line := slices.Grow(orb.LineString(nil), len(points))
+	for _, point := range points {
+		line = append(line, point.ToOrb())
+	}
+	return line
 }
 
 // FindIndex returns the index of the last point at or before distanceM. At a gap, that is the first point of the

@@ -5,6 +5,9 @@ import "math"
 
 const earthRadiusM = 6_371_008.8
 
+// MetresPerDegree is the length of one degree of latitude.
+const MetresPerDegree = earthRadiusM * math.Pi / 180
+
 // Point is a WGS84 position. ElevationM is meaningful only when HasElevation is true.
 type Point struct {
 	Lat          float64
