@@ -30,8 +30,7 @@ var ExportSubscriptions = ExportRows(`
 // ExportData returns every section by its name, all read from one snapshot.
 func (s *Service) ExportData(ctx context.Context, userID uuid.UUID) (map[string]any, error) {
 	document := make(map[string]any, len(s.exportSections))
-	snapshot := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
-	err := pgx.BeginTxFunc(ctx, s.pool, snapshot, func(tx pgx.Tx) (err error) {
+	err := database.RunInSnapshot(ctx, s.pool, func(tx pgx.Tx) (err error) {
 		for name, exportSection := range s.exportSections {
 			if document[name], err = exportSection(ctx, tx, userID); err != nil {
 				return fmt.Errorf("export section %q of user id=%s: %w", name, userID, err)

@@ -2,7 +2,6 @@ package alternative
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -10,7 +9,6 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"voral/server/internal/analysis"
-	"voral/server/internal/apperror"
 	"voral/server/internal/database"
 )
 
@@ -52,11 +50,8 @@ func getOwnVersion(ctx context.Context, querier database.Querier, ownerID, alter
 		SELECT route_id, analysis_id, analysed_at, points, alternatives.result
 		FROM alternatives JOIN hazards ON hazards.id = hazard_id JOIN analyses ON analyses.id = analysis_id
 		WHERE alternatives.id = $1 AND owner_id = $2`, alternativeID, ownerID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return storedVersion{}, apperror.ErrNotFound
-	}
 	if err != nil {
-		return storedVersion{}, fmt.Errorf("get alternative id=%s: %w", alternativeID, err)
+		return storedVersion{}, fmt.Errorf("get alternative id=%s: %w", alternativeID, database.MapNoRows(err))
 	}
 	return version, nil
 }

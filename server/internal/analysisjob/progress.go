@@ -2,14 +2,11 @@ package analysisjob
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"voral/server/internal/analysis"
-	"voral/server/internal/apperror"
 	"voral/server/internal/database"
 	"voral/server/internal/hazard"
 	"voral/server/internal/library"
@@ -68,11 +65,8 @@ func queryProgress(ctx context.Context, querier database.Querier, ownerID, route
 			CASE WHEN r.status = 'analysed' THEN (a.summary -> 'sourceStatuses')::jsonb ELSE j.source_statuses END
 		FROM routes r LEFT JOIN analysis_jobs j ON j.route_id = r.id LEFT JOIN analyses a ON a.id = r.analysis_id
 		WHERE r.id = $1 AND r.owner_id = $2 AND NOT r.is_public`, routeID, ownerID).Scan(&status, &isStarted, &sourceStatuses)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return Progress{}, apperror.ErrNotFound
-	}
 	if err != nil {
-		return Progress{}, fmt.Errorf("get progress of route id=%s: %w", routeID, err)
+		return Progress{}, fmt.Errorf("get progress of route id=%s: %w", routeID, database.MapNoRows(err))
 	}
 	steps := listStepStates(sourceStatuses, isStarted)
 	return Progress{routeID, status, steps[analysis.SourceRoads], steps[analysis.SourceIncidents], steps[analysis.SourceWeather]}, nil

@@ -51,8 +51,7 @@ func (s *Service) GetPublicRoute(ctx context.Context, readerID, routeID uuid.UUI
 	var route PublicRoute
 	var detail library.RouteDetail
 	// An update deletes the track and analysis that it replaces, so the reads share a snapshot.
-	snapshot := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
-	err := pgx.BeginTxFunc(ctx, s.Pool, snapshot, func(tx pgx.Tx) (err error) {
+	err := database.RunInSnapshot(ctx, s.Pool, func(tx pgx.Tx) (err error) {
 		route, err = database.QueryOne(ctx, tx, pgx.RowToStructByName[PublicRoute],
 			`SELECT `+publicRouteColumns+` FROM routes r `+publicRouteJoins+` WHERE r.id = @routeID AND `+isRouteVisible,
 			pgx.NamedArgs{"readerID": readerID, "routeID": routeID})

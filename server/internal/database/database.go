@@ -70,6 +70,11 @@ func RunInTransaction[T any](ctx context.Context, querier Querier, operation fun
 	return result, err
 }
 
+// RunInSnapshot runs read in a read-only transaction whose statements all see the same committed data.
+func RunInSnapshot(ctx context.Context, pool *pgxpool.Pool, read func(pgx.Tx) error) error {
+	return pgx.BeginTxFunc(ctx, pool, pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}, read)
+}
+
 // QueryAll converts every row with scanRow, such as pgx.RowToStructByName[T]. Without rows, the slice is empty, not nil.
 func QueryAll[T any](ctx context.Context, querier Querier, scanRow pgx.RowToFunc[T], sql string, arguments ...any) ([]T, error) {
 	rows, err := querier.Query(ctx, sql, arguments...)

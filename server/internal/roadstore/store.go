@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/paulmach/orb"
 
+	"voral/server/internal/database"
 	"voral/server/internal/roadgraph"
 	"voral/server/internal/track"
 )
@@ -48,8 +49,7 @@ func (s *Store) LoadArea(ctx context.Context, bound orb.Bound) (*roadgraph.Graph
 func (s *Store) loadGraph(ctx context.Context, ids iter.Seq[roadgraph.TileID]) (*roadgraph.Graph, error) {
 	tileByID := map[roadgraph.TileID]*roadgraph.Tile{}
 	// One snapshot keeps the regions and the ways consistent while another process imports.
-	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
-	err := pgx.BeginTxFunc(ctx, s.pool, options, func(tx pgx.Tx) error {
+	err := database.RunInSnapshot(ctx, s.pool, func(tx pgx.Tx) error {
 		regions, err := queryRegions(ctx, tx)
 		if err != nil {
 			return err
