@@ -5,12 +5,12 @@ import (
 	"fmt"
 	"strings"
 	"time"
-	"unicode"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"voral/server/internal/apperror"
 	"voral/server/internal/locale"
+	"voral/server/internal/usertext"
 )
 
 // ErrInvalidDisplayName reports a name that is blank or has control characters.
@@ -78,9 +78,7 @@ func (s *Service) DeleteUser(ctx context.Context, user User) error {
 
 func normaliseDisplayName(displayName string) (string, error) {
 	displayName = strings.Join(strings.Fields(displayName), " ")
-	isVisible := func(character rune) bool { return unicode.In(character, unicode.L, unicode.N, unicode.P, unicode.S) }
-	isControl := func(character rune) bool { return unicode.In(character, unicode.Cc, unicode.Bidi_Control) }
-	if !strings.ContainsFunc(displayName, isVisible) || strings.ContainsFunc(displayName, isControl) {
+	if usertext.IsBlank(displayName) || strings.ContainsFunc(displayName, usertext.IsControl) {
 		return "", ErrInvalidDisplayName
 	}
 	return displayName, nil

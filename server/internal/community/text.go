@@ -3,7 +3,8 @@ package community
 import (
 	"regexp"
 	"strings"
-	"unicode"
+
+	"voral/server/internal/usertext"
 )
 
 var blankLinesPattern = regexp.MustCompile(`\n[\s\pZ]*\n`)
@@ -11,15 +12,14 @@ var blankLinesPattern = regexp.MustCompile(`\n[\s\pZ]*\n`)
 // cleanText removes control characters and repeated blank lines from a comment or a description. It returns "" for a
 // text without a visible character.
 func cleanText(text string) string {
-	isVisible := func(character rune) bool { return unicode.In(character, unicode.L, unicode.N, unicode.P, unicode.S) }
-	if !strings.ContainsFunc(text, isVisible) {
+	if usertext.IsBlank(text) {
 		return ""
 	}
 	text = strings.Map(func(character rune) rune {
 		switch {
 		case character == '\t':
 			return ' '
-		case character != '\n' && unicode.In(character, unicode.Cc, unicode.Bidi_Control):
+		case character != '\n' && usertext.IsControl(character):
 			return -1
 		default:
 			return character

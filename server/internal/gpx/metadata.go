@@ -7,6 +7,8 @@ import (
 	"unicode"
 
 	"golang.org/x/text/unicode/norm"
+
+	"voral/server/internal/usertext"
 )
 
 // MaxNameLength is the length of the longest route name, in characters.
@@ -46,7 +48,7 @@ func chooseName(pathNames []string, documentName, fileName string) string {
 // CleanName returns name as one line of valid, composed Unicode within MaxNameLength.
 func CleanName(name string) string {
 	words := strings.FieldsFunc(strings.ToValidUTF8(name, ""), func(character rune) bool {
-		return unicode.In(character, unicode.White_Space, unicode.Cc, unicode.Bidi_Control)
+		return unicode.IsSpace(character) || usertext.IsControl(character)
 	})
 	return truncateText(norm.NFC.String(strings.Join(words, " ")), MaxNameLength)
 }
