@@ -23,11 +23,8 @@ const (
 	maxClockSkew = 2 * time.Minute
 )
 
-// Reasons to refuse a request.
-var (
-	ErrQueueFull          = apperror.New(apperror.RateLimited, "analysis_queue_full")
-	ErrStartOutsideWindow = apperror.New(apperror.Invalid, "start_outside_forecast")
-)
+// ErrQueueFull reports that the queue, or the rider's share of it, is at its limit.
+var ErrQueueFull = apperror.New(apperror.RateLimited, "analysis_queue_full")
 
 // Request asks for the analysis of a route.
 type Request struct {
@@ -107,8 +104,8 @@ func resolvePlannedStart(user account.User, route library.Route, requestedAt *ti
 	if err := user.RequirePremium(); err != nil {
 		return nil, err
 	}
-	if _, isInWindow := weather.ResolveStart(*requestedAt, now); !isInWindow {
-		return nil, ErrStartOutsideWindow
+	if _, err := weather.ResolveStart(*requestedAt, now); err != nil {
+		return nil, err
 	}
 	return requestedAt, nil
 }

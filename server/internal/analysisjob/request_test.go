@@ -10,6 +10,7 @@ import (
 	"voral/server/internal/account"
 	"voral/server/internal/database/databasetest"
 	"voral/server/internal/library"
+	"voral/server/internal/weather"
 )
 
 func TestRequestAnalysis(t *testing.T) {
@@ -73,7 +74,7 @@ func TestResolvePlannedStart(t *testing.T) {
 		{"drops a past plan", "trial", yesterday, nil, nil, nil},
 		{"replaces the plan", "premium", saturday, friday, friday, nil},
 		{"takes a past start as now", "trial", saturday, yesterday, nil, nil},
-		{"refuses a start beyond the forecast", "trial", nil, new(now.AddDate(0, 0, 8)), nil, ErrStartOutsideWindow},
+		{"refuses a start beyond the forecast", "trial", nil, new(now.AddDate(0, 0, 8)), nil, weather.ErrStartOutsideWindow},
 		{"starts a free rider now despite a plan", "free", saturday, nil, nil, nil},
 		{"takes a slightly fast clock as now", "free", nil, new(now.Add(time.Minute)), nil, nil},
 		{"refuses a free rider's future start", "free", nil, saturday, nil, account.ErrPremiumRequired},

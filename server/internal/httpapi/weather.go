@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 
 	"voral/server/api"
-	"voral/server/internal/analysisjob"
 	"voral/server/internal/apperror"
 	"voral/server/internal/hazard"
 	"voral/server/internal/weather"
@@ -19,9 +18,9 @@ func (h *handler) PreviewRouteWeather(ctx context.Context, request api.PreviewRo
 	if err != nil {
 		return nil, err
 	}
-	startAt, isInWindow := weather.ResolveStart(request.Params.StartAt, h.Now())
-	if !isInWindow {
-		return nil, analysisjob.ErrStartOutsideWindow
+	startAt, err := weather.ResolveStart(request.Params.StartAt, h.Now())
+	if err != nil {
+		return nil, err
 	}
 	report, err := h.Weather.CheckRide(ctx, ride, startAt)
 	if err != nil {

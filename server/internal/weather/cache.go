@@ -24,8 +24,8 @@ const (
 
 	// fetchedPast covers a detour, which is analysed with the start time of an earlier analysis.
 	fetchedPast = 2 * time.Hour
-	// fetchedFuture lets a forecast cover the whole Window, and the end of its last hour, until it reaches maxAge.
-	fetchedFuture = Window + maxAge + 2*time.Hour
+	// fetchedFuture lets a forecast cover the forecastWindow, and the end of its last hour, until it reaches maxAge.
+	fetchedFuture = forecastWindow + maxAge + 2*time.Hour
 )
 
 // RefreshForecasts deletes expired forecasts and renews one batch of recently used ones.

@@ -75,7 +75,7 @@ func modifyMildModel(modify func(query, *conditions)) sampleweather.Model {
 
 // buildPlan reads model directly, without the source and the database.
 func buildPlan(ride Ride, now time.Time, model sampleweather.Model) samplingPlan {
-	plan := newSamplingPlan(ride, now, now.Add(Window))
+	plan := newSamplingPlan(ride, now, now.Add(forecastWindow))
 	for index, position := range plan.positions {
 		key := position.cell
 		series := &forecast{cell: key, FetchedAt: now, FirstHourAt: now.Truncate(time.Hour)}

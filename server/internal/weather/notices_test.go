@@ -64,7 +64,7 @@ func TestHazardIsNotRepeatedAsSlowClimberNotice(t *testing.T) {
 }
 
 func TestDarknessStartsWhereSunSetsEvenWithoutForecast(t *testing.T) {
-	report := newSamplingPlan(buildFlatRide(t, 50), testNow, testNow.Add(Window)).buildReport(addHours(18))
+	report := newSamplingPlan(buildFlatRide(t, 50), testNow, testNow.Add(forecastWindow)).buildReport(addHours(18))
 
 	require.Equal(t, []hazard.NoticeKind{"darkness"}, listNoticeKinds(report))
 	assert.InDelta(t, 28_600, report.Notices[0].StartDistanceM, 500)
@@ -72,7 +72,7 @@ func TestDarknessStartsWhereSunSetsEvenWithoutForecast(t *testing.T) {
 }
 
 func TestDarknessEndsWhereSunRises(t *testing.T) {
-	report := newSamplingPlan(buildFlatRide(t, 50), testNow, testNow.Add(Window)).buildReport(addHours(4))
+	report := newSamplingPlan(buildFlatRide(t, 50), testNow, testNow.Add(forecastWindow)).buildReport(addHours(4))
 
 	require.Equal(t, []hazard.NoticeKind{"darkness"}, listNoticeKinds(report))
 	assert.InDelta(t, 13_500, report.Notices[0].EndDistanceM, 500)

@@ -7,11 +7,15 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"golang.org/x/sync/singleflight"
 
+	"voral/server/internal/apperror"
 	"voral/server/internal/hazard"
 )
 
-// Window is how far ahead of the current time forecasts are used.
-const Window = 7 * 24 * time.Hour
+// forecastWindow is how far ahead of the current time forecasts are used.
+const forecastWindow = 7 * 24 * time.Hour
+
+// ErrStartOutsideWindow reports a start time for which there is no forecast yet.
+var ErrStartOutsideWindow = apperror.New(apperror.Invalid, "start_outside_forecast")
 
 // Service evaluates rides against stored forecasts and fetches those that it lacks. Its methods return an error only
 // when the database fails or the context ends: a failure of the source is logged and leaves values unavailable.
@@ -28,12 +32,16 @@ func NewService(pool *pgxpool.Pool, config Config, now func() time.Time) *Servic
 	return &Service{pool: pool, config: config, now: now, client: newClient(config, now)}
 }
 
-// ResolveStart replaces a past startAt with now, and reports whether the result lies within the Window.
-func ResolveStart(startAt, now time.Time) (time.Time, bool) {
-	if startAt.Before(now) {
-		return now.UTC(), true
+// ResolveStart replaces a past startAt with now. It returns ErrStartOutsideWindow for one after the forecast window.
+func ResolveStart(startAt, now time.Time) (time.Time, error) {
+	switch {
+	case startAt.Before(now):
+		return now.UTC(), nil
+	case startAt.After(now.Add(forecastWindow)):
+		return time.Time{}, ErrStartOutsideWindow
+	default:
+		return startAt.UTC(), nil
 	}
-	return startAt.UTC(), !startAt.After(now.Add(Window))
 }
 
 // CheckRide returns the weather that a rider who starts at startAt will meet.
@@ -51,7 +59,7 @@ func (s *Service) CheckRide(ctx context.Context, ride Ride, startAt time.Time) (
 
 // loadPlan returns the sampled positions with their forecasts, for starts at or after earliestStartAt.
 func (s *Service) loadPlan(ctx context.Context, ride Ride, earliestStartAt time.Time) (samplingPlan, error) {
-	plan := newSamplingPlan(ride, earliestStartAt, s.now().Add(Window))
+	plan := newSamplingPlan(ride, earliestStartAt, s.now().Add(forecastWindow))
 	var cells []cell
 	for _, position := range plan.positions {
 		if !earliestStartAt.Add(position.elapsed).After(plan.windowEndAt) {

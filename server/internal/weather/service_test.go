@@ -113,14 +113,14 @@ func TestCheckRideStopsWaitingWhenContextEnds(t *testing.T) {
 }
 
 func TestResolveStartReplacesPastTimeWithNow(t *testing.T) {
-	actual, isInWindow := ResolveStart(addHours(-5), testNow)
+	actual, err := ResolveStart(addHours(-5), testNow)
 
 	assert.Equal(t, testNow, actual)
-	assert.True(t, isInWindow)
+	assert.NoError(t, err)
 }
 
 func TestResolveStartRejectsTimeAfterSevenDays(t *testing.T) {
-	_, isInWindow := ResolveStart(addHours(168.25), testNow)
+	_, err := ResolveStart(addHours(168.25), testNow)
 
-	assert.False(t, isInWindow)
+	assert.ErrorIs(t, err, ErrStartOutsideWindow)
 }

@@ -42,7 +42,7 @@ type StartOption struct {
 	IsDaylight bool
 }
 
-// StartDay holds the start hours of one calendar day that lie within the Window.
+// StartDay holds the start hours of one calendar day that lie within forecastWindow.
 type StartDay struct {
 	// Date is the first start, in the requested time zone.
 	Date time.Time
@@ -53,7 +53,7 @@ type StartDay struct {
 	Best *Suggestion
 }
 
-// CompareStarts rates each full hour of the Window as a start time, grouped by the calendar days of zone.
+// CompareStarts rates each full hour of forecastWindow as a start time, grouped by the calendar days of zone.
 func (s *Service) CompareStarts(ctx context.Context, ride Ride, zone *time.Location) ([]StartDay, error) {
 	now := s.now()
 	plan, err := s.loadPlan(ctx, ride, now)
@@ -83,7 +83,7 @@ func (p samplingPlan) assessStartHours(now time.Time, zone *time.Location) []ass
 	_, offsetSeconds := now.In(zone).Zone()
 	offset := time.Duration(offsetSeconds) * time.Second
 	var assessments []assessment
-	for at := now.UTC().Add(offset).Truncate(time.Hour).Add(-offset); at.Before(now.Add(Window)); at = at.Add(time.Hour) {
+	for at := now.UTC().Add(offset).Truncate(time.Hour).Add(-offset); at.Before(now.Add(forecastWindow)); at = at.Add(time.Hour) {
 		if !at.Before(now) {
 			assessments = append(assessments, p.assessStart(at))
 		}
