@@ -9,7 +9,6 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"voral/server/internal/account"
-	"voral/server/internal/auth"
 	"voral/server/internal/config"
 	"voral/server/internal/elevation"
 	"voral/server/internal/httpapi"
@@ -66,18 +65,4 @@ func New(options Options) (*App, error) {
 		ContributionsPerUserPerMinute: options.Config.ContributionsPerUserPerMinute,
 	})
 	return app, err
-}
-
-func (a *App) addAccounts(options Options) {
-	a.Services.Accounts = account.NewService(options.Pool, options.Now, options.ReceiptVerifier, exportSections)
-	a.Services.Auth = &auth.Service{
-		Pool:                  options.Pool,
-		Now:                   options.Now,
-		MailSender:            options.MailSender,
-		TokenKey:              options.Config.DeriveKey("session-token"),
-		HashKey:               options.Config.DeriveKey("sign-in-hash"),
-		CodesPerEmailPerHour:  options.Config.CodesPerEmailPerHour,
-		CodesPerClientPerHour: options.Config.CodesPerClientPerHour,
-	}
-	a.Jobs = append(a.Jobs, Job{Name: "delete-expired-sign-ins", Schedule: "*/10 * * * *", Run: a.Services.Auth.DeleteExpiredRecords})
 }

@@ -44,6 +44,14 @@ func (l Locale) FormatDistance(distanceM float64) string {
 	}
 }
 
+// FormatPosition returns a position along a route as a phrase, such as "at km 4.2" or "at mile 2.6".
+func (l Locale) FormatPosition(distanceM float64) string {
+	if l.Units == Imperial {
+		return l.Translate("position.mile", Values{"Number": l.FormatNumber(distanceM/metresPerMile, 1)})
+	}
+	return l.Translate("position.kilometre", Values{"Number": l.FormatNumber(distanceM/metresPerKilometre, 1)})
+}
+
 // FormatElevation returns a height such as "2,408 m" or "7,900 ft".
 func (l Locale) FormatElevation(elevationM float64) string {
 	if l.Units == Imperial {
