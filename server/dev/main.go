@@ -55,9 +55,7 @@ func runServer(ctx context.Context) error {
 
 	options := app.Options{Config: settings.Config, Pool: pool, Now: time.Now, MailSender: mail.NewSMTPSender(settings.Mail)}
 	devRoutes := newDevRoutes(pool, options.Now, inbox)
-	if err := addStandIns(ctx, settings, &options, devRoutes); err != nil {
-		return err
-	}
+	addStandIns(ctx, settings, &options, devRoutes)
 	server, err := app.New(options)
 	if err != nil {
 		return err

@@ -11,7 +11,7 @@ import (
 
 // addStandIns points options at a stand-in for each outside service that is not configured. A stand-in stops when the
 // context ends, and may add routes under /dev/ to the mux.
-func addStandIns(ctx context.Context, settings devSettings, options *app.Options, mux *http.ServeMux) error {
+func addStandIns(ctx context.Context, settings devSettings, options *app.Options, mux *http.ServeMux) {
 	addBasemap(ctx, settings, mux)
 	addSampleFiles(mux)
 	options.ReceiptVerifier = fakebilling.Verifier{}
@@ -19,5 +19,4 @@ func addStandIns(ctx context.Context, settings devSettings, options *app.Options
 	addSampleStrava(options, mux)
 	addSampleWeather(ctx, settings, options)
 	addIncidentStandIn(ctx, settings, options)
-	return nil
 }

@@ -10,7 +10,6 @@ import (
 	"slices"
 	"strconv"
 	"strings"
-	"text/tabwriter"
 	"time"
 
 	"github.com/paulmach/orb"
@@ -117,9 +116,7 @@ func runListIncidents(ctx context.Context, arguments []string, output io.Writer)
 		rows = append(rows, fmt.Sprintf("%d\t%s\t%s\t%s\t%s\t%s", listed.ID, listed.Cause, cmp.Or(listed.RoadRef, "-"),
 			cmp.Or(formatPoints(listed.Points), "-"), formatOptionalTime(listed.StartsAt), formatOptionalTime(listed.EndsAt)))
 	}
-	table := tabwriter.NewWriter(output, 0, 0, 2, ' ', 0)
-	_, err = fmt.Fprintln(table, strings.Join(rows, "\n"))
-	return errors.Join(err, table.Flush())
+	return writeTable(output, rows)
 }
 
 func runEndIncident(ctx context.Context, arguments []string, output io.Writer) error {

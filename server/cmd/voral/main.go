@@ -11,6 +11,7 @@ import (
 	"slices"
 	"strings"
 	"syscall"
+	"text/tabwriter"
 
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -83,6 +84,13 @@ func formatUsage() string {
 		lines = append(lines, "  "+command.formatSynopsis(), "      "+command.summary)
 	}
 	return strings.Join(lines, "\n")
+}
+
+// writeTable aligns the tab-separated cells of rows.
+func writeTable(output io.Writer, rows []string) error {
+	table := tabwriter.NewWriter(output, 0, 0, 2, ' ', 0)
+	_, err := fmt.Fprintln(table, strings.Join(rows, "\n"))
+	return errors.Join(err, table.Flush())
 }
 
 // openDatabase connects to DATABASE_URL, the only setting that most commands need.

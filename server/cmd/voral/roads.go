@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"io"
 	"os"
-	"text/tabwriter"
 	"time"
 
 	"voral/server/internal/osmimport"
@@ -57,15 +56,12 @@ func runListRegions(ctx context.Context, arguments []string, output io.Writer) e
 	if err != nil {
 		return err
 	}
-	rows := "NAME\tWAYS\tDATA DATE\tIMPORTED\n"
+	rows := []string{"NAME\tWAYS\tDATA DATE\tIMPORTED"}
 	for _, region := range regions {
-		rows += fmt.Sprintf("%s\t%d\t%s\t%s\n", region.Name, region.WayCount, formatDataDate(region), region.ImportedAt.UTC().Format(time.RFC3339))
+		rows = append(rows, fmt.Sprintf("%s\t%d\t%s\t%s",
+			region.Name, region.WayCount, formatDataDate(region), region.ImportedAt.UTC().Format(time.RFC3339)))
 	}
-	table := tabwriter.NewWriter(output, 0, 0, 2, ' ', 0)
-	if _, err := io.WriteString(table, rows); err != nil {
-		return err
-	}
-	return table.Flush()
+	return writeTable(output, rows)
 }
 
 func runRemoveRegion(ctx context.Context, arguments []string, output io.Writer) error {

@@ -9,7 +9,7 @@ import (
 )
 
 func (h *handler) GetMe(ctx context.Context, _ api.GetMeRequestObject) (api.GetMeResponseObject, error) {
-	return api.GetMe200JSONResponse(convertUser(getUser(ctx))), nil
+	return api.GetMe200JSONResponse(mapUser(getUser(ctx))), nil
 }
 
 func (h *handler) UpdateMe(ctx context.Context, request api.UpdateMeRequestObject) (api.UpdateMeResponseObject, error) {
@@ -23,7 +23,7 @@ func (h *handler) UpdateMe(ctx context.Context, request api.UpdateMeRequestObjec
 	if err != nil {
 		return nil, err
 	}
-	return api.UpdateMe200JSONResponse(convertUser(user)), nil
+	return api.UpdateMe200JSONResponse(mapUser(user)), nil
 }
 
 func (h *handler) DeleteMe(ctx context.Context, _ api.DeleteMeRequestObject) (api.DeleteMeResponseObject, error) {
@@ -39,7 +39,7 @@ func (h *handler) ExportMyData(ctx context.Context, _ api.ExportMyDataRequestObj
 	if err != nil {
 		return nil, err
 	}
-	document["user"] = convertUser(user)
+	document["user"] = mapUser(user)
 	document["exportedAt"] = h.Now().UTC()
 	return api.ExportMyData200JSONResponse(document), nil
 }
@@ -49,13 +49,13 @@ func (h *handler) SubmitReceipt(ctx context.Context, request api.SubmitReceiptRe
 	if err != nil {
 		return nil, err
 	}
-	return api.SubmitReceipt200JSONResponse(convertUser(user)), nil
+	return api.SubmitReceipt200JSONResponse(mapUser(user)), nil
 }
 
-func convertUser(user account.User) api.User {
+func mapUser(user account.User) api.User {
 	level := account.CalculateLevel(user.XP)
 	appliedSpeeds := user.AppliedSpeeds()
-	converted := api.User{
+	mapped := api.User{
 		ID:                   user.ID,
 		Email:                user.Email,
 		DisplayName:          user.DisplayName,
@@ -81,7 +81,7 @@ func convertUser(user account.User) api.User {
 		CreatedAt:            user.CreatedAt,
 	}
 	if user.Subscription != nil {
-		converted.Subscription = &api.Subscription{Plan: api.Plan(user.Subscription.Plan), ExpiresAt: user.Subscription.ExpiresAt}
+		mapped.Subscription = &api.Subscription{Plan: api.Plan(user.Subscription.Plan), ExpiresAt: user.Subscription.ExpiresAt}
 	}
-	return converted
+	return mapped
 }

@@ -18,7 +18,7 @@ func (h *handler) VerifySignInCode(ctx context.Context, request api.VerifySignIn
 	if err != nil {
 		return nil, err
 	}
-	return api.VerifySignInCode200JSONResponse(convertSession(session)), nil
+	return api.VerifySignInCode200JSONResponse(mapSession(session)), nil
 }
 
 func (h *handler) RefreshSession(ctx context.Context, _ api.RefreshSessionRequestObject) (api.RefreshSessionResponseObject, error) {
@@ -26,9 +26,9 @@ func (h *handler) RefreshSession(ctx context.Context, _ api.RefreshSessionReques
 	if err != nil {
 		return nil, err
 	}
-	return api.RefreshSession200JSONResponse(convertSession(session)), nil
+	return api.RefreshSession200JSONResponse(mapSession(session)), nil
 }
 
-func convertSession(session auth.Session) api.Session {
-	return api.Session{Token: session.Token, User: convertUser(session.User)}
+func mapSession(session auth.Session) api.Session {
+	return api.Session{Token: session.Token, User: mapUser(session.User)}
 }

@@ -11,7 +11,7 @@ func groupSharedRecords(records []Incident) [][]Incident {
 	var groups [][]Incident
 	indexByKey := map[groupKey]int{}
 	for _, record := range records {
-		key := groupKey{record.SharedReference, normalizeRoadRef(record.RoadRef)}
+		key := groupKey{record.SharedReference, normaliseRoadRef(record.RoadRef)}
 		isSameFeed := func(other Incident) bool { return other.FeedName == record.FeedName }
 		if index, exists := indexByKey[key]; exists && key.sharedReference != "" && !slices.ContainsFunc(groups[index], isSameFeed) {
 			groups[index] = append(groups[index], record)

@@ -103,7 +103,7 @@ func buildSCTGML(incidentType, description, remarks string) string {
 
 func readDocument(t *testing.T, format Format, document string) Publication {
 	t.Helper()
-	publication, err := ReadPublication(format, strings.NewReader(document), testNow)
+	publication, err := readPublication(format, strings.NewReader(document), testNow)
 	require.NoError(t, err)
 	return publication
 }

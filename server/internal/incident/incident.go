@@ -27,7 +27,7 @@ type Incident struct {
 	FeedName string
 	// SharedReference is equal in the records that two feeds publish for one incident. It can be empty.
 	SharedReference string
-	// Cause is one of Causes.
+	// Cause is one of orderedCauses.
 	Cause hazard.Cause
 	// StartsAt and EndsAt are nil when the validity is unbounded on that side.
 	StartsAt *time.Time
@@ -66,8 +66,8 @@ var severityByCause = map[hazard.Cause]hazard.Severity{
 	hazard.CauseRoadClosed:           hazard.SeverityHigh,
 }
 
-// Causes lists the causes that an Incident can have, from the mildest to the worst.
-var Causes = []hazard.Cause{
+// orderedCauses lists the causes that an Incident can have, from the mildest to the worst.
+var orderedCauses = []hazard.Cause{
 	hazard.CauseWorks,
 	hazard.CauseLaneClosed,
 	hazard.CauseAlternatingTraffic,
@@ -76,7 +76,7 @@ var Causes = []hazard.Cause{
 }
 
 func compareCauses(a, b hazard.Cause) int {
-	return cmp.Compare(slices.Index(Causes, a), slices.Index(Causes, b))
+	return cmp.Compare(slices.Index(orderedCauses, a), slices.Index(orderedCauses, b))
 }
 
 // estimateLengthM returns the published length or the distance between the ends, whichever is greater.
@@ -87,9 +87,9 @@ func (l Location) estimateLengthM() float64 {
 // Validate returns the first fault in an incident that an operator enters.
 func (i Incident) Validate(now time.Time) error {
 	switch {
-	case !slices.Contains(Causes, i.Cause):
-		return fmt.Errorf("cause %q is not one of %v", i.Cause, Causes)
-	case len(i.Points) == 0 && normalizeRoadRef(i.RoadRef) == "":
+	case !slices.Contains(orderedCauses, i.Cause):
+		return fmt.Errorf("cause %q is not one of %v", i.Cause, orderedCauses)
+	case len(i.Points) == 0 && normaliseRoadRef(i.RoadRef) == "":
 		return errors.New("an incident needs a position or a road number")
 	case i.IsOneWay && len(i.Points) < 2:
 		return errors.New("a one-way incident needs two different positions")
@@ -104,8 +104,8 @@ func (i Incident) hasEnded(at time.Time) bool {
 	return i.EndsAt != nil && !i.EndsAt.After(at)
 }
 
-// normalizeRoadRef returns a key that is equal for spellings of one road number, such as "N-340a" and "N 340 A".
-func normalizeRoadRef(ref string) string {
+// normaliseRoadRef returns a key that is equal for spellings of one road number, such as "N-340a" and "N 340 A".
+func normaliseRoadRef(ref string) string {
 	return strings.Map(func(character rune) rune {
 		if character == '-' || unicode.IsSpace(character) {
 			return -1
@@ -116,11 +116,11 @@ func normalizeRoadRef(ref string) string {
 
 // listRoadKeys returns the key of each road number in an OSM ref, which can list several.
 func listRoadKeys(osmRef string) []string {
-	return strings.FieldsFunc(normalizeRoadRef(osmRef), func(character rune) bool {
+	return strings.FieldsFunc(normaliseRoadRef(osmRef), func(character rune) bool {
 		return strings.ContainsRune(";,/", character)
 	})
 }
 
 func hasRoadRef(osmRef, ref string) bool {
-	return osmRef != "" && slices.Contains(listRoadKeys(osmRef), normalizeRoadRef(ref))
+	return osmRef != "" && slices.Contains(listRoadKeys(osmRef), normaliseRoadRef(ref))
 }

@@ -47,8 +47,8 @@ type Publication struct {
 	SkipCounts  map[SkipReason]int
 }
 
-// ReadPublication streams a document. A truncated document, or one in another format, is an error.
-func ReadPublication(format Format, source io.Reader, readAt time.Time) (Publication, error) {
+// readPublication streams a document. A truncated document, or one in another format, is an error.
+func readPublication(format Format, source io.Reader, readAt time.Time) (Publication, error) {
 	read, isKnown := readerByFormat[format]
 	if !isKnown {
 		return Publication{}, fmt.Errorf("unknown feed format %q", format)
@@ -67,7 +67,7 @@ func (p *Publication) addIncident(incident Incident) {
 		p.SkipCounts[SkipUnrelated]++
 	case incident.hasEnded(p.ReadAt):
 		p.SkipCounts[SkipExpired]++
-	case len(incident.Points) == 0 && normalizeRoadRef(incident.RoadRef) == "":
+	case len(incident.Points) == 0 && normaliseRoadRef(incident.RoadRef) == "":
 		p.SkipCounts[SkipNoLocation]++
 	default:
 		p.Incidents = append(p.Incidents, incident)

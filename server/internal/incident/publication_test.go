@@ -181,7 +181,7 @@ func TestSCTGMLSkipsCongestion(t *testing.T) {
 func TestReadPublicationRejectsEveryTruncation(t *testing.T) {
 	for format, document := range documentByFormat {
 		for length := range len(document) {
-			_, err := ReadPublication(format, strings.NewReader(document[:length]), testNow)
+			_, err := readPublication(format, strings.NewReader(document[:length]), testNow)
 
 			require.Error(t, err, "format=%s length=%d", format, length)
 		}
@@ -191,7 +191,7 @@ func TestReadPublicationRejectsEveryTruncation(t *testing.T) {
 func TestReadPublicationRejectsDocumentOfAnotherFormat(t *testing.T) {
 	for format := range documentByFormat {
 		for documentFormat, document := range documentByFormat {
-			_, err := ReadPublication(format, strings.NewReader(document), testNow)
+			_, err := readPublication(format, strings.NewReader(document), testNow)
 
 			assert.Equal(t, format != documentFormat, err != nil, "format=%s documentFormat=%s", format, documentFormat)
 		}
@@ -208,12 +208,12 @@ func fuzzReader(f *testing.F, format Format) {
 	f.Add(strings.NewReplacer("12.5", "1e308", "3.50", "1e308", "42.5", "90").Replace(documentByFormat[format]))
 	ride := buildRide(mainRoad.withEastings(0, 1000))
 	f.Fuzz(func(t *testing.T, document string) {
-		publication, err := ReadPublication(format, strings.NewReader(document), testNow)
+		publication, err := readPublication(format, strings.NewReader(document), testNow)
 		if err != nil {
 			return
 		}
 		for _, incident := range publication.Incidents {
-			assert.Contains(t, Causes, incident.Cause)
+			assert.Contains(t, orderedCauses, incident.Cause)
 			_, err := json.Marshal(incident.Location)
 			require.NoError(t, err)
 		}

@@ -78,5 +78,5 @@ func (r Refresher) fetchPublication(ctx context.Context, feed Feed) (Publication
 	if response.StatusCode != http.StatusOK {
 		return Publication{}, fmt.Errorf("unexpected status=%d", response.StatusCode)
 	}
-	return ReadPublication(feed.Format, http.MaxBytesReader(nil, response.Body, maxFeedBytes), r.Store.now())
+	return readPublication(feed.Format, http.MaxBytesReader(nil, response.Body, maxFeedBytes), r.Store.now())
 }

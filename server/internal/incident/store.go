@@ -117,7 +117,7 @@ func (s *Store) deleteOtherFeeds(ctx context.Context, feeds []Feed) error {
 func listInsertArguments(feedName string, incident Incident) []any {
 	return []any{
 		feedName, incident.SharedReference, incident.Cause, incident.StartsAt, incident.EndsAt, incident.Location,
-		normalizeRoadRef(incident.RoadRef), wkb.Value(incident.calculateBounds()),
+		normaliseRoadRef(incident.RoadRef), wkb.Value(incident.calculateBounds()),
 	}
 }
 

@@ -28,18 +28,9 @@ type Pace struct {
 
 // Lengths divides a distance along a track by surface.
 type Lengths struct {
-	PavedM     float64 `json:"pavedM"`
-	UnpavedM   float64 `json:"unpavedM"`
-	UncheckedM float64 `json:"uncheckedM"`
-}
-
-// MeasureLengths divides a track of lengthM by surface. Without roadSegments all of it is unchecked.
-func MeasureLengths(lengthM float64, roadSegments []hazard.RoadSegment) Lengths {
-	var lengths Lengths
-	for _, road := range roadSegments {
-		lengths = lengths.addRoad(road, road.EndDistanceM)
-	}
-	return lengths.fillUnchecked(lengthM)
+	PavedM     float64
+	UnpavedM   float64
+	UncheckedM float64
 }
 
 // addRoad adds the part of a matched road that lies before distanceM.

@@ -42,8 +42,8 @@ func TestEstimateDuration(t *testing.T) {
 	}
 }
 
-func TestMeasureLengthsDividesBySurface(t *testing.T) {
-	assert.Equal(t, pace.Lengths{PavedM: 25_000, UnpavedM: 15_000, UncheckedM: 5000}, pace.MeasureLengths(45_000, mixedRoads))
+func TestScheduleDividesRouteBySurface(t *testing.T) {
+	assert.Equal(t, 132*time.Minute, pace.NewSchedule(roadPace, elevation.Profile{}, mixedRoads).EstimateElapsed(45_000))
 }
 
 func TestScheduleFollowsSurfaceAndGain(t *testing.T) {
