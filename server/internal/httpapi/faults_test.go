@@ -15,6 +15,7 @@ import (
 	"voral/server/api"
 	"voral/server/internal/apitest"
 	"voral/server/internal/app"
+	"voral/server/internal/database/databasetest"
 	"voral/server/internal/mail"
 )
 
@@ -31,6 +32,10 @@ func newHangingService() *hangingService {
 func (s *hangingService) waitForRelease() {
 	s.callCount.Add(1)
 	<-s.isReleased
+}
+
+func (s *hangingService) waitForCall(t *testing.T) {
+	require.Eventually(t, func() bool { return s.callCount.Load() > 0 }, time.Minute, time.Millisecond)
 }
 
 func (s *hangingService) ServeHTTP(w http.ResponseWriter, _ *http.Request) {
@@ -52,7 +57,7 @@ func (s *hangingService) assertConnectionsInUse(t *testing.T, server *apitest.Se
 	for range server.Pool.Config().MaxConns {
 		requests.Go(sendRequest)
 	}
-	require.Eventually(t, func() bool { return s.callCount.Load() > 0 }, time.Minute, time.Millisecond)
+	s.waitForCall(t)
 
 	// Another rider's requests also give those that wait behind the first the time to arrive.
 	server.SignInTrialUser(t).ImportTrack(t, buildNorthRide(1000), nil)
@@ -90,4 +95,59 @@ func TestHangingMailServerOccupiesNoConnection(t *testing.T) {
 	service.assertConnectionsInUse(t, server, 0, func() {
 		server.NewClient().Post(t, "/auth/code", api.SignInCodeRequest{Email: "rider@example.test", Language: api.LanguageEn})
 	})
+}
+
+func assertAnalysedAndChargedOnce(t *testing.T, client *apitest.Client, routeID api.ID) {
+	t.Helper()
+	assert.Equal(t, api.RouteStatusAnalysed, client.WaitForAnalysis(t, routeID).Status)
+	assert.Len(t, getHistory(t, client, "/analyses").Items, 1)
+	assert.Equal(t, 1, apitest.Decode[api.User](t, client.Get(t, "/me"), http.StatusOK).AnalysesThisMonth)
+}
+
+func TestAnalysisSurvivesDatabaseOutage(t *testing.T) {
+	t.Parallel()
+	service := newHangingService()
+	source := httptest.NewServer(service)
+	t.Cleanup(source.Close)
+	server := startTunnelServer(t, func(options *app.Options) {
+		options.Config.Forecast.URL, options.Config.Analysis.LeaseDuration = source.URL, 2*time.Second
+	})
+	client := server.SignInFreeUser(t)
+	routeID := client.ImportTrack(t, buildNorthRide(10_000), nil).ID
+	client.Post(t, apitest.GetRoutePath(routeID)+"/analyse", nil).RequireStatus(t, http.StatusAccepted)
+	service.waitForCall(t)
+
+	t.Run("outage during the weather step", func(t *testing.T) {
+		databasetest.SimulateOutage(t, server.Pool)
+		close(service.isReleased)
+		client.Get(t, "/me").RequireStatus(t, http.StatusServiceUnavailable)
+		// Each broken connection would otherwise fail one of the requests below.
+		server.Pool.Reset()
+	})
+
+	assertAnalysedAndChargedOnce(t, client, routeID)
+}
+
+func TestSimultaneousRidersWhoRepeatRequestsAreChargedOnce(t *testing.T) {
+	t.Parallel()
+	server := startTunnelServer(t)
+	routeIDs := map[*apitest.Client]api.ID{}
+	for range 20 {
+		client := server.SignInFreeUser(t).WithHeader("Idempotency-Key", "key")
+		routeIDs[client] = client.ImportTrack(t, buildNorthRide(10_000), nil).ID
+	}
+
+	var requests sync.WaitGroup
+	for client, routeID := range routeIDs {
+		for range 3 {
+			requests.Go(func() {
+				assert.Equal(t, http.StatusAccepted, client.Post(t, apitest.GetRoutePath(routeID)+"/analyse", nil).StatusCode)
+			})
+		}
+	}
+	requests.Wait()
+
+	for client, routeID := range routeIDs {
+		assertAnalysedAndChargedOnce(t, client, routeID)
+	}
 }
