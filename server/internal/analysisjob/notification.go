@@ -48,7 +48,7 @@ func (h *hub) publish(isAffected func(topic string) bool) {
 
 func (s *Service) relayNotifications(ctx context.Context) {
 	for {
-		err := s.listen(ctx)
+		err := s.receiveNotifications(ctx)
 		if !s.waitForSignal(ctx, nil) {
 			return
 		}
@@ -56,8 +56,8 @@ func (s *Service) relayNotifications(ctx context.Context) {
 	}
 }
 
-// listen returns when its connection fails or ctx ends.
-func (s *Service) listen(ctx context.Context) (err error) {
+// receiveNotifications returns when its connection fails or ctx ends.
+func (s *Service) receiveNotifications(ctx context.Context) (err error) {
 	connection, err := pgx.ConnectConfig(ctx, s.pool.Config().ConnConfig)
 	if err != nil {
 		return err

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"voral/server/api"
 	"voral/server/internal/apitest"
@@ -47,14 +48,11 @@ func TestAnalysisQuota(t *testing.T) {
 		assert.ElementsMatch(t, append(slices.Repeat([]int{402}, 17), 202, 202, 202), actual)
 	})
 
-	t.Run("is not used outside coverage, where the reply names the regions instead of a score", func(t *testing.T) {
+	t.Run("is not used outside coverage", func(t *testing.T) {
 		client := server.SignInFreeUser(t)
 
-		actual := client.AnalyseTrack(t, buildNorthRide(25_000))
+		require.Nil(t, client.AnalyseTrack(t, buildNorthRide(25_000)).Score)
 
-		assert.Nil(t, actual.Score)
-		assert.Equal(t, new(api.NoScoreReasonOutsideCoverage), actual.Analysis.NoScoreReason)
-		assert.Equal(t, []string{"Test"}, actual.Analysis.CoveredRegions)
 		assert.Equal(t, 0, getChargedCount(t, client))
 	})
 
@@ -93,4 +91,14 @@ func TestPlannedStart(t *testing.T) {
 
 		assert.Nil(t, client.GetRoute(t, routeID).PlannedStartAt)
 	})
+}
+
+func TestAnalysisOutsideCoverageNamesRegionsInsteadOfScore(t *testing.T) {
+	t.Parallel()
+
+	actual := startTunnelServer(t).SignInFreeUser(t).AnalyseTrack(t, buildNorthRide(25_000))
+
+	assert.Nil(t, actual.Score)
+	assert.Equal(t, new(api.NoScoreReasonOutsideCoverage), actual.Analysis.NoScoreReason)
+	assert.Equal(t, []string{"Test"}, actual.Analysis.CoveredRegions)
 }

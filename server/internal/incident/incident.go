@@ -27,7 +27,7 @@ type Incident struct {
 	FeedName string
 	// SharedReference is equal in the records that two feeds publish for one incident. It can be empty.
 	SharedReference string
-	// Cause is one of orderedCauses.
+	// Cause is a cause of roadworks, or hazard.CauseRoadClosed.
 	Cause hazard.Cause
 	// StartsAt and EndsAt are nil when the validity is unbounded on that side.
 	StartsAt *time.Time

@@ -24,7 +24,7 @@ const (
 
 	// fetchedPast covers a detour, which is analysed with the start time of an earlier analysis.
 	fetchedPast = 2 * time.Hour
-	// fetchedFuture lets a forecast cover the forecastWindow, and the end of its last hour, until it reaches maxAge.
+	// fetchedFuture lets a forecast cover forecastWindow, and the end of its last hour, until it reaches maxAge.
 	fetchedFuture = forecastWindow + maxAge + 2*time.Hour
 )
 
