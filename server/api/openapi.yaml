@@ -859,6 +859,8 @@ paths:
       operationId: createComment
       tags: [community]
       summary: Comment on a public route
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
         required: true
         content:

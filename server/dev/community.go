@@ -126,7 +126,7 @@ func (s communitySeeder) importSource(ctx context.Context, publication samplePub
 func (s communitySeeder) addComment(ctx context.Context, routeID uuid.UUID, comment sampleComment) error {
 	backdated := *s.Community
 	backdated.Now = func() time.Time { return s.Now().Add(-time.Duration(comment.ageHours) * time.Hour) }
-	created, _, err := backdated.CreateComment(ctx, s.userIDByEmail[comment.authorEmail], routeID, comment.text)
+	created, _, err := backdated.CreateComment(ctx, s.userIDByEmail[comment.authorEmail], routeID, comment.text, nil)
 	if err != nil {
 		return err
 	}

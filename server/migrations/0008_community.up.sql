@@ -53,17 +53,18 @@ CREATE TABLE ratings (
 CREATE INDEX ratings_user_index ON ratings (user_id);
 
 CREATE TABLE comments (
-    id         uuid PRIMARY KEY,
-    route_id   uuid NOT NULL REFERENCES publications ON DELETE CASCADE,
-    user_id    uuid REFERENCES users ON DELETE SET NULL,
-    text       text NOT NULL CHECK (char_length(text) BETWEEN 1 AND 500),
+    id              uuid PRIMARY KEY,
+    route_id        uuid NOT NULL REFERENCES publications ON DELETE CASCADE,
+    user_id         uuid REFERENCES users ON DELETE SET NULL,
+    idempotency_key text,
+    text            text NOT NULL CHECK (char_length(text) BETWEEN 1 AND 500),
     -- A moderator's decision. Hiding by the number of open reports is derived on read.
-    is_hidden  boolean NOT NULL DEFAULT false,
-    created_at timestamptz NOT NULL
+    is_hidden       boolean NOT NULL DEFAULT false,
+    created_at      timestamptz NOT NULL
 );
 
 CREATE INDEX comments_route_index ON comments (route_id, created_at, id);
-CREATE INDEX comments_user_index ON comments (user_id);
+CREATE UNIQUE INDEX comments_user_index ON comments (user_id, route_id, idempotency_key);
 
 CREATE TABLE follows (
     follower_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

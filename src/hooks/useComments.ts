@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Comment, CommentPage } from '../lib/api.gen';
 import { createComment, deleteComment, fetchComments } from '../lib/comments';
+import { createIdempotencyKey } from '../lib/idempotency';
 import { cursorPagination, flattenPages } from '../lib/pagination';
 import { queryKeys } from '../lib/queryKeys';
 import { showToast } from '../stores/toast';
@@ -18,9 +19,13 @@ import { useXpAcknowledgement } from './useXpAcknowledgement';
 /** Short, so that the hazards under the comments stay within reach. */
 const FIRST_PAGE_SIZE = 5;
 
-export interface UnsentComment {
-  mutationId: number;
+interface CommentDraft {
   text: string;
+  idempotencyKey: string;
+}
+
+export interface UnsentComment extends CommentDraft {
+  mutationId: number;
   hasFailed: boolean;
 }
 
@@ -34,15 +39,17 @@ export function useComments(routeId: string) {
   });
 }
 
-export function useCreateComment(routeId: string) {
+/** Returns a function that sends a comment. A retry passes the first attempt's `idempotencyKey`. */
+export function useSendComment(routeId: string) {
   const { t } = useTranslation('community');
   const queryClient = useQueryClient();
   const acknowledgeAction = useXpAcknowledgement();
   const queryKey = queryKeys.comments.list(routeId);
 
-  return useMutation({
+  const { mutate } = useMutation({
     mutationKey: queryKey,
-    mutationFn: (text: string) => createComment({ routeId, text }),
+    mutationFn: ({ text, idempotencyKey }: CommentDraft) =>
+      createComment({ routeId, text }, idempotencyKey),
     // A failed mutation holds the typed text, also after the rider has left the screen.
     gcTime: Infinity,
     onSuccess({ xpAwarded, ...comment }) {
@@ -55,20 +62,23 @@ export function useCreateComment(routeId: string) {
       acknowledgeAction(t('comments.sent'), xpAwarded);
     },
   });
+
+  return (text: string, idempotencyKey = createIdempotencyKey()) =>
+    mutate({ text, idempotencyKey });
 }
 
 /** The user's comments on a route that are being sent or have failed, newest first. */
 export function useUnsentComments(routeId: string) {
   const mutationCache = useQueryClient().getMutationCache();
-  const creation = useCreateComment(routeId);
+  const sendComment = useSendComment(routeId);
   const unsentComments = useMutationState({
     filters: {
       mutationKey: queryKeys.comments.list(routeId),
       predicate: ({ state }) => state.status === 'pending' || state.status === 'error',
     },
     select: ({ mutationId, state }): UnsentComment => ({
+      ...(state.variables as CommentDraft),
       mutationId,
-      text: String(state.variables),
       hasFailed: state.status === 'error',
     }),
   });
@@ -81,7 +91,7 @@ export function useUnsentComments(routeId: string) {
 
   function resendComment(comment: UnsentComment) {
     discardComment(comment);
-    creation.mutate(comment.text);
+    sendComment(comment.text, comment.idempotencyKey);
   }
 
   return { unsentComments: [...unsentComments].reverse(), discardComment, resendComment };

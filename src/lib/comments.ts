@@ -1,6 +1,7 @@
 import type { CommentPage, CommentRequest, CreatedComment } from './api.gen';
 import { apiClient } from './client';
 import { ignoreNotFound } from './errors';
+import { IDEMPOTENCY_HEADER } from './idempotency';
 import type { PageRequest } from './library';
 
 export async function fetchComments(
@@ -12,8 +13,13 @@ export async function fetchComments(
   return data;
 }
 
-export async function createComment(request: CommentRequest): Promise<CreatedComment> {
-  const { data } = await apiClient.post<CreatedComment>('/comments', request);
+export async function createComment(
+  request: CommentRequest,
+  idempotencyKey: string,
+): Promise<CreatedComment> {
+  const { data } = await apiClient.post<CreatedComment>('/comments', request, {
+    headers: { [IDEMPOTENCY_HEADER]: idempotencyKey },
+  });
   return data;
 }
 

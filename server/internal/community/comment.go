@@ -33,15 +33,18 @@ func (c Comment) getTimeKey() timeKey {
 	return timeKey{c.CreatedAt, c.ID}
 }
 
-// CreateComment adds userID's comment to a public route.
-func (s *Service) CreateComment(ctx context.Context, userID, routeID uuid.UUID, text string) (comment Comment, xpAwarded int, err error) {
+// CreateComment adds userID's comment to a public route. A repeated idempotencyKey returns the first comment.
+func (s *Service) CreateComment(
+	ctx context.Context, userID, routeID uuid.UUID, text string, idempotencyKey *string,
+) (comment Comment, xpAwarded int, err error) {
 	if text = cleanText(text); text == "" {
 		return Comment{}, 0, ErrEmptyComment
 	}
 	err = s.runOnPublicRoute(ctx, userID, routeID, func(tx pgx.Tx, target xpTarget) (err error) {
 		comment, err = database.QueryOne(ctx, tx, pgx.RowToStructByName[Comment],
-			`INSERT INTO comments AS c (id, route_id, user_id, text, created_at) VALUES ($1, $2, $3, $4, $5) RETURNING `+commentColumns,
-			database.CreateID(), routeID, userID, text, s.Now())
+			`INSERT INTO comments AS c (id, route_id, user_id, idempotency_key, text, created_at) VALUES ($1, $2, $3, $4, $5, $6)
+			ON CONFLICT (user_id, route_id, idempotency_key) DO UPDATE SET text = c.text RETURNING `+commentColumns,
+			database.CreateID(), routeID, userID, idempotencyKey, text, s.Now())
 		if err != nil {
 			return fmt.Errorf("insert comment on route id=%s: %w", routeID, err)
 		}

@@ -45,6 +45,13 @@ func TestCreateComment(t *testing.T) {
 		assert.Equal(t, expected, createComment(t, route.reader, route.ID, "Nice").Author)
 	})
 
+	t.Run("returns the first comment for a repeated Idempotency-Key", func(t *testing.T) {
+		reader := route.reader.WithHeader("Idempotency-Key", "retry")
+		expected := createComment(t, reader, route.ID, "Nice").ID
+
+		assert.Equal(t, expected, createComment(t, reader, route.ID, "Nice").ID)
+	})
+
 	t.Run("refuses a private route", func(t *testing.T) {
 		route.author.Post(t, "/comments", api.CommentRequest{RouteID: route.sourceID, Text: "Nice"}).RequireStatus(t, http.StatusNotFound)
 	})

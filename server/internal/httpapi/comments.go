@@ -15,7 +15,7 @@ func (h *handler) ListComments(ctx context.Context, request api.ListCommentsRequ
 }
 
 func (h *handler) CreateComment(ctx context.Context, request api.CreateCommentRequestObject) (api.CreateCommentResponseObject, error) {
-	comment, xpAwarded, err := h.Community.CreateComment(ctx, getUser(ctx).ID, request.Body.RouteID, request.Body.Text)
+	comment, xpAwarded, err := h.Community.CreateComment(ctx, getUser(ctx).ID, request.Body.RouteID, request.Body.Text, request.Params.IdempotencyKey)
 	return api.CreateComment201JSONResponse{Comment: mapComment(comment), XpAwarded: xpAwarded}, err
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCreateComment } from '../../hooks/useComments';
+import { useSendComment } from '../../hooks/useComments';
 import { useCopyRoute } from '../../hooks/usePublications';
 import { useUser } from '../../hooks/useUser';
 import type { Route } from '../../lib/api.gen';
@@ -18,12 +18,12 @@ interface PublicRouteFooterProps {
 export function PublicRouteFooter({ route, onCommentSubmit }: PublicRouteFooterProps) {
   const { t } = useTranslation('community');
   const isOwnRoute = useUser().id === route.ownerId;
-  const commentCreation = useCreateComment(route.id);
+  const sendComment = useSendComment(route.id);
   const [isWriting, setIsWriting] = useState(false);
 
   function submitComment(text: string) {
     setIsWriting(false);
-    commentCreation.mutate(text);
+    sendComment(text);
     onCommentSubmit();
   }
 
