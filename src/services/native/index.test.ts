@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import environment from 'react-native-config';
 import * as Keychain from 'react-native-keychain';
 
@@ -98,6 +98,16 @@ describe('networkStatus', () => {
     emitState({ isConnected });
 
     expect(listener).toHaveBeenLastCalledWith(expected);
+  });
+
+  test('reads the network again on return from the background', () => {
+    services.networkStatus.subscribe(jest.fn());
+    const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+    emitAppState('background');
+    emitAppState('active');
+
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
   });
 
   test('polls no third party', () => {

@@ -68,6 +68,19 @@ describe('base', () => {
     expect(getMapProps().customMapStyle).toBe(DARK_MAP_STYLE);
   });
 
+  test.each([
+    ['android', false],
+    ['ios', true],
+  ])('after a change of theme on %s, is the same native map: %p', (platform, expected) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const { updateMap } = renderMap();
+    const lightMap = screen.UNSAFE_getByType(MapView);
+
+    updateMap({ isDark: true });
+
+    expect(screen.UNSAFE_getByType(MapView) === lightMap).toBe(expected);
+  });
+
   test("keeps Google's logo above a floating card", () => {
     renderMap({ insets: { bottom: 300 } });
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, {
   PROVIDER_GOOGLE,
   type Camera,
@@ -36,7 +36,13 @@ const MAP_TYPE_BY_BASE: Record<MapBase, MapType> = {
 /** The library also reports these presses to the map. */
 const OVERLAY_PRESS_ACTIONS = ['marker-press', 'polyline-press'];
 
-export const GoogleMap = withMeasuredSize(MeasuredGoogleMap);
+export const GoogleMap = withMeasuredSize(ThemedGoogleMap);
+
+/** Android reads `userInterfaceStyle` only when it creates a map. */
+function ThemedGoogleMap(props: MeasuredMapProps) {
+  const themeKey = Platform.OS === 'android' && props.isDark ? 'dark' : 'default';
+  return <MeasuredGoogleMap key={themeKey} {...props} />;
+}
 
 function MeasuredGoogleMap({
   size,
