@@ -49,7 +49,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="WikilocImport" component={WikilocImportScreen} />
         <Stack.Screen name="AnalysisProgress" component={AnalysisProgressScreen} />
         <Stack.Screen name="RouteDetail" component={RouteDetailScreen} options={MAP_OPTIONS} />
-        <Stack.Screen name="Weather" component={WeatherScreen} />
+        <Stack.Screen name="Weather" component={WeatherScreen} options={MAP_OPTIONS} />
         <Stack.Screen
           name="RideThrough"
           component={RideThroughScreen}
@@ -58,7 +58,11 @@ export function SignedInNavigator() {
         <Stack.Screen name="Alternatives" component={AlternativesScreen} options={MAP_OPTIONS} />
         <Stack.Screen name="Publish" component={PublishScreen} />
         <Stack.Screen name="PublicRoute" component={PublicRouteScreen} />
-        <Stack.Screen name="PublicRouteMap" component={PublicRouteMapScreen} />
+        <Stack.Screen
+          name="PublicRouteMap"
+          component={PublicRouteMapScreen}
+          options={MAP_OPTIONS}
+        />
         <Stack.Screen name="Rider" component={RiderScreen} />
         <Stack.Screen name="RiderList" component={RiderListScreen} />
         <Stack.Screen name="Reports" component={ReportsScreen} />

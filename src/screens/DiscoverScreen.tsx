@@ -47,7 +47,12 @@ export function DiscoverScreen() {
         {() => (
           <View style={styles.content}>
             {/* The map stays mounted under the list, so that it keeps its position and selection. */}
-            <View aria-hidden={viewMode === 'list'} style={styles.content}>
+            <View
+              aria-hidden={viewMode === 'list'}
+              // Otherwise each change of `aria-hidden` detaches the native map to reparent it.
+              collapsable={false}
+              style={styles.content}
+            >
               <DiscoverMap
                 discoverCamera={discoverCamera}
                 query={query}

@@ -48,6 +48,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // A full-bleed screen has fields only in sheets, and a map behind one must keep its size.
+      enabled={layout !== 'fullBleed'}
       // The keyboard covers the home indicator, so the padding for it is not needed then.
       keyboardVerticalOffset={isTab ? 0 : spacing.md - bottomPadding}
       style={styles.screen}
