@@ -110,7 +110,7 @@ test.describe('on Paywall', () => {
   test('an undelivered purchase is activated at the next start', async ({ page }) => {
     await failReceiptDelivery(page);
     await page.getByTestId('buy-button').click();
-    await expect(page.getByText('Your purchase is safe')).toBeVisible();
+    await expect(page.getByText("Your purchase isn't lost")).toBeVisible();
 
     await page.goto('/favicon.svg');
     await page.unrouteAll();

@@ -119,7 +119,7 @@ describe('an undelivered receipt', () => {
     await pressTestId('back-button');
     await navigateTo('Paywall');
 
-    expect(getNotice()).toHaveTextContent(/Your purchase is safe/);
+    expect(getNotice()).toHaveTextContent(/Your purchase isn't lost/);
     expect(screen.queryByTestId('buy-button')).toBeNull();
   });
 

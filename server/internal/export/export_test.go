@@ -88,7 +88,7 @@ func TestWaypointNamesFitDevicesInEveryLanguage(t *testing.T) {
 
 func TestDescriptionSaysWhatWasNotChecked(t *testing.T) {
 	const opening = "Analysed by Voral on 12 May 2027. "
-	const disclaimer = "There may be other hazards: these warnings don’t replace your judgement or the traffic rules."
+	const disclaimer = "There may be other hazards: these warnings don't replace your judgement or the traffic rules."
 	for name, testCase := range map[string]struct {
 		status     hazard.SourceStatus
 		uncheckedM float64

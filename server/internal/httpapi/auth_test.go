@@ -152,7 +152,7 @@ func TestSignIn(t *testing.T) {
 
 		actual := apitest.Decode[api.Error](t, flow.failVerifications(flow.receiveCode(), 4), http.StatusBadRequest)
 
-		assert.Equal(t, "That code isn’t right. You have 1 try left.", actual.Message)
+		assert.Equal(t, "That code isn't right. You have 1 try left.", actual.Message)
 	})
 
 	t.Run("accepts the right code at the fifth try", func(t *testing.T) {

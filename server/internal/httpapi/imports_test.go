@@ -71,14 +71,14 @@ func TestPreviewImport(t *testing.T) {
 
 func TestUploadRejectsFileWithCauseAndCreatesNoRoute(t *testing.T) {
 	client := apitest.Start(t).SignInFreeUser(t)
-	const tooLarge = "It’s over 10 MB. Export a simplified track or split it into stages."
+	const tooLarge = "It's over 10 MB. Export a simplified track or split it into stages."
 	for name, testCase := range map[string]struct {
 		content        string
 		expectedStatus int
 		expectedCause  string
 	}{
 		"empty":                  {"", 422, "It has no track points. Export the route again as a GPX track."},
-		"damaged":                {"<gpx>\n<trk>\n</gpx>", 422, "It’s damaged at line 3. Download or export it again."},
+		"damaged":                {"<gpx>\n<trk>\n</gpx>", 422, "It's damaged at line 3. Download or export it again."},
 		"over the file limit":    {unnamedGPX + strings.Repeat(" ", 10<<20), 413, tooLarge},
 		"over the request limit": {unnamedGPX + strings.Repeat(" ", 12<<20), 413, tooLarge},
 	} {

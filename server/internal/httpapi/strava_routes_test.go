@@ -147,8 +147,8 @@ func TestStravaFailuresAreExplained(t *testing.T) {
 		"daily limit":          {exceedLimit("3,1001"), 429, "strava_rate_limited", "tomorrow"},
 		"inactive application": {failWith(403, "Application", "Status", "Inactive"), 503, "strava_application_inactive", "paused"},
 		"deleted route":        {http.NotFound, 404, "strava_route_not_found", "deleted"},
-		"server error":         {failWith(500, "", "", ""), 503, "strava_unavailable", "isn’t responding"},
-		"dropped connection":   {func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) }, 503, "strava_unavailable", "isn’t responding"},
+		"server error":         {failWith(500, "", "", ""), 503, "strava_unavailable", "isn't responding"},
+		"dropped connection":   {func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) }, 503, "strava_unavailable", "isn't responding"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			fixture.replaceStrava(t, testCase.strava)

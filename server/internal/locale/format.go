@@ -84,7 +84,7 @@ func (l Locale) FormatPrecipitation(millimetresPerHour float64) string {
 	return l.FormatNumber(millimetresPerHour, 1) + " mm/h"
 }
 
-// FormatDate returns the day and month in date's own time zone, such as "1 April" or "1 d’abril".
+// FormatDate returns the day and month in date's own time zone, such as "1 April" or "1 d'abril".
 func (l Locale) FormatDate(date time.Time) string {
 	return l.Translate("date."+strings.ToLower(date.Month().String()), Values{"Day": date.Day()})
 }

@@ -43,7 +43,7 @@ func TestFormat(t *testing.T) {
 		"temperature in Fahrenheit":         {"95 °F", imperial.FormatTemperature(35)},
 		"precipitation in millimetres":      {"2,5 mm/h", catalan.FormatPrecipitation(2.54)},
 		"precipitation in inches":           {"0.08 in/h", imperial.FormatPrecipitation(2)},
-		"Catalan date with an elision":      {"3 d’abril", catalan.FormatDate(april)},
+		"Catalan date with an elision":      {"3 d'abril", catalan.FormatDate(april)},
 		"year without a group separator":    {"3 de abril de 2027", spanish.FormatDateWithYear(april)},
 		"date of the zero locale":           {"3 April", Locale{}.FormatDate(april)},
 	} {
