@@ -10,6 +10,7 @@ import { calculateProgressFraction } from '../components/analysis/progressSteps'
 import { Button, OfflineBanner, QueryState, Screen, Skeleton, Text } from '../components/common';
 import { getTrack } from '../geometry/track';
 import { useAnalysisProgress } from '../hooks/useAnalysisProgress';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useFormatter } from '../hooks/useFormatter';
 import { useRouteDetail } from '../hooks/useRouteDetail';
 import { useStartAnalysis } from '../hooks/useStartAnalysis';
@@ -31,6 +32,7 @@ export function AnalysisProgressScreen({
   const { data: route, isFetching: isFetchingRoute } = useRouteDetail(routeId);
   const { startAnalysis, isStarting, confirmation } = useStartAnalysis();
   const status = progressQuery.data?.status;
+  useAnnouncement(status && t(`title.${status}`));
   const canStart = status === 'failed' || status === 'pending';
   const canOpenDetail = useIsFocused() && status === 'analysed' && !isFetchingRoute;
 
@@ -77,7 +79,7 @@ export function AnalysisProgressScreen({
         {progress => (
           <>
             <View>
-              <Text role="heading" aria-live="polite" variant="title" align="center">
+              <Text role="heading" variant="title" align="center">
                 {t(`title.${progress.status}`)}
               </Text>
               <Text variant="secondary" color="textMuted" align="center" numberOfLines={2}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { BikeType } from '../../lib/api.gen';
 import { sizes, spacing, useTheme } from '../../styles';
@@ -35,10 +36,11 @@ export function SpeedForm({ bikeType, initialSpeedKmh, isSaving, onSave }: Speed
   const { min, max } = calculateSpeedRange(bikeType, units.speed.size);
   const displayedSpeed = Math.round(speedKmh / units.speed.size);
   const setDisplayedSpeed = (speed: number) => setSpeedKmh(speed * units.speed.size);
+  useAnnouncement(formatSpeed(speedKmh));
 
   return (
     <>
-      <View aria-live="polite" style={styles.readout}>
+      <View style={styles.readout}>
         <Text variant="largeTitle" align="center" testID="speed-value">
           {formatSpeed(speedKmh)}
         </Text>

@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { IconText } from './IconText';
 import { Text } from './Text';
 
@@ -11,11 +9,7 @@ interface FieldMessageProps {
 }
 
 export function FieldMessage({ error, hint }: FieldMessageProps) {
-  useEffect(() => {
-    if (error) {
-      AccessibilityInfo.announceForAccessibility(error);
-    }
-  }, [error]);
+  useAnnouncement(error);
 
   if (error) {
     return (

@@ -106,7 +106,7 @@ function NextPageState({ query }: { query: UseInfiniteQueryResult }) {
   return query.isFetchNextPageError && !query.isFetching ? (
     <FailureBanner error={query.error} onRetry={query.fetchNextPage} />
   ) : (
-    <ActivityIndicator aria-label={t('loading')} color={colors.link} />
+    <ActivityIndicator accessible accessibilityLabel={t('loading')} color={colors.link} />
   );
 }
 

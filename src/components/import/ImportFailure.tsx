@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { PreviewState } from '../../hooks/useImportPreview';
 import { createStyles, radii, spacing } from '../../styles';
 import { getCandidateName, type ImportCandidate } from '../../utils/importCandidate';
@@ -19,6 +20,9 @@ export function ImportFailure({ candidate, state, onChange }: ImportFailureProps
   const styles = useStyles();
   const isRejected = state.status === 'rejected';
   const onRetry = isRejected ? undefined : state.onRetry;
+  const title = t(isRejected ? 'file.notRecognised' : 'preview.failed');
+  useAnnouncement(`${title}. ${state.message}`);
+
   return (
     <ImportLayout
       footer={
@@ -40,7 +44,7 @@ export function ImportFailure({ candidate, state, onChange }: ImportFailureProps
           color="warning"
         />
         <Text role="heading" variant="title" align="center">
-          {t(isRejected ? 'file.notRecognised' : 'preview.failed')}
+          {title}
         </Text>
         <Text variant="secondaryStrong" color="warning" align="center" numberOfLines={2}>
           {getCandidateName(candidate)}

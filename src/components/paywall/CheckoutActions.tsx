@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCheckout, type CheckoutNotice } from '../../hooks/useBilling';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Product } from '../../services';
@@ -73,9 +72,7 @@ function NoticeBanner({ notice }: { notice: CheckoutNotice }) {
   const title = t(`checkout.${notice.kind}.title`);
   const message = notice.kind === 'refused' ? notice.message : t(`checkout.${notice.kind}.message`);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <Banner

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../styles';
 import { START_NOW, START_STEP_MINUTES, stepStart } from '../../utils/startTimes';
@@ -15,13 +16,15 @@ export interface StartSelection {
 export function StartStepper({ startAt, onChange }: StartSelection) {
   const { t } = useTranslation('weather');
   const { formatTime, formatNumber } = useFormatter();
+  const startLabel =
+    startAt === START_NOW ? t('start.startNow') : t('start.at', { time: formatTime(startAt) });
+  useAnnouncement(startLabel);
+
   return (
     <Row gap="xs" style={styles.row}>
       <View style={styles.label}>
-        <Text variant="bodyStrong" aria-live="polite" testID="start-time">
-          {startAt === START_NOW
-            ? t('start.startNow')
-            : t('start.at', { time: formatTime(startAt) })}
+        <Text variant="bodyStrong" testID="start-time">
+          {startLabel}
         </Text>
         <Text variant="caption" color="textMuted">
           {t('start.scale')}

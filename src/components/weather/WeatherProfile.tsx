@@ -6,6 +6,7 @@ import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { findIndexAtOrBefore } from '../../geometry/interpolation';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Hazard, Route, WeatherDetails } from '../../lib/api.gen';
 import { spacing } from '../../styles';
@@ -34,7 +35,7 @@ interface WeatherProfileProps {
 export function WeatherProfile({ route, details, hazards }: WeatherProfileProps) {
   const { t } = useTranslation('weather');
   const { formatPercent, formatPosition, formatTime } = useFormatter();
-  const { summarizeMetric } = useWeatherTexts();
+  const { describeSample, summarizeMetric } = useWeatherTexts();
   const [metric, setMetric] = useState<Metric>('temperature');
   const [width, setWidth] = useState(useWindowDimensions().width - 2 * spacing.screen);
   const plot = useMemo(() => createPlot(route.profile, width, 0), [route.profile, width]);
@@ -47,6 +48,10 @@ export function WeatherProfile({ route, details, hazards }: WeatherProfileProps)
     WIND_STRIP_BIN_COUNT,
   );
   const selectedSample = selectedIndex === null ? undefined : details.samples[selectedIndex];
+  useAnnouncement(
+    selectedSample &&
+      `${formatPosition(selectedSample.distanceM)}, ${describeSample(selectedSample)}`,
+  );
 
   return (
     <View
@@ -98,7 +103,7 @@ export function WeatherProfile({ route, details, hazards }: WeatherProfileProps)
         testID="wind-shares"
       />
       {selectedSample && (
-        <Card aria-live="polite" style={styles.readout} testID="weather-readout">
+        <Card style={styles.readout} testID="weather-readout">
           <Text variant="secondaryStrong">
             {formatTime(selectedSample.passAt)} · {formatPosition(selectedSample.distanceM)}
           </Text>
