@@ -99,7 +99,7 @@ paths:
       tags: [account]
       summary: Delete the account
       responses:
-        '204': { description: The account is deleted and its tokens are invalid. }
+        '204': { description: Deleted. Its tokens then get 401 account_deleted. }
         default: { $ref: '#/components/responses/Error' }
   /me/export:
     get:
