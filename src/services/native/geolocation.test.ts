@@ -85,6 +85,19 @@ describe('permission on iOS', () => {
   });
 });
 
+test.each([
+  ['Location not available (FusedLocationProvider).', FIX],
+  ['Location not available (FusedLocationProvider/settings).', null],
+])('after the error "%s" and then a fix, resolves with %p', async (message, expected) => {
+  const currentFix = createService('android').getCurrentFix();
+  const [, onError] = NativeGeolocation.watchPosition.mock.lastCall;
+
+  onError({ message });
+  emitFix();
+
+  expect(await currentFix).toEqual(expected);
+});
+
 test('resolves with the first fix', async () => {
   const currentFix = createService('android').getCurrentFix();
 

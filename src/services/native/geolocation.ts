@@ -14,6 +14,8 @@ const WATCH_OPTIONS = {
   interval: 2_000,
   timeout: FIRST_FIX_TIMEOUT_MS,
 };
+/** Android reports this while it looks for a fix. Location being off has the same error code. */
+const SEARCHING_ERROR_MESSAGE = 'Location not available (FusedLocationProvider).';
 
 /**
  * All callers share one native watch: the library reuses the ids of concurrent watches, and on iOS
@@ -79,10 +81,17 @@ export function createGeolocation(storage: KeyValueStorage): Geolocation {
 }
 
 function startNativeWatch(listener: FixListener): () => void {
+  let hasReceivedFix = false;
   const watchId = NativeGeolocation.watchPosition(
-    ({ coords }) =>
-      listener({ lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy }),
-    () => listener(null),
+    ({ coords }) => {
+      hasReceivedFix = true;
+      listener({ lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy });
+    },
+    ({ message }) => {
+      if (hasReceivedFix || message !== SEARCHING_ERROR_MESSAGE) {
+        listener(null);
+      }
+    },
     WATCH_OPTIONS,
   );
   return () => NativeGeolocation.clearWatch(watchId);
