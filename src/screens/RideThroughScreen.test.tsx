@@ -72,7 +72,7 @@ test('a scrub to the finish ends the ride and offers it again', async () => {
 test('a route without an analysis is announced as unchecked', async () => {
   await openRouteScreen('RideThrough', buildRoute({ status: 'pending', analysis: undefined }));
 
-  expect(screen.getByText("This stretch wasn't checked")).toBeOnTheScreen();
+  expect(screen.getByText("This section wasn't checked")).toBeOnTheScreen();
   expect(screen.queryByText('No hazards found ahead')).toBeNull();
 });
 
