@@ -66,7 +66,8 @@ export function useProfileGesture(
 
   const accessibilityProps: ViewProps = cursorM
     ? {
-        role: 'slider',
+        // iOS derives no trait from `role: 'slider'`, so VoiceOver could not adjust it.
+        accessibilityRole: 'adjustable',
         accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
         onAccessibilityAction({ nativeEvent: { actionName } }) {
           const direction = actionName === 'increment' ? 1 : -1;

@@ -97,7 +97,12 @@ export function RoutePanel({
   useBackPress(isExpanded && !isHidden, showMap);
 
   return (
-    <View aria-hidden={isHidden} style={[styles.overlay, isHidden && styles.hidden]}>
+    // Without `collapsable`, hiding the panel reparents its native views and cancels their gestures.
+    <View
+      aria-hidden={isHidden}
+      collapsable={false}
+      style={[styles.overlay, isHidden && styles.hidden]}
+    >
       <BottomSheet
         ref={sheetRef}
         index={DEFAULT_INDEX}
