@@ -38,20 +38,17 @@ for (const [variableName, port] of Object.entries(ports)) {
   }
 }
 
+// Metro and the preview start after the server, so that their output does not hide its error.
+const waitForServer = `wait-on tcp:127.0.0.1:${ports.PORT}`;
+const env = { ...ports, API_URL: `http://127.0.0.1:${ports.PORT}` };
+const commands = [
+  'npm run --silent dev:server',
+  `${waitForServer} && react-native start --no-interactive --port ${ports.RCT_METRO_PORT}`,
+  `${waitForServer} && npm run --silent dev:preview -- --clearScreen false`,
+];
 const { result } = concurrently(
-  [
-    { name: 'server', command: 'npm run --silent dev:server', env: ports },
-    {
-      name: 'metro',
-      command: `react-native start --no-interactive --port ${ports.RCT_METRO_PORT}`,
-    },
-    {
-      name: 'preview',
-      command: 'npm run --silent dev:preview',
-      env: { ...ports, API_URL: `http://127.0.0.1:${ports.PORT}` },
-    },
-  ],
-  { killOthersOn: ['failure', 'success'], prefixColors: ['auto'] },
+  commands.map(command => ({ command, env })),
+  { killOthersOn: ['failure', 'success'], raw: true },
 );
 // The failed command has already printed its error.
 await result.catch(() => process.exit(1));
