@@ -72,6 +72,44 @@ describe('sign-in', () => {
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('482913');
   });
 
+  test.each([
+    [9, 'CodeEntry'],
+    [11, 'Welcome'],
+  ])('a restart %i minutes after the code was sent opens %s', async (minutes, expected) => {
+    const services = createFakeServices();
+    await submitEmail('marta@voral.test', services);
+    jest.setSystemTime(Date.now() + minutes * 60_000);
+
+    await restartApp(services);
+
+    expect(getCurrentRoute().name).toBe(expected);
+  });
+
+  test('a restart after leaving code entry opens Welcome', async () => {
+    const services = createFakeServices();
+    await submitEmail('marta@voral.test', services);
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    await restartApp(services);
+
+    expect(getCurrentRoute().name).toBe('Welcome');
+  });
+
+  test('a code entered after a restart signs in', async () => {
+    const verification = { email: 'marta@voral.test', code: '482913' };
+    apiStub
+      .onPost('/auth/verify', verification)
+      .reply(200, { token: buildToken(), user: buildUser() });
+    const services = createFakeServices();
+    await submitEmail('marta@voral.test', services);
+    await restartApp(services);
+
+    fireEvent.changeText(screen.getByLabelText('6-digit code'), '482913');
+    await advanceTime();
+
+    expect(getCurrentRoute().name).toBe('Library');
+  });
+
   test('sends a new code on request after 30 s', async () => {
     await submitEmail('marta@voral.test');
     expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();

@@ -8,6 +8,7 @@ import type { Services } from '../services';
 import { hydrateDiscover } from '../stores/discover';
 import { hydrateSession } from '../stores/session';
 import { hydrateSettings } from '../stores/settings';
+import { hydrateSignIn } from '../stores/signIn';
 
 /** Connects the API client and the stores to `services`. Returns true once the stores are loaded. */
 export function useAppStartup(services: Services): boolean {
@@ -19,6 +20,7 @@ export function useAppStartup(services: Services): boolean {
       hydrateSettings(services),
       hydrateSession(services),
       hydrateDiscover(services),
+      hydrateSignIn(services),
     ]).then(() => setIsReady(true));
     return startConnectivityMonitor(services.networkStatus);
   }, [services]);

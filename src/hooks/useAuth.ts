@@ -5,6 +5,7 @@ import { requestSignInCode, verifySignInCode } from '../lib/auth';
 import { setNamePromptDue } from '../stores/namePrompt';
 import { startSession } from '../stores/session';
 import { setUnits, useSettingsStore } from '../stores/settings';
+import { clearCodeRequest, recordCodeRequest } from '../stores/signIn';
 
 const NEW_ACCOUNT_MAX_AGE_MINUTES = 2;
 
@@ -13,6 +14,7 @@ export function useRequestSignInCode() {
   return useMutation({
     mutationFn: (email: string) => requestSignInCode({ email, language }),
     meta: { handlesErrors: true },
+    onSuccess: (_reply, email) => recordCodeRequest(email),
   });
 }
 
@@ -29,6 +31,7 @@ export function useVerifySignInCode() {
         setUnits(units);
       }
       setNamePromptDue(isNewAccount && displayName === '');
+      clearCodeRequest();
       startSession(session);
     },
   });

@@ -1,15 +1,22 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { apiStub } from '../../jest/apiStub';
 import { buildToken, buildUser } from '../../jest/builders';
 import { createFakeServices } from '../../jest/fakeServices';
 import { GPX_TEXT, listStackScreens, receiveItem, stubImport } from '../../jest/importSupport';
-import { navigateTo, renderApp, renderSignedInApp } from '../../jest/renderApp';
+import { advanceTime } from '../../jest/render';
+import { navigateTo, renderApp, renderSignedInApp, restartApp } from '../../jest/renderApp';
 import { startSession } from '../stores/session';
 
 beforeEach(stubImport);
 
 function buildFileItem(services, name = 'ride.gpx') {
   return { kind: 'file', file: services.files.addLocalFile(name, GPX_TEXT) };
+}
+
+async function signIn() {
+  await act(async () => startSession({ token: buildToken(), user: buildUser() }));
+  await advanceTime();
 }
 
 test('opens the file that started the app', async () => {
@@ -47,7 +54,50 @@ test.each([
   const { services } = await renderSignedOutApp();
   await receiveItem(services, buildFileItem(services));
 
-  await act(async () => startSession({ token: buildToken(), user: buildUser() }));
+  await signIn();
+
+  expect(await screen.findByText('ride.gpx')).toBeVisible();
+});
+
+describe('a file that arrived before a restart while signed out', () => {
+  let services;
+
+  beforeEach(async () => {
+    ({ services } = await renderApp());
+    await receiveItem(services, buildFileItem(services));
+    await restartApp(services);
+  });
+
+  test('opens after sign-in', async () => {
+    await signIn();
+
+    expect(await screen.findByText('ride.gpx')).toBeVisible();
+  });
+
+  test('opens only once', async () => {
+    await signIn();
+
+    await restartApp(services);
+
+    expect(listStackScreens()).toEqual(['Tabs']);
+  });
+
+  test('is reported when the system has removed it', async () => {
+    await services.files.remove('cache/incoming');
+
+    await signIn();
+
+    expect(screen.getByText(/Couldn't open that file/)).toBeOnTheScreen();
+  });
+});
+
+test('a file whose preview finds the session expired survives sign-in', async () => {
+  apiStub.onPost('/imports/preview').reply(401);
+  const { services } = await renderSignedInApp();
+  await receiveItem(services, buildFileItem(services));
+  stubImport();
+
+  await signIn();
 
   expect(await screen.findByText('ride.gpx')).toBeVisible();
 });

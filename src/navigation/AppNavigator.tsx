@@ -10,14 +10,18 @@ import { useSessionStore } from '../stores/session';
 import { useTheme, type Theme } from '../styles';
 import { navigationRef } from './navigationRef';
 import { SignedInNavigator } from './SignedInNavigator';
-import { SignedOutNavigator } from './SignedOutNavigator';
+import { getResumedSignInState, SignedOutNavigator } from './SignedOutNavigator';
 
 export function AppNavigator() {
   const isSignedIn = useSessionStore(state => state.token !== null && state.user !== null);
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      initialState={isSignedIn ? undefined : getResumedSignInState()}
+    >
       {isSignedIn ? <SignedInNavigator /> : <SignedOutNavigator />}
     </NavigationContainer>
   );

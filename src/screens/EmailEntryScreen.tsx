@@ -8,11 +8,12 @@ import { isEmailAddress } from '../lib/auth';
 import { getErrorMessage } from '../lib/errors';
 import type { ScreenProps } from '../navigation/types';
 import { useSessionStore } from '../stores/session';
+import { getPendingCodeEmail } from '../stores/signIn';
 
 export function EmailEntryScreen({ navigation }: ScreenProps<'EmailEntry'>) {
   const { t } = useTranslation('auth');
   const previousEmail = useSessionStore(state => state.user?.email);
-  const [text, setText] = useState(previousEmail ?? '');
+  const [text, setText] = useState(getPendingCodeEmail() ?? previousEmail ?? '');
   const [errorMessage, setErrorMessage] = useState<string>();
   const codeRequest = useRequestSignInCode();
 
@@ -58,7 +59,8 @@ export function EmailEntryScreen({ navigation }: ScreenProps<'EmailEntry'>) {
         autoCapitalize="none"
         autoComplete="email"
         autoCorrect={false}
-        autoFocus
+        // A resumed sign-in mounts this screen below code entry, which needs the keyboard.
+        autoFocus={navigation.isFocused()}
         enterKeyHint="send"
         inputMode="email"
         submitBehavior="submit"

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 /**
  * A path below one of the app's two directories. The system may empty `cache`, never `documents`.
  * It is safe to persist, unlike an absolute path, which changes on iOS with each app update.
@@ -17,6 +19,12 @@ export interface LocalFile {
   name: string;
   sizeBytes: number;
 }
+
+export const localFileSchema: v.GenericSchema<LocalFile> = v.object({
+  path: v.custom<FilePath>(path => typeof path === 'string'),
+  name: v.string(),
+  sizeBytes: v.number(),
+});
 
 export interface FileEntry extends LocalFile {
   modifiedAtMs: number;
