@@ -3,8 +3,9 @@ import * as v from 'valibot';
 
 import { i18n } from '../i18n';
 import { useConnectivityStore } from '../stores/connectivity';
-import { replaceToken, useSessionStore } from '../stores/session';
-import { ApiError, ConnectionError } from './errors';
+import { endSession, replaceToken, useSessionStore } from '../stores/session';
+import { showToast } from '../stores/toast';
+import { ApiError, ConnectionError, hasErrorCode } from './errors';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const BEARER_PREFIX = 'Bearer ';
@@ -61,11 +62,22 @@ apiClient.interceptors.response.use(
     useConnectivityStore.setState({ isServerReachable: requestError instanceof ApiError });
     if (error.response?.status === HttpStatusCode.Unauthorized) {
       const rejectedToken = String(error.config?.headers.Authorization).replace(BEARER_PREFIX, '');
-      replaceToken(rejectedToken, null);
+      discardToken(rejectedToken, requestError);
     }
     throw requestError;
   },
 );
+
+/** A deletion is reported here when its own reply was lost, or when another phone requested it. */
+function discardToken(rejectedToken: string, error: Error) {
+  const isCurrentToken = useSessionStore.getState().token === rejectedToken;
+  if (isCurrentToken && hasErrorCode(error, 'account_deleted')) {
+    endSession();
+    showToast({ message: error.message, tone: 'info' });
+  } else {
+    replaceToken(rejectedToken, null);
+  }
+}
 
 function convertAxiosError({ response, code }: AxiosError): ApiError | ConnectionError {
   if (!response) {

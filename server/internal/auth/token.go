@@ -15,8 +15,11 @@ import (
 
 const tokenLifetime = 30 * 24 * time.Hour
 
-// ErrUnauthenticated reports a token that is missing, invalid or expired, or whose account was deleted.
+// ErrUnauthenticated reports a token that is missing, invalid or expired.
 var ErrUnauthenticated = apperror.New(apperror.Unauthenticated, "unauthenticated")
+
+// errAccountDeleted reports a valid token of a deleted account, so that the app erases that account's data.
+var errAccountDeleted = apperror.New(apperror.Unauthenticated, "account_deleted")
 
 // Session is a user with a bearer token.
 type Session struct {
@@ -53,7 +56,7 @@ func (s *Service) AuthenticateToken(ctx context.Context, token string) (account.
 	}
 	user, err := account.GetUser(ctx, s.Pool, userID, s.Now())
 	if errors.Is(err, account.ErrUserNotFound) {
-		return account.User{}, ErrUnauthenticated
+		return account.User{}, errAccountDeleted
 	}
 	return user, err
 }

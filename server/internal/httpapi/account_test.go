@@ -192,7 +192,7 @@ func TestDeleteMe(t *testing.T) {
 
 		client.Delete(t, "/me").RequireStatus(t, http.StatusNoContent)
 
-		client.Get(t, "/me").RequireError(t, http.StatusUnauthorized, "unauthenticated")
+		client.Get(t, "/me").RequireError(t, http.StatusUnauthorized, "account_deleted")
 	})
 
 	t.Run("keeps the old token invalid when the address signs in again", func(t *testing.T) {
