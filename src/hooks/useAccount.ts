@@ -9,6 +9,7 @@ import { deleteUser, fetchUserData, updateUser } from '../lib/user';
 import { useServices } from '../services';
 import { endSession } from '../stores/session';
 import { showToast } from '../stores/toast';
+import { invalidateCommunity } from './usePublications';
 import { useUserMutation } from './useUser';
 
 const PROFILE_QUERY_KEYS = [queryKeys.me, queryKeys.riders.all, queryKeys.notifications];
@@ -26,9 +27,15 @@ export function useProfileRefresh() {
 }
 
 export function useUpdateDisplayName() {
-  return useUserMutation((displayName: string) => updateUser({ displayName }), {
-    handlesErrors: true,
-  });
+  const queryClient = useQueryClient();
+
+  async function updateDisplayName(displayName: string) {
+    const user = await updateUser({ displayName });
+    void invalidateCommunity(queryClient);
+    return user;
+  }
+
+  return useUserMutation(updateDisplayName, { handlesErrors: true });
 }
 
 /** Hands everything that the server stores about the rider to the system share sheet. */

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { RoutePage, RouteSort, RouteSummary } from '../lib/api.gen';
 import { fetchRoutes } from '../lib/library';
@@ -15,12 +16,25 @@ export const DEFAULT_SORT: RouteSort = 'newest';
 
 /** The routes that match `filter`, also offline. Polls while one of them is being analysed. */
 export function useLibraryRoutes(filter: RouteFilter) {
-  return useCachedPages({
+  const queryClient = useQueryClient();
+  const query = useCachedPages({
     ...useRouteSources(filter),
     select: flattenPages<RouteSummary>,
-    getPollIntervalMs: data =>
-      flattenPages(data).some(route => route.status === 'analysing') && ANALYSING_POLL_INTERVAL_MS,
+    getPollIntervalMs: data => flattenPages(data).some(isAnalysing) && ANALYSING_POLL_INTERVAL_MS,
   });
+  const hasRunningAnalysis = query.data?.some(isAnalysing);
+
+  // The end of an analysis adds to the history, or returns the quota.
+  useEffect(() => {
+    if (hasRunningAnalysis) {
+      return () => {
+        void queryClient.invalidateQueries({ queryKey: queryKeys.me });
+        void queryClient.invalidateQueries({ queryKey: queryKeys.analyses.histories });
+      };
+    }
+  }, [hasRunningAnalysis, queryClient]);
+
+  return query;
 }
 
 /** The number of routes in the whole library, once it is known. */
@@ -34,6 +48,10 @@ export function useRouteCount(): number | undefined {
 export function useRefreshLibrary() {
   const queryClient = useQueryClient();
   return () => invalidateLibrary(queryClient);
+}
+
+function isAnalysing({ status }: RouteSummary): boolean {
+  return status === 'analysing';
 }
 
 function useRouteSources(filter: RouteFilter) {

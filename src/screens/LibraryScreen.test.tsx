@@ -2,9 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { apiStub, getRequestBodies } from '../../jest/apiStub';
+import { buildUser } from '../../jest/builders';
 import { buildRouteList, stubLibrary } from '../../jest/libraryStub';
 import { advanceTime, renderComponent } from '../../jest/render';
+import { renderSignedInApp } from '../../jest/renderApp';
 import { buildRoute } from '../../jest/routeBuilders';
+import { useSessionStore } from '../stores/session';
 import { LibraryScreen } from './LibraryScreen';
 
 const ROUTE = buildRoute({ name: 'La Rabassa' });
@@ -76,6 +79,18 @@ test('a card that is being analysed gets its score by itself', async () => {
   await advanceTime(2100);
 
   expect(screen.getByLabelText('Score 3 out of 5, Moderate risk')).toBeVisible();
+});
+
+test('an analysis that fails in the background returns its quota', async () => {
+  stubLibrary({ routes: [{ ...UNANALYSED_ROUTE, status: 'analysing' }] });
+  await renderSignedInApp({ user: { entitlement: 'free', analysesThisMonth: 3 } });
+
+  stubLibrary({ routes: [{ ...UNANALYSED_ROUTE, status: 'failed' }] });
+  apiStub.onGet('/me').reply(200, buildUser({ entitlement: 'free', analysesThisMonth: 2 }));
+  await advanceTime(2100);
+  await advanceTime();
+
+  expect(useSessionStore.getState().user.analysesThisMonth).toBe(2);
 });
 
 test('a pending card gives the date on which a used quota resets', async () => {

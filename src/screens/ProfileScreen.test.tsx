@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { apiStub, getRequestBodies } from '../../jest/apiStub';
 import { PREMIUM_USER } from '../../jest/builders';
+import { buildRider } from '../../jest/communityBuilders';
 import { getCurrentRoute } from '../../jest/render';
 import { renderSignedInApp } from '../../jest/renderApp';
 import { pressTestId } from '../../jest/routeScreens';
@@ -49,6 +50,18 @@ test('saves an edited name', async () => {
   await pressTestId('sheet-submit');
 
   expect(getRequestBodies('patch', '/me')).toEqual([{ displayName: 'Marta S.' }]);
+});
+
+test('the public profile shows an edited name at once', async () => {
+  apiStub.onGet('/riders/user-1').reply(200, buildRider({ id: 'user-1' }));
+  await openProfile();
+  await pressTestId('profile-identity');
+  fireEvent.changeText(screen.getByTestId('sheet-input'), 'Marta S.');
+  apiStub.onGet('/riders/user-1').reply(200, buildRider({ id: 'user-1', displayName: 'Marta S.' }));
+
+  await pressTestId('sheet-submit', 'published-count');
+
+  expect(screen.getByTestId('rider-screen')).toHaveTextContent(/Marta S\./);
 });
 
 test('changes the appearance', async () => {
