@@ -14,6 +14,7 @@ import { IconButton, type ButtonProps } from '../common';
 import { ExportSheet } from '../export/ExportSheet';
 import { ScoreBadge } from '../routes/ScoreBadge';
 import { ScoreNotes } from '../routes/ScoreNotes';
+import { NewerAnalysisCard } from './NewerAnalysisCard';
 import { PointSheet } from './PointSheet';
 import { AnalysisBanner, PastAnalysisBanner } from './RouteBanners';
 import { RouteDetailMap } from './RouteDetailMap';
@@ -87,7 +88,12 @@ export function RouteDetailView({ route, pastAnalysisId }: RouteDetailViewProps)
       <RoutePanel
         ref={panelRef}
         heading={<RouteHeading route={route} onScorePress={openScore} />}
-        notes={analysis && <ScoreNotes summary={analysis} style={styles.notes} />}
+        notes={
+          <>
+            {analysis && <ScoreNotes summary={analysis} style={styles.notes} />}
+            {!isPast && <NewerAnalysisCard route={route} />}
+          </>
+        }
         title={route.name}
         headerAccessory={
           <>
