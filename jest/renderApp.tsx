@@ -4,6 +4,7 @@ import { act, renderAsync, screen } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { navigationRef } from '../src/navigation/navigationRef';
 import type { SignedInParamList } from '../src/navigation/types';
+import { createIncomingQueue } from '../src/services/incoming';
 import { createFakeServices, type FakeServices } from './fakeServices';
 import { advanceTime, createSignedInServices, type SignedInOptions } from './render';
 
@@ -20,6 +21,8 @@ export async function renderSignedInApp(options?: SignedInOptions) {
 
 export async function restartApp(services: FakeServices) {
   await screen.unmountAsync();
+  // The queue is in memory, so it ends with the process.
+  services.incomingItems = createIncomingQueue();
   await renderApp(services);
 }
 

@@ -15,7 +15,8 @@ const OfflineContext = createContext<OfflineStorage | null>(null);
 
 /**
  * Provides what the phone stores for `userId`, and erases it on sign-out and account deletion. A
- * session that the server rejected keeps its user, and therefore its data.
+ * session that the server rejected keeps its user, and therefore its data. If another account signs
+ * in then, only the pending imports stay, because they cannot be downloaded again.
  */
 export function OfflineProvider({ userId, children }: PropsWithChildren<{ userId: string }>) {
   const services = useServices();
@@ -34,9 +35,11 @@ export function OfflineProvider({ userId, children }: PropsWithChildren<{ userId
             services.files.remove(INCOMING_DIRECTORY),
             services.files.remove(SHARED_DIRECTORY),
           ]).catch(error => services.crashReporter.captureError(error));
+        } else if (user.id !== userId) {
+          storage.cache.clear().catch(error => services.crashReporter.captureError(error));
         }
       }),
-    [services, storage],
+    [services, storage, userId],
   );
 
   return <OfflineContext value={storage}>{children}</OfflineContext>;

@@ -12,6 +12,7 @@ function createEnumSchema<Value extends string>() {
 
 const nullableNumber = v.nullable(v.number());
 const nullableString = v.nullable(v.string());
+const optionalString = v.optional(v.string());
 
 const extentFields = { startDistanceM: v.number(), endDistanceM: v.number(), lengthM: v.number() };
 const findingFields = { ...extentFields, lat: v.number(), lon: v.number(), detail: v.string() };
@@ -28,6 +29,14 @@ const analysisSummaryFields = {
   checkedPercent: v.number(),
   isPartial: v.boolean(),
   uncheckedSources: v.array(createEnumSchema<Api.Source>()),
+  worstFinding: v.optional(
+    v.object({
+      hazardType: v.optional(createEnumSchema<Api.HazardType>()),
+      noticeKind: v.optional(createEnumSchema<Api.NoticeKind>()),
+      startDistanceM: v.number(),
+      text: v.string(),
+    }),
+  ),
 };
 
 const hazardSchema: v.GenericSchema<Api.Hazard> = v.object({
@@ -39,6 +48,8 @@ const hazardSchema: v.GenericSchema<Api.Hazard> = v.object({
   startIdx: v.number(),
   endIdx: v.number(),
   advice: v.string(),
+  passAt: optionalString,
+  validUntil: optionalString,
 });
 
 const segmentSchema: v.GenericSchema<Api.Segment> = v.object({
@@ -49,12 +60,99 @@ const segmentSchema: v.GenericSchema<Api.Segment> = v.object({
   roadType: createEnumSchema<Api.RoadType>(),
   surface: createEnumSchema<Api.Surface>(),
   maxSpeedKmh: nullableNumber,
+  roadLabel: optionalString,
 });
 
 const sourceCheckSchema: v.GenericSchema<Api.SourceCheck> = v.object({
   status: createEnumSchema<Api.SourceStatus>(),
   dataAt: nullableString,
   attributions: v.array(v.string()),
+});
+
+const scoreBreakdownSchema: v.GenericSchema<Api.ScoreBreakdown> = v.object({
+  terms: v.array(
+    v.object({
+      type: createEnumSchema<Api.HazardType>(),
+      hazardCount: v.number(),
+      severitySum: v.number(),
+      weight: v.number(),
+      points: v.number(),
+    }),
+  ),
+  weightedSum: v.number(),
+  checkedDistanceM: v.number(),
+  penalty: v.number(),
+});
+
+const changesSchema: v.GenericSchema<Api.AnalysisChanges> = v.object({
+  previousAnalysisId: v.string(),
+  previousCreatedAt: v.string(),
+  previousScore: nullableNumber,
+  items: v.array(
+    v.object({
+      kind: createEnumSchema<Api.ChangeKind>(),
+      type: createEnumSchema<Api.HazardType>(),
+      cause: createEnumSchema<Api.HazardCause>(),
+      startDistanceM: v.number(),
+      detail: v.string(),
+      hazardId: optionalString,
+    }),
+  ),
+  notRecheckedSources: v.array(createEnumSchema<Api.Source>()),
+});
+
+const windRelationSchema = createEnumSchema<Api.WindRelation>();
+
+const weatherSampleSchema: v.GenericSchema<Api.WeatherSample> = v.object({
+  kind: createEnumSchema<Api.WeatherSampleKind>(),
+  distanceM: v.number(),
+  lat: v.number(),
+  lon: v.number(),
+  elevationM: nullableNumber,
+  headingDeg: v.number(),
+  passAt: v.string(),
+  isDaylight: v.boolean(),
+  values: v.optional(
+    v.object({
+      tempC: v.number(),
+      feelsLikeC: nullableNumber,
+      precipMm: v.number(),
+      precipProbabilityPercent: nullableNumber,
+      windKmh: v.number(),
+      gustKmh: nullableNumber,
+      windFromDeg: nullableNumber,
+      code: nullableNumber,
+    }),
+  ),
+  windRelation: v.optional(windRelationSchema),
+});
+
+const weatherSchema: v.GenericSchema<Api.RouteWeather> = v.object({
+  status: createEnumSchema<Api.SourceStatus>(),
+  startAt: v.string(),
+  finishAt: v.string(),
+  sunriseAt: nullableString,
+  sunsetAt: nullableString,
+  start: weatherSampleSchema,
+  attribution: optionalString,
+  attributionUrl: optionalString,
+  details: v.optional(
+    v.object({
+      samples: v.array(weatherSampleSchema),
+      windSections: v.array(
+        v.object({
+          startDistanceM: v.number(),
+          endDistanceM: v.number(),
+          relation: windRelationSchema,
+        }),
+      ),
+      windShares: v.array(v.object({ relation: windRelationSchema, percent: v.number() })),
+      minTempC: v.number(),
+      maxTempC: v.number(),
+      maxPrecipMm: v.number(),
+      maxWindKmh: v.number(),
+    }),
+  ),
 });
 
 const analysisSchema: v.GenericSchema<Api.Analysis> = v.object({
@@ -70,6 +168,10 @@ const analysisSchema: v.GenericSchema<Api.Analysis> = v.object({
     weather: sourceCheckSchema,
   }),
   coveredRegions: v.array(v.string()),
+  noScoreReason: v.optional(createEnumSchema<Api.NoScoreReason>()),
+  scoreBreakdown: v.optional(scoreBreakdownSchema),
+  weather: v.optional(weatherSchema),
+  changes: v.optional(changesSchema),
   roadTypeShares: v.array(
     v.object({ roadType: createEnumSchema<Api.RoadType>(), percent: v.number() }),
   ),
@@ -78,6 +180,7 @@ const analysisSchema: v.GenericSchema<Api.Analysis> = v.object({
   ),
 });
 
+/** Without `publication`, because public copies are never cached. */
 const routeSummaryFields = {
   id: v.string(),
   ownerId: v.string(),
@@ -99,6 +202,14 @@ const routeSummaryFields = {
   outlines: v.array(v.string()),
   averageRating: nullableNumber,
   analysisSummary: v.optional(v.object(analysisSummaryFields)),
+  publicCopy: v.optional(
+    v.object({
+      id: v.string(),
+      description: v.string(),
+      hidesEnds: v.boolean(),
+      isHidden: v.boolean(),
+    }),
+  ),
 };
 
 export const routeSummarySchema: v.GenericSchema<Api.RouteSummary> = v.object(routeSummaryFields);
@@ -112,6 +223,7 @@ export const routeSchema: v.GenericSchema<Api.Route> = v.object({
     distancesM: v.array(v.number()),
     elevationsM: v.array(nullableNumber),
     elapsedS: v.array(v.number()),
+    attribution: optionalString,
   }),
   plannedStartAt: nullableString,
   canUndoDetour: v.boolean(),

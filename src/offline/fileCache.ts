@@ -23,6 +23,8 @@ export interface CacheWriter {
   removeAllExcept(fileNames: readonly string[]): Promise<void>;
 }
 
+type CacheUpdate<Result> = (writer: CacheWriter) => Promise<Result>;
+
 export type FileCache = ReturnType<typeof createFileCache>;
 
 /**
@@ -75,7 +77,10 @@ export function createFileCache(
     );
   }
 
-  async function runUpdate<Result>(update: (writer: CacheWriter) => Promise<Result>) {
+  async function runUpdate<Result>(update: CacheUpdate<Result>, signal?: AbortSignal) {
+    if (signal?.aborted) {
+      throw new Error('cache update was cancelled before it started');
+    }
     const index = await readVerifiedIndex();
     const saveIndex = () => keyValueStorage.setItem(indexKey, serializeValue(INDEX_FORMAT, index));
     let writeCount = 0;
@@ -115,8 +120,8 @@ export function createFileCache(
     readEntry,
 
     /** Runs `update` after every earlier one. What it wrote before a failure is kept. */
-    updateEntries: <Result>(update: (writer: CacheWriter) => Promise<Result>) =>
-      enqueueTask(() => runUpdate(update)),
+    updateEntries: <Result>(update: CacheUpdate<Result>, signal?: AbortSignal) =>
+      enqueueTask(() => runUpdate(update, signal)),
 
     /** Waits for running updates, so that none of them writes afterwards. */
     clear: () =>

@@ -1,28 +1,27 @@
 import * as v from 'valibot';
 
+import { i18n } from '../i18n';
 import type { FileImport } from '../lib/imports';
-import type { FilePath, Services } from '../services';
+import type { FileEntry, FilePath, Services } from '../services';
+import { localFileSchema } from '../services/files';
 import { parseValue, serializeValue, type StoredFormat } from './storedFormat';
 import { createTaskQueue } from './taskQueue';
 
 const RECORD_EXTENSION = '.json';
+const COPY_EXTENSION = '.gpx';
 
 export interface PendingImport extends FileImport {
   createdAtMs: number;
   /** Set once the server has the file, when only the analysis request is left. */
   routeId?: string;
-  /** The server's refusal of the file. A rejected import is not sent again by itself. */
+  /** Why the file was not imported. A rejected import is not sent again by itself. */
   rejection?: { code: string; message: string };
 }
 
 const RECORD_FORMAT: StoredFormat<PendingImport> = {
   schema: v.object({
     idempotencyKey: v.string(),
-    file: v.object({
-      path: v.custom<FilePath>(path => typeof path === 'string'),
-      name: v.string(),
-      sizeBytes: v.number(),
-    }),
+    file: localFileSchema,
     bikeType: v.picklist(['road', 'gravel']),
     name: v.optional(v.string()),
     provisionalName: v.optional(v.string()),
@@ -62,11 +61,16 @@ export function createImportQueue(
   async function readRecords(): Promise<PendingImport[]> {
     const records: PendingImport[] = [];
     const storedFiles = await files.list(directory);
-    for (const { path } of storedFiles.filter(({ name }) => name.endsWith(RECORD_EXTENSION))) {
+    for (const { path, name } of storedFiles.filter(file => file.name.endsWith(RECORD_EXTENSION))) {
       try {
         records.push(parseValue(RECORD_FORMAT, await files.readText(path)));
       } catch (error) {
         crashReporter.captureError(error);
+        const idempotencyKey = name.slice(0, -RECORD_EXTENSION.length);
+        const copy = storedFiles.find(file => file.name === idempotencyKey + COPY_EXTENSION);
+        if (copy) {
+          records.push(recoverImport(idempotencyKey, copy));
+        }
       }
     }
     return records.sort((first, second) => first.createdAtMs - second.createdAtMs);
@@ -82,7 +86,7 @@ export function createImportQueue(
     /** Replaces the import that has the same `idempotencyKey`. */
     addImport: (fileImport: FileImport) =>
       enqueueTask(async () => {
-        const path: FilePath = `${directory}/${fileImport.idempotencyKey}.gpx`;
+        const path: FilePath = `${directory}/${fileImport.idempotencyKey}${COPY_EXTENSION}`;
         await files.copy(fileImport.file.path, path);
         const file = { ...fileImport.file, path };
         await writeRecord({ ...fileImport, file, createdAtMs: Date.now() });
@@ -104,6 +108,24 @@ export function createImportQueue(
 
     clear: () => enqueueTask(() => files.remove(directory)),
   };
+}
+
+/** Replaces a damaged record. It assumes a road bike, for which the most hazard types count. */
+function recoverImport(
+  idempotencyKey: string,
+  { path, sizeBytes, modifiedAtMs }: FileEntry,
+): PendingImport {
+  return {
+    idempotencyKey,
+    file: { path, sizeBytes, name: i18n.t('library:pending.recoveredName') },
+    bikeType: 'road',
+    createdAtMs: modifiedAtMs,
+    rejection: { code: 'record_damaged', message: i18n.t('library:pending.recordDamaged') },
+  };
+}
+
+export function canRetryImport({ rejection }: PendingImport): boolean {
+  return rejection?.code === 'library_full' || rejection?.code === 'record_damaged';
 }
 
 export function getImportName({ name, provisionalName, file }: PendingImport): string {

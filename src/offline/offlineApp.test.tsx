@@ -1,14 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { apiStub } from '../../jest/apiStub';
-import { buildPage, buildUser } from '../../jest/builders';
+import { buildAnalysisSummary, buildPage, buildToken, buildUser } from '../../jest/builders';
 import { createFakeServices } from '../../jest/fakeServices';
 import { buildRouteList, stubLibrary } from '../../jest/libraryStub';
 import { advanceTime, renderComponent } from '../../jest/render';
 import { renderSignedInApp, restartApp } from '../../jest/renderApp';
-import { buildRoute } from '../../jest/routeBuilders';
+import { buildAnalysis, buildRoute } from '../../jest/routeBuilders';
+import { pressTestId } from '../../jest/routeScreens';
 import { SignOutSheet } from '../components/auth/SignOutSheet';
-import { endSession, storeUser } from '../stores/session';
+import { endSession, startSession, storeUser } from '../stores/session';
 import { getRouteEntry } from './cacheEntries';
 import { createFileCache } from './fileCache';
 import { createImportQueue } from './importQueue';
@@ -107,6 +108,47 @@ test('continues a paged library from the cache when the connection is lost', asy
   expect(await screen.findByText('La Rabassa')).toBeVisible();
 });
 
+describe('a route whose latest analysis was not downloaded', () => {
+  const summary = buildAnalysisSummary({
+    id: 'analysis-2',
+    createdAt: '2027-05-06T10:00:01Z',
+    score: 1,
+    worstFinding: { hazardType: 'closure', startDistanceM: 4200, text: 'Closed at km 4.2' },
+  });
+  const route = buildRoute({
+    updatedAt: summary.createdAt,
+    analysisSummary: summary,
+    analysis: buildAnalysis(summary),
+  });
+  let services;
+
+  beforeEach(async () => {
+    ({ services } = await renderSignedInApp());
+    stubLibrary({ routes: [route] });
+    apiStub.onGet('/routes/route-1').reply(500);
+    await restartApp(services);
+    await act(async () => services.networkStatus.setOnline(false));
+    await restartApp(services);
+    await pressTestId('route-card');
+  });
+
+  test('says that a newer one exists, and what it found', () => {
+    expect(screen.getByTestId('newer-analysis')).toHaveTextContent(
+      /There's a newer analysis.*1\/5.*Closed at km 4\.2/,
+    );
+  });
+
+  test('shows the newer one on reconnection', async () => {
+    stubLibrary({ routes: [route] });
+
+    await act(async () => services.networkStatus.setOnline(true));
+    await advanceTime();
+
+    expect(screen.getByTestId('route-score')).toHaveTextContent('1/5');
+    expect(screen.queryByTestId('newer-analysis')).toBeNull();
+  });
+});
+
 test('a new pace renews the cached routes', async () => {
   const { services } = await renderSignedInApp();
   stubLibrary({ routes: [buildRoute({ durationS: 1200 })] });
@@ -159,6 +201,37 @@ test('a 401 keeps the cache and the pending imports', async () => {
 
   expect(screen.getByTestId('session-expired')).toBeVisible();
   expect(await countStoredFiles(services)).toEqual({ cacheFileCount: 5, importFileCount: 2 });
+});
+
+test('a deleted account is erased at its next request', async () => {
+  const { services } = await renderSignedInApp({ services: await createServicesWithImport() });
+
+  apiStub.onGet('/me').reply(401, { code: 'account_deleted', message: 'Account deleted' });
+  await restartApp(services);
+
+  expect(await countStoredFiles(services)).toEqual({ cacheFileCount: 0, importFileCount: 0 });
+});
+
+test("another account's sign-in erases the cache and keeps the pending imports", async () => {
+  const { services } = await renderSignedInApp({ services: await createServicesWithImport() });
+
+  await act(async () => startSession({ token: buildToken(), user: buildUser({ id: 'user-2' }) }));
+  await advanceTime();
+
+  expect(await countStoredFiles(services)).toEqual({ cacheFileCount: 0, importFileCount: 2 });
+});
+
+test('an import with a damaged record keeps a card, from which it can be sent', async () => {
+  const services = await createServicesWithImport();
+  await services.files.writeText('documents/pending-imports/user-1/key-1.json', '{');
+  await renderSignedInApp({ services });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await advanceTime();
+  await advanceTime();
+
+  const actual = apiStub.history.post.map(({ data }) => Object.fromEntries(data));
+  expect(actual).toEqual([{ file: '<gpx/>', bikeType: 'road' }]);
 });
 
 test('another account neither sees nor sends a pending import', async () => {

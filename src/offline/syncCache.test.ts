@@ -2,7 +2,8 @@ import { apiStub } from '../../jest/apiStub';
 import { buildPage } from '../../jest/builders';
 import { createFakeServices } from '../../jest/fakeServices';
 import { buildHistoryEntry, stubLibrary } from '../../jest/libraryStub';
-import { buildRoute } from '../../jest/routeBuilders';
+import { buildAnalysis, buildRoute } from '../../jest/routeBuilders';
+import { buildRouteWeather } from '../../jest/weatherBuilders';
 import { getAnalysisEntry, getRouteEntry, LIBRARY_ENTRY } from './cacheEntries';
 import { createFileCache } from './fileCache';
 import { syncCache } from './syncCache';
@@ -82,6 +83,37 @@ test('clearing during a sync leaves no file and no index', async () => {
 
   expect(await services.files.list(DIRECTORY)).toEqual([]);
   expect(await services.keyValueStorage.getItem('offlineIndex:user-1')).toBeNull();
+});
+
+test('stores the weather of a route', async () => {
+  const route = buildRoute({ analysis: buildAnalysis({ weather: buildRouteWeather() }) });
+  stubLibrary({ routes: [route] });
+
+  await runSync();
+
+  expect(await cache.readEntry(getRouteEntry('route-1'))).toEqual(route);
+});
+
+test.each(['weather', 'changes', 'scoreBreakdown', 'worstFinding'])(
+  'does not read a route with a damaged %s',
+  async fieldName => {
+    stubLibrary({ routes: [buildRoute({ analysis: buildAnalysis({ [fieldName]: {} }) })] });
+
+    await runSync();
+
+    expect(await cache.readEntry(getRouteEntry('route-1'))).toBeUndefined();
+  },
+);
+
+test('a sync that is cancelled before its turn does not read the index', async () => {
+  const readSpy = jest.spyOn(services.keyValueStorage, 'getItem');
+  const controller = new AbortController();
+
+  const sync = runSync({ signal: controller.signal });
+  controller.abort();
+
+  await expect(sync).rejects.toThrow('cancel');
+  expect(readSpy).not.toHaveBeenCalled();
 });
 
 describe('after a first sync', () => {

@@ -71,7 +71,7 @@ export function syncCache(cache: FileCache, options: SyncOptions): Promise<SyncR
       cachedRouteCount: routeDownloads.filter(download => isUpToDate(writer, download)).length,
       hasRunningAnalysis: routes.some(route => route.status === 'analysing'),
     };
-  });
+  }, signal);
 }
 
 async function fetchAllPages<Item>(

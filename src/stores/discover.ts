@@ -24,7 +24,7 @@ export const useDiscoverStore = create<DiscoverState>()(
 
 // The position is often the rider's home, so it does not outlast their session.
 useSessionStore.subscribe((session, previousSession) => {
-  if (previousSession.user && !session.user) {
+  if (previousSession.user && previousSession.user.id !== session.user?.id) {
     useDiscoverStore.setState(DEFAULT_STATE);
   }
 });

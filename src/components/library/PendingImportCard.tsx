@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { getImportName, type PendingImport } from '../../offline/importQueue';
+import { canRetryImport, getImportName, type PendingImport } from '../../offline/importQueue';
 import { useIsSendingImports } from '../../offline/usePendingImportUpload';
 import { spacing } from '../../styles';
 import { Card, Divider, IconButton, IconText, PillButton, Row, Text } from '../common';
@@ -50,7 +50,7 @@ export function PendingImportCard({ pendingImport, onDiscard, onRetry }: Pending
           </IconText>
         </>
       )}
-      {rejection?.code === 'library_full' && (
+      {canRetryImport(pendingImport) && (
         <PillButton label={t('common:actions.retry')} onPress={onRetry} style={styles.retry} />
       )}
     </Card>
