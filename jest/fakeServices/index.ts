@@ -9,7 +9,7 @@ import type { Services } from '../../src/services/ServicesProvider';
 import { createFakeFiles } from './fakeFiles';
 import { FakeMapView, FakeWebView } from './fakeViews';
 
-export { FakeMapView, FakeWebView };
+export { FakeMapView };
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-const TYPING_PAUSE_MS = 300;
+const DEBOUNCE_DELAY_MS = 300;
 
-/** Returns `value` once it has stayed the same for `delayMs`. */
-export function useDebouncedValue<Value>(value: Value, delayMs = TYPING_PAUSE_MS): Value {
+/** Returns `value` once it has stayed the same for `DEBOUNCE_DELAY_MS`. */
+export function useDebouncedValue<Value>(value: Value): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
+  }, [value]);
   return debouncedValue;
 }

@@ -38,7 +38,6 @@ export const queryKeys = {
     localName: (filePath?: string) => ['imports', 'localName', filePath] as const,
   },
   weather: {
-    all: ['weather'],
     route: (routeId: string) => ['weather', routeId] as const,
     preview: (routeId: string, startAt: string) =>
       ['weather', routeId, 'preview', startAt] as const,
@@ -56,7 +55,6 @@ export const queryKeys = {
     preview: (stravaRouteId: string) => ['strava', 'preview', stravaRouteId] as const,
   },
   publications: {
-    all: ['publications'],
     preview: (routeId: string, hidesEnds: boolean) =>
       ['publications', 'preview', routeId, hidesEnds] as const,
   },

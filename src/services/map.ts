@@ -47,8 +47,6 @@ export interface MapMarker {
   anchor?: { x: number; y: number };
   /** Non-negative integer; higher is drawn on top. Defaults to 0. */
   zIndex?: number;
-  /** Clockwise from north. Rotated content must fit a circle inside its box. */
-  rotationDeg?: number;
   accessibilityLabel?: string;
   testID?: string;
   /** Without it, a press on the marker is a press on the map. */

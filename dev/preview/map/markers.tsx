@@ -12,7 +12,7 @@ import {
 import { toCameraOptions } from './maplibre';
 
 export function PreviewMarker({ map, marker }: { map: MapLibreMap; marker: MapMarker }) {
-  const { anchor = CENTER_ANCHOR, rotationDeg = 0, zIndex = 0, onPress } = marker;
+  const { anchor = CENTER_ANCHOR, zIndex = 0, onPress } = marker;
   const { lat, lon } = marker.coordinate;
   const mapMarker = useMapMarker(zIndex);
 
@@ -21,10 +21,7 @@ export function PreviewMarker({ map, marker }: { map: MapLibreMap; marker: MapMa
   }, [map, mapMarker, lat, lon]);
 
   const Tag = onPress ? 'button' : 'div';
-  const style = {
-    translate: `${-100 * anchor.x}% ${-100 * anchor.y}%`,
-    rotate: `${rotationDeg}deg`,
-  };
+  const style = { translate: `${-100 * anchor.x}% ${-100 * anchor.y}%` };
   return createPortal(
     <Tag
       style={style}

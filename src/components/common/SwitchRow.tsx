@@ -6,7 +6,6 @@ import { ListRow, type ListRowProps } from './ListRow';
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'description' | 'icon' | 'testID'> {
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 /** The whole row is the control, because a switch alone is below the minimum touch target. */

@@ -49,7 +49,7 @@ export function ReportCard({ report, onHide, onDismiss }: ReportCardProps) {
       <Divider />
       <Touchable onPress={() => navigation.navigate('PublicRoute', { routeId: report.route.id })}>
         <Row>
-          <TrackOutline outlines={report.outlines} width={48} />
+          <TrackOutline outlines={report.outlines} size={48} />
           <LabelBlock title={report.route.name} description={t('publish.view')} />
           <Icon name="chevron-right" color="textMuted" />
         </Row>

@@ -43,7 +43,7 @@ export function NoticeList({ notices, onNoticePress }: NoticeListProps) {
   );
 }
 
-export function NoticeRow({ notice, onPress }: { notice: Notice; onPress?: () => void }) {
+function NoticeRow({ notice, onPress }: { notice: Notice; onPress?: () => void }) {
   const { t } = useTranslation('route');
   const { formatPosition, formatDistance } = useFormatter();
   const facts = [

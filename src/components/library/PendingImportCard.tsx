@@ -23,7 +23,7 @@ export function PendingImportCard({ pendingImport, onDiscard, onRetry }: Pending
   return (
     <Card hasPadding={false} style={styles.card} testID="pending-import-card">
       <Row>
-        <TrackOutline outlines={[]} width={useOutlineSize()} />
+        <TrackOutline outlines={[]} size={useOutlineSize()} />
         <View accessible style={styles.texts}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {name}

@@ -51,7 +51,7 @@ export function RouteCard({
     <Card hasPadding={false} {...cardProps}>
       <Touchable onPress={onPress} onLongPress={onOpenMenu} style={styles.content} testID={testID}>
         <Row>
-          <TrackOutline outlines={route.outlines} width={outlineSize} />
+          <TrackOutline outlines={route.outlines} size={outlineSize} />
           <View style={styles.texts}>
             <Text variant="bodyStrong" numberOfLines={2}>
               {route.name}

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { createStyles, radii, useTheme } from '../../styles';
@@ -11,36 +11,26 @@ const PADDING_RATIO = 0.14;
 interface TrackOutlineProps {
   /** Encoded polylines. Without any, a placeholder icon is drawn. */
   outlines: readonly string[];
-  width: number;
-  /** Defaults to `width`. */
-  height?: number;
-  strokeWidth?: number;
-  style?: StyleProp<ViewStyle>;
+  size: number;
 }
 
-export function TrackOutline({
-  outlines,
-  width,
-  height = width,
-  strokeWidth = 2,
-  style,
-}: TrackOutlineProps) {
+export function TrackOutline({ outlines, size }: TrackOutlineProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const path = useMemo(() => {
-    const padding = Math.min(width, height) * PADDING_RATIO;
-    return createOutlinePath(projectOutlines(outlines, { width, height, padding }));
-  }, [outlines, width, height]);
+    const padding = size * PADDING_RATIO;
+    return createOutlinePath(projectOutlines(outlines, { width: size, height: size, padding }));
+  }, [outlines, size]);
 
   return (
-    <View aria-hidden style={[styles.tile, { width, height }, style]}>
+    <View aria-hidden style={[styles.tile, { width: size, height: size }]}>
       {path ? (
-        <Svg width={width} height={height}>
+        <Svg width={size} height={size}>
           <Path
             d={path}
             fill="none"
             stroke={colors.track}
-            strokeWidth={strokeWidth}
+            strokeWidth={2}
             strokeLinecap="round"
             strokeLinejoin="round"
           />

@@ -17,7 +17,7 @@ export function StravaRouteCard({ route, onPress }: StravaRouteCardProps) {
   return (
     <Card hasPadding={false} onPress={onPress} style={styles.card} testID="strava-route">
       <Row>
-        <TrackOutline outlines={route.outlines} width={72} />
+        <TrackOutline outlines={route.outlines} size={72} />
         <View style={styles.texts}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {route.name}

@@ -190,7 +190,6 @@ describe('marker', () => {
 
   test.each([
     ['content key', { markers: [{ ...PIN, contentKey: 'selected' }] }],
-    ['rotation', { markers: [{ ...PIN, rotationDeg: 90 }] }],
     ['colour scheme', { isDark: true }],
   ])('is drawn again when its %s changes', (_, changes) => {
     const { updateMap } = renderMap({ markers: [PIN] });

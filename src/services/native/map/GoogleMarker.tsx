@@ -12,11 +12,9 @@ interface GoogleMarkerProps {
 }
 
 export function GoogleMarker({ marker, isDark, onMapPress }: GoogleMarkerProps) {
-  const { coordinate, rotationDeg = 0, onPress } = marker;
-  const appearanceKey = `${marker.contentKey}:${rotationDeg}:${isDark}`;
+  const { coordinate, onPress } = marker;
+  const appearanceKey = `${marker.contentKey}:${isDark}`;
   const isRedrawing = useIsRedrawing(appearanceKey);
-  // The library's Android component has no rotation prop, so the content is rotated instead.
-  const rotationStyle = { transform: [{ rotate: `${rotationDeg}deg` }] };
 
   return (
     <Marker
@@ -31,7 +29,7 @@ export function GoogleMarker({ marker, isDark, onMapPress }: GoogleMarkerProps) 
       accessibilityLabel={marker.accessibilityLabel}
       testID={marker.testID}
     >
-      <View key={appearanceKey} collapsable={false} style={rotationStyle}>
+      <View key={appearanceKey} collapsable={false}>
         {marker.content}
       </View>
     </Marker>
