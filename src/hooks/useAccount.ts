@@ -4,12 +4,12 @@ import dayjs from 'dayjs';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { invalidateCommunity, invalidateKeys } from '../lib/invalidation';
 import { queryKeys } from '../lib/queryKeys';
 import { deleteUser, fetchUserData, updateUser } from '../lib/user';
 import { useServices } from '../services';
 import { endSession } from '../stores/session';
 import { showToast } from '../stores/toast';
-import { invalidateCommunity } from './usePublications';
 import { useUserMutation } from './useUser';
 
 const PROFILE_QUERY_KEYS = [queryKeys.me, queryKeys.riders.all, queryKeys.notifications];
@@ -22,8 +22,7 @@ export function useProfileRefresh() {
       void queryClient.refetchQueries({ queryKey: queryKeys.me, stale: true });
     }, [queryClient]),
   );
-  return () =>
-    Promise.all(PROFILE_QUERY_KEYS.map(queryKey => queryClient.invalidateQueries({ queryKey })));
+  return () => invalidateKeys(queryClient, PROFILE_QUERY_KEYS);
 }
 
 export function useUpdateDisplayName() {

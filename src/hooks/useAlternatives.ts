@@ -3,10 +3,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { applyAlternative, fetchAlternatives, undoDetour } from '../lib/alternatives';
-import { invalidateAnalysedRoute, requestAnalysis } from '../lib/analysisJobs';
+import { requestAnalysis } from '../lib/analysisJobs';
 import type { Route } from '../lib/api.gen';
 import { hasErrorCode } from '../lib/errors';
 import { createIdempotencyKey } from '../lib/idempotency';
+import { invalidateAnalysedRoute } from '../lib/invalidation';
 import { queryKeys } from '../lib/queryKeys';
 import { showToast } from '../stores/toast';
 

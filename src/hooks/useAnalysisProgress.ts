@@ -1,7 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { fetchProgress, invalidateAnalysedRoute, subscribeToProgress } from '../lib/analysisJobs';
+import { fetchProgress, subscribeToProgress } from '../lib/analysisJobs';
+import { invalidateAnalysedRoute } from '../lib/invalidation';
 import { queryKeys } from '../lib/queryKeys';
 
 const POLL_INTERVAL_MS = 1000;

@@ -3,11 +3,12 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { invalidateAnalysedRoute, requestAnalysis } from '../lib/analysisJobs';
+import { requestAnalysis } from '../lib/analysisJobs';
 import type { Route } from '../lib/api.gen';
 import { ConnectionError, getErrorMessage, hasErrorCode } from '../lib/errors';
 import { createIdempotencyKey } from '../lib/idempotency';
 import { uploadRoute, type FileImport } from '../lib/imports';
+import { invalidateAnalysedRoute } from '../lib/invalidation';
 import { queryKeys } from '../lib/queryKeys';
 import { importStravaRoute } from '../lib/strava';
 import { useServices } from '../services';

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { RoutePage, RouteSort, RouteSummary } from '../lib/api.gen';
+import { invalidateKeys, invalidateLibrary } from '../lib/invalidation';
 import { fetchRoutes } from '../lib/library';
 import { flattenPages } from '../lib/pagination';
 import { queryKeys, type RouteFilter } from '../lib/queryKeys';
@@ -10,7 +11,6 @@ import { useOfflineStorage } from '../offline/OfflineProvider';
 import { applyRouteFilter } from '../offline/routeFilter';
 import { useCachedPages } from '../offline/useCachedPages';
 import { ANALYSING_POLL_INTERVAL_MS } from './useRouteDetail';
-import { invalidateLibrary } from './useRouteMutations';
 
 export const DEFAULT_SORT: RouteSort = 'newest';
 
@@ -28,8 +28,7 @@ export function useLibraryRoutes(filter: RouteFilter) {
   useEffect(() => {
     if (hasRunningAnalysis) {
       return () => {
-        void queryClient.invalidateQueries({ queryKey: queryKeys.me });
-        void queryClient.invalidateQueries({ queryKey: queryKeys.analyses.histories });
+        void invalidateKeys(queryClient, [queryKeys.me, queryKeys.analyses.histories]);
       };
     }
   }, [hasRunningAnalysis, queryClient]);

@@ -11,11 +11,11 @@ export interface RiderLocation {
   status: LocationStatus;
   fix: LocationFix | null;
   /** Asks for the permission if needed. Resolves with the answer, without waiting for a fix. */
-  locate(): Promise<LocationPermission>;
+  locateRider(): Promise<LocationPermission>;
 }
 
 interface LocationOptions {
-  /** Called once after each `locate` that finds a position. */
+  /** Called once after each `locateRider` that finds a position. */
   onLocate?: (fix: LocationFix) => void;
 }
 
@@ -65,7 +65,7 @@ export function useLocation({ onLocate }: LocationOptions = {}): RiderLocation {
     }
   }, [isLocating, canWatch, crashReporter]);
 
-  async function locate() {
+  async function locateRider() {
     const answer = await geolocation.requestPermission();
     setPermission(answer);
     setIsLocating(answer === 'granted');
@@ -73,8 +73,8 @@ export function useLocation({ onLocate }: LocationOptions = {}): RiderLocation {
   }
 
   if (permission === 'denied' || permission === 'blocked') {
-    return { status: permission, fix: null, locate };
+    return { status: permission, fix: null, locateRider };
   }
   const settledStatus = fix ? 'located' : 'idle';
-  return { status: isLocating ? 'locating' : settledStatus, fix, locate };
+  return { status: isLocating ? 'locating' : settledStatus, fix, locateRider };
 }

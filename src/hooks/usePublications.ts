@@ -1,13 +1,8 @@
-import {
-  keepPreviousData,
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type QueryClient,
-} from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { PublicationRequest, Route } from '../lib/api.gen';
+import { invalidateCommunity, invalidateLibrary } from '../lib/invalidation';
 import {
   copyPublicRoute,
   fetchPublicationPreview,
@@ -16,7 +11,6 @@ import {
 } from '../lib/publications';
 import { queryKeys } from '../lib/queryKeys';
 import { showToast } from '../stores/toast';
-import { invalidateLibrary } from './useRouteMutations';
 import { useXpAcknowledgement } from './useXpAcknowledgement';
 
 export function usePublicationPreview(routeId: string, hidesEnds: boolean) {
@@ -66,14 +60,4 @@ export function useCopyRoute() {
       showToast({ message: t('route.copySaved') });
     },
   });
-}
-
-/** Refreshes every query that depends on which routes and comments are public. */
-export async function invalidateCommunity(queryClient: QueryClient) {
-  const { routes, discover, riders, comments } = queryKeys;
-  await Promise.all(
-    [routes, discover, riders, comments].map(({ all }) =>
-      queryClient.invalidateQueries({ queryKey: all }),
-    ),
-  );
 }

@@ -1,12 +1,12 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { invalidateCommunity } from '../lib/invalidation';
 import { cursorPagination, flattenPages } from '../lib/pagination';
 import { queryKeys } from '../lib/queryKeys';
 import { createReport, decideReport, fetchReports } from '../lib/reports';
 import { showToast } from '../stores/toast';
 import { useItemRemoval } from './useItemRemoval';
-import { invalidateCommunity } from './usePublications';
 
 export function useReports() {
   return useInfiniteQuery({

@@ -3,6 +3,7 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 import { useTranslation } from 'react-i18next';
 
 import type { Rider, RiderReference } from '../lib/api.gen';
+import { invalidateCommunity } from '../lib/invalidation';
 import { cursorPagination, flattenPages } from '../lib/pagination';
 import { queryKeys } from '../lib/queryKeys';
 import {
@@ -15,7 +16,6 @@ import {
 } from '../lib/riders';
 import { showToast } from '../stores/toast';
 import { applyFollow } from '../utils/optimisticUpdates';
-import { invalidateCommunity } from './usePublications';
 
 /** Stale data is fetched again when the screen regains focus, since a tab never remounts. */
 export function useRider(riderId: string) {

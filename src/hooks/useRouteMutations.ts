@@ -1,5 +1,6 @@
-import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { invalidateKeys, invalidateLibrary } from '../lib/invalidation';
 import { deleteRoute, moveRoute, renameRoute } from '../lib/library';
 import { queryKeys } from '../lib/queryKeys';
 
@@ -38,18 +39,8 @@ export function useDeleteRoute() {
         queryKeys.discover.all,
         queryKeys.riders.all,
       ];
-      for (const queryKey of staleKeys) {
-        void queryClient.invalidateQueries({ queryKey });
-      }
+      void invalidateKeys(queryClient, staleKeys);
       await invalidateLibrary(queryClient);
     },
   });
-}
-
-/** Refreshes the library's routes and lists, which also syncs the offline cache. */
-export async function invalidateLibrary(queryClient: QueryClient) {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: queryKeys.routes.lists }),
-    queryClient.invalidateQueries({ queryKey: queryKeys.routeLists }),
-  ]);
 }

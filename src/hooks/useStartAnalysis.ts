@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { invalidateAnalysedRoute, requestAnalysis } from '../lib/analysisJobs';
+import { requestAnalysis } from '../lib/analysisJobs';
 import type { AnalysisRequest, Route } from '../lib/api.gen';
 import { createIdempotencyKey } from '../lib/idempotency';
+import { invalidateAnalysedRoute } from '../lib/invalidation';
 import { countRemainingAnalyses } from '../utils/quota';
 import { usePremiumAction } from './usePremium';
 import { useUser } from './useUser';

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { invalidateKeys } from '../lib/invalidation';
 import { cursorPagination, flattenPages } from '../lib/pagination';
 import { queryKeys } from '../lib/queryKeys';
 import {
@@ -58,7 +59,7 @@ export function useDisconnectStrava() {
     async onSuccess(_result, { deleteRoutes }) {
       const libraryKeys = [queryKeys.routes.all, queryKeys.routeLists, queryKeys.analyses.all];
       const staleKeys = [queryKeys.me, queryKeys.strava.all, ...(deleteRoutes ? libraryKeys : [])];
-      await Promise.all(staleKeys.map(queryKey => queryClient.invalidateQueries({ queryKey })));
+      await invalidateKeys(queryClient, staleKeys);
     },
   });
 }

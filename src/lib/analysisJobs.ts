@@ -1,10 +1,7 @@
-import type { QueryClient } from '@tanstack/react-query';
-
 import { useSessionStore } from '../stores/session';
 import type { AnalysisProgress, AnalysisRequest } from './api.gen';
 import { apiClient } from './client';
 import { IDEMPOTENCY_HEADER } from './idempotency';
-import { queryKeys } from './queryKeys';
 
 const BEARER_SUBPROTOCOL = 'bearer';
 
@@ -52,17 +49,4 @@ export function subscribeToProgress(
     socket.onclose = null;
     socket.close();
   };
-}
-
-/** Refreshes what the start or the end of an analysis changes, the quota included. */
-export async function invalidateAnalysedRoute(queryClient: QueryClient, routeId: string) {
-  const staleKeys = [
-    queryKeys.me,
-    queryKeys.routes.lists,
-    queryKeys.routes.detail(routeId),
-    queryKeys.analyses.histories,
-    queryKeys.analyses.progress(routeId),
-    queryKeys.weather.route(routeId),
-  ];
-  await Promise.all(staleKeys.map(queryKey => queryClient.invalidateQueries({ queryKey })));
 }

@@ -2,7 +2,7 @@ import type { CommentPage, CommentRequest, CreatedComment } from './api.gen';
 import { apiClient } from './client';
 import { ignoreNotFound } from './errors';
 import { IDEMPOTENCY_HEADER } from './idempotency';
-import type { PageRequest } from './library';
+import type { PageRequest } from './pagination';
 
 export async function fetchComments(
   { routeId, ...params }: PageRequest & { routeId: string },

@@ -1,6 +1,6 @@
 import type { DiscoveredRoutePage } from './api.gen';
 import { apiClient } from './client';
-import type { PageRequest } from './library';
+import type { PageRequest } from './pagination';
 import type { DiscoverFilter } from './queryKeys';
 
 export async function fetchDiscoveredRoutes(

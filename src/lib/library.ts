@@ -1,12 +1,8 @@
 import type { HistoryPage, Route, RoutePage } from './api.gen';
 import { apiClient } from './client';
 import { ignoreNotFound } from './errors';
+import type { PageRequest } from './pagination';
 import type { RouteFilter } from './queryKeys';
-
-export interface PageRequest {
-  cursor?: string;
-  limit?: number;
-}
 
 export async function fetchRoutes(
   params: RouteFilter & PageRequest,

@@ -1,6 +1,6 @@
 import type { NotificationPage } from './api.gen';
 import { apiClient } from './client';
-import type { PageRequest } from './library';
+import type { PageRequest } from './pagination';
 
 export async function fetchNotifications(
   params: PageRequest,

@@ -1,5 +1,10 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
+export interface PageRequest {
+  cursor?: string;
+  limit?: number;
+}
+
 /** Spread into the options of `useInfiniteQuery`; `pageParam` is then the request's `cursor`. */
 export const cursorPagination = {
   initialPageParam: undefined as string | undefined,

@@ -1,6 +1,6 @@
 import type { ReportDecision, ReportPage, ReportRequest } from './api.gen';
 import { apiClient } from './client';
-import type { PageRequest } from './library';
+import type { PageRequest } from './pagination';
 
 export async function fetchReports(params: PageRequest, signal?: AbortSignal): Promise<ReportPage> {
   const { data } = await apiClient.get<ReportPage>('/reports', { params, signal });

@@ -1,6 +1,6 @@
 import type { Rider, RiderPage, RoutePage } from './api.gen';
 import { apiClient } from './client';
-import type { PageRequest } from './library';
+import type { PageRequest } from './pagination';
 
 export type RiderListKind = 'followers' | 'following' | 'blocked';
 

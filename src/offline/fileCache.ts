@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
 import type { FilePath, Services } from '../services';
+import { createTaskQueue } from '../utils/taskQueue';
 import type { CacheEntry } from './cacheEntries';
 import { parseValue, serializeValue } from './storedFormat';
-import { createTaskQueue } from './taskQueue';
 
 /** Bounds the downloads that are repeated when the app is killed during an update. */
 const WRITES_PER_INDEX_SAVE = 25;

@@ -4,8 +4,8 @@ import { i18n } from '../i18n';
 import type { FileImport } from '../lib/imports';
 import type { FileEntry, FilePath, Services } from '../services';
 import { localFileSchema } from '../services/files';
+import { createTaskQueue } from '../utils/taskQueue';
 import { parseValue, serializeValue, type StoredFormat } from './storedFormat';
-import { createTaskQueue } from './taskQueue';
 
 const RECORD_EXTENSION = '.json';
 const COPY_EXTENSION = '.gpx';

@@ -2,7 +2,8 @@ import { HttpStatusCode } from 'axios';
 
 import type { HistoryEntry, Route, RouteSummary } from '../lib/api.gen';
 import { ApiError } from '../lib/errors';
-import { fetchHistory, fetchRoutes, type PageRequest } from '../lib/library';
+import { fetchHistory, fetchRoutes } from '../lib/library';
+import type { PageRequest } from '../lib/pagination';
 import { fetchAnalysis, fetchRoute } from '../lib/routeDetail';
 import { fetchRouteLists } from '../lib/routeLists';
 import {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../hooks/useIsOnline';
 import { usePendingImports } from '../hooks/usePendingImports';
-import { invalidateAnalysedRoute } from '../lib/analysisJobs';
 import { ApiError } from '../lib/errors';
+import { invalidateAnalysedRoute } from '../lib/invalidation';
 import { queryKeys } from '../lib/queryKeys';
 import { useServices } from '../services';
 import { showToast } from '../stores/toast';

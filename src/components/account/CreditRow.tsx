@@ -1,18 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
-
-import { useServices } from '../../services';
+import { useOpenBrowser } from '../../hooks/useOpenBrowser';
 import { Icon, ListRow } from '../common';
 
 export function CreditRow({ name, credit, url }: { name: string; credit: string; url: string }) {
-  const { systemApps } = useServices();
-  const browserStart = useMutation({ mutationFn: () => systemApps.openBrowser(url) });
+  const openBrowser = useOpenBrowser();
   return (
     <ListRow
       role="link"
       title={name}
       description={credit}
       accessory={<Icon name="open-in-new" size={18} color="textMuted" />}
-      onPress={() => browserStart.mutate()}
+      onPress={() => openBrowser(url)}
     />
   );
 }

@@ -3,7 +3,7 @@ import { IconText } from './IconText';
 import { Text } from './Text';
 
 interface FieldMessageProps {
-  /** Takes the place of `hint`. */
+  /** Replaces `hint`. */
   error?: string;
   hint?: string;
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 import { Sheet, type SheetProps } from './Sheet';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -31,7 +31,6 @@ export function TextFieldSheet({
   skipLabel,
   ...formProps
 }: TextFieldSheetProps) {
-  const { t } = useTranslation();
   const [isDirty, setIsDirty] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -55,14 +54,11 @@ export function TextFieldSheet({
           <Button label={skipLabel} variant="link" onPress={() => onClose()} testID="sheet-skip" />
         ) : null}
       </Sheet>
-      <ConfirmSheet
+      <DiscardSheet
         isOpen={isOpen && isConfirmingDiscard}
         onClose={() => setIsConfirmingDiscard(false)}
-        title={t('discard.title')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
+
         onConfirm={discardText}
-        isDestructive
       />
     </>
   );

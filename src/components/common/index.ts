@@ -7,6 +7,7 @@ export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';
 export { Chip, ChipRow, Pill, PillButton } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
+export { DiscardSheet } from './DiscardSheet';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';

@@ -14,7 +14,7 @@ import { radii } from '../../styles';
 import {
   Banner,
   Button,
-  ConfirmSheet,
+  DiscardSheet,
   IconText,
   ListGroup,
   OfflineBanner,
@@ -152,7 +152,6 @@ export function PublishForm({ route }: { route: Route }) {
 
 /** Asks before the screen closes, except when the published route replaces it. */
 function DiscardGuard({ isActive }: { isActive: boolean }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [preventedAction, setPreventedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isActive, ({ data: { action } }) =>
@@ -160,14 +159,11 @@ function DiscardGuard({ isActive }: { isActive: boolean }) {
   );
 
   return (
-    <ConfirmSheet
+    <DiscardSheet
       isOpen={preventedAction !== null}
       onClose={() => setPreventedAction(null)}
-      title={t('discard.title')}
-      confirmLabel={t('discard.confirm')}
-      cancelLabel={t('discard.cancel')}
+
       onConfirm={() => preventedAction && navigation.dispatch(preventedAction)}
-      isDestructive
     />
   );
 }

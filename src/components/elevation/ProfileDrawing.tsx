@@ -1,5 +1,5 @@
 import { Fragment, memo } from 'react';
-import Svg, { Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Line, Path, Rect } from 'react-native-svg';
 
 import {
   listHazardStretches,
@@ -8,8 +8,9 @@ import {
 } from '../../geometry/stretches';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Hazard, Route } from '../../lib/api.gen';
-import { fonts, useTheme } from '../../styles';
+import { useTheme } from '../../styles';
 import { useHazardLineColors } from '../hazards/useHazardLineColors';
+import { AxisLabel, LABEL_FONT_SIZE } from './AxisLabel';
 import {
   buildBands,
   convertDistanceToX,
@@ -22,7 +23,6 @@ export const DISTANCE_AXIS_HEIGHT = 20;
 export const STRIP_ROW_HEIGHT = 12;
 const STRIP_HEIGHT = 7;
 const STRIP_GAP = 1.5;
-const LABEL_FONT_SIZE = 11;
 const MAX_ELEVATION_TICK_COUNT = 4;
 const MIN_ELEVATION_TICK_SPACING = 14;
 const MAX_DISTANCE_TICK_COUNT = 6;
@@ -92,11 +92,7 @@ export const ProfileDrawing = memo(function ProfileDrawingView({
 function Axes({ plot, height }: Pick<ProfileDrawingProps, 'plot' | 'height'>) {
   const { colors } = useTheme();
   const { units, formatNumber } = useFormatter();
-  const labelProps = {
-    fill: colors.textMuted,
-    fontFamily: fonts.regular,
-    fontSize: LABEL_FONT_SIZE,
-  };
+
   const { domain } = plot;
   const elevationTickCount = Math.min(
     Math.floor((plot.bottom - plot.top) / MIN_ELEVATION_TICK_SPACING),
@@ -116,24 +112,23 @@ function Axes({ plot, height }: Pick<ProfileDrawingProps, 'plot' | 'height'>) {
         return (
           <Fragment key={elevationM}>
             <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.border} />
-            <SvgText x={0} y={y + LABEL_FONT_SIZE / 3} {...labelProps}>
+            <AxisLabel x={0} y={y + LABEL_FONT_SIZE / 3}>
               {formatNumber(elevationM / units.elevation.size)}
-            </SvgText>
+            </AxisLabel>
           </Fragment>
         );
       })}
       {distanceTicksM.map(distanceM => (
-        <SvgText
+        <AxisLabel
           key={distanceM}
           x={convertDistanceToX(plot, distanceM)}
           y={height - LABEL_FONT_SIZE / 3}
           textAnchor={distanceM === 0 ? 'start' : 'middle'}
-          {...labelProps}
         >
           {distanceM === 0
             ? `0 ${units.distance.symbol}`
             : formatNumber(distanceM / units.distance.size, { fractionDigits })}
-        </SvgText>
+        </AxisLabel>
       ))}
     </>
   );

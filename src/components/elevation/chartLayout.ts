@@ -1,6 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
 
+import { clampValue } from '../../geometry/interpolation';
 import { calculateElevationRange, getElevationAt } from '../../geometry/profile';
 import { traceProfile, type ProfilePoint } from '../../geometry/profileLines';
 import {
@@ -65,7 +66,7 @@ export function convertDistanceToX({ left, right, lengthM }: Plot, distanceM: nu
 
 export function convertXToDistance({ left, right, lengthM }: Plot, x: number): number {
   'worklet';
-  return Math.min(Math.max((x - left) / (right - left), 0), 1) * lengthM;
+  return clampValue((x - left) / (right - left), 0, 1) * lengthM;
 }
 
 export function convertElevationToY({ top, bottom, domain }: Plot, elevationM: number | null) {

@@ -17,7 +17,7 @@ interface FindingGroupProps {
 export function FindingGroup({ title, rows, testID }: FindingGroupProps) {
   const { t } = useTranslation('route');
   const [isExpanded, setIsExpanded] = useState(false);
-  // The button takes the room of one row, so it never replaces only one.
+  // The button is as tall as one row, so it never replaces only one.
   const isCollapsed = !isExpanded && rows.length > COLLAPSED_ROW_COUNT + 1;
   return (
     <View testID={testID}>

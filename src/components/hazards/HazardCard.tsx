@@ -5,8 +5,8 @@ import type { Hazard } from '../../lib/api.gen';
 import { createStyles, spacing } from '../../styles';
 import { Card, LabelBlock, Row, Text } from '../common';
 import { HazardIcon } from './HazardIcon';
-import { MIN_SHOWN_LENGTH_M } from './HazardRow';
 import { SeverityBars } from './SeverityBars';
+import { MIN_SHOWN_LENGTH_M } from './useExtentText';
 
 export function HazardCard({ hazard, onPress }: { hazard: Hazard; onPress?: () => void }) {
   const { t } = useTranslation(['route', 'score']);

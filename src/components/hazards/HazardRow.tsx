@@ -5,9 +5,7 @@ import type { Hazard } from '../../lib/api.gen';
 import { FindingRow } from './FindingRow';
 import { HazardIcon } from './HazardIcon';
 import { SeverityBars } from './SeverityBars';
-
-/** An incident that its feed gives as a point has no length to speak of. */
-export const MIN_SHOWN_LENGTH_M = 1;
+import { useExtentText } from './useExtentText';
 
 interface HazardRowProps {
   hazard: Hazard;
@@ -18,11 +16,9 @@ interface HazardRowProps {
 
 export function HazardRow({ hazard, hasAdvice = true, isSelected, onPress }: HazardRowProps) {
   const { t } = useTranslation('route');
-  const { formatPosition, formatDistance, formatTime } = useFormatter();
+  const { formatTime } = useFormatter();
   const facts = [
-    formatPosition(hazard.startDistanceM),
-    hazard.lengthM >= MIN_SHOWN_LENGTH_M &&
-      t('hazards.length', { length: formatDistance(hazard.lengthM) }),
+    useExtentText(hazard),
     hazard.passAt && t('hazards.passTime', { time: formatTime(hazard.passAt) }),
   ];
   return (

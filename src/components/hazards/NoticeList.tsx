@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatter } from '../../hooks/useFormatter';
 import type { Notice } from '../../lib/api.gen';
 import { SectionTitle, Text } from '../common';
 import { FindingGroup } from './FindingGroup';
 import { FindingRow } from './FindingRow';
 import { NoticeIcon } from './HazardIcon';
-import { MIN_SHOWN_LENGTH_M } from './HazardRow';
+import { useExtentText } from './useExtentText';
 
 interface NoticeListProps {
   notices: readonly Notice[];
@@ -44,18 +43,11 @@ export function NoticeList({ notices, onNoticePress }: NoticeListProps) {
 }
 
 function NoticeRow({ notice, onPress }: { notice: Notice; onPress?: () => void }) {
-  const { t } = useTranslation('route');
-  const { formatPosition, formatDistance } = useFormatter();
-  const facts = [
-    formatPosition(notice.startDistanceM),
-    notice.lengthM >= MIN_SHOWN_LENGTH_M &&
-      t('hazards.length', { length: formatDistance(notice.lengthM) }),
-  ];
   return (
     <FindingRow
       icon={<NoticeIcon kind={notice.kind} />}
       title={notice.detail}
-      description={facts.filter(Boolean).join(' · ')}
+      description={useExtentText(notice)}
       onPress={onPress}
       testID={`notice-row-${notice.kind}`}
     />

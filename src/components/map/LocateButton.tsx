@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { LocationStatus, RiderLocation } from '../../hooks/useLocation';
-import { i18n } from '../../i18n';
-import { useServices, type Coordinate, type MapMarker } from '../../services';
+import { useServices } from '../../services';
 import type { ColorName } from '../../styles';
 import { ConfirmSheet, IconButton, type IconName } from '../common';
-import { LocationDot } from './markerViews';
-import { MARKER_Z_INDEXES } from './zIndexes';
 
 const APPEARANCES: Record<LocationStatus, { icon: IconName; color: ColorName }> = {
   idle: { icon: 'crosshairs-gps', color: 'text' },
@@ -24,7 +21,7 @@ interface LocateButtonProps {
 }
 
 /** After a refusal it is greyed out, and a press explains how to allow the location. */
-export function LocateButton({ location: { status, locate }, style }: LocateButtonProps) {
+export function LocateButton({ location: { status, locateRider }, style }: LocateButtonProps) {
   const { t } = useTranslation('explore');
   const { systemApps } = useServices();
   const [isExplaining, setIsExplaining] = useState(false);
@@ -32,7 +29,7 @@ export function LocateButton({ location: { status, locate }, style }: LocateButt
   const isRefused = isBlocked || status === 'denied';
 
   async function requestLocation() {
-    setIsExplaining((await locate()) !== 'granted');
+    setIsExplaining((await locateRider()) !== 'granted');
   }
 
   async function openSettings() {
@@ -63,16 +60,4 @@ export function LocateButton({ location: { status, locate }, style }: LocateButt
       />
     </>
   );
-}
-
-export function createLocationMarker({ lat, lon }: Coordinate): MapMarker {
-  return {
-    id: 'location',
-    coordinate: { lat, lon },
-    content: <LocationDot />,
-    contentKey: 'location',
-    zIndex: MARKER_Z_INDEXES.location,
-    accessibilityLabel: i18n.t('location.marker', { ns: 'explore' }),
-    testID: 'location-marker',
-  };
 }

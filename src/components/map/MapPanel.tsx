@@ -42,7 +42,7 @@ export function MapPanel({
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useEffect(() => offsetY.set(withTiming(0)), [offsetY]);
 
-  const drag = Gesture.Pan()
+  const dragGesture = Gesture.Pan()
     .withTestId('panel-drag')
     .enabled(onClose !== undefined)
     .activeOffsetY(spacing.md)
@@ -61,7 +61,7 @@ export function MapPanel({
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeightChange(layout.height)}
       testID={testID}
     >
-      <GestureDetector gesture={drag}>
+      <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={[styles.section, !onClose && styles.plainHeader]}>
           {onClose && <SheetHandle />}
           {header}

@@ -5,15 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useUndoDetour } from '../../hooks/useAlternatives';
 import { useOfflineRowProps } from '../../hooks/useIsOnline';
 import { useIsPremium } from '../../hooks/usePremium';
-import { useRouteMenuActions } from '../../hooks/useRouteMenuActions';
-import type { AnalysisRequest, BikeType, Route } from '../../lib/api.gen';
+import { useRouteMenuActions, type RouteSheetName } from '../../hooks/useRouteMenuActions';
+import type { AnalysisRequest, Route } from '../../lib/api.gen';
+import { BIKE_TYPES } from '../../stores/settings';
 import { ActionSheet, OptionSheet, PremiumTag, type SheetAction, type SheetProps } from '../common';
 import { getHazards } from '../hazards/hazardGroups';
 import { DeleteRouteSheet } from '../routes/DeleteRouteSheet';
 import { MoveRouteSheet } from '../routes/MoveRouteSheet';
 import { RenameRouteSheet } from '../routes/RenameRouteSheet';
-
-const BIKE_TYPES = ['road', 'gravel'] as const satisfies BikeType[];
 
 interface RouteMenuProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   route: Route;
@@ -28,9 +27,7 @@ export function RouteMenu({ route, onAnalyse, onOpenAlternatives, ...sheetProps 
   const offlineProps = useOfflineRowProps();
   const isPremium = useIsPremium();
   const undoDetour = useUndoDetour();
-  const [openSheet, setOpenSheet] = useState<'rename' | 'move' | 'delete' | 'bikeType' | null>(
-    null,
-  );
+  const [openSheet, setOpenSheet] = useState<RouteSheetName | 'bikeType' | null>(null);
   const { rename, move, history, remove } = useRouteMenuActions(route, setOpenSheet);
   const closeSheet = () => setOpenSheet(null);
   const isIdle = route.status !== 'analysing';

@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useOpenBrowser } from '../../hooks/useOpenBrowser';
 import type { RouteWeather } from '../../lib/api.gen';
-import { useServices } from '../../services';
 import { spacing } from '../../styles';
 import { IconText, Touchable } from '../common';
 
@@ -31,15 +30,14 @@ export function ForecastNotes({ weather, age }: { weather: RouteWeather; age?: s
 }
 
 function Attribution({ text, url }: { text: string; url?: string }) {
-  const { systemApps } = useServices();
-  const browser = useMutation({ mutationFn: (address: string) => systemApps.openBrowser(address) });
+  const openBrowser = useOpenBrowser();
   const label = (
     <IconText icon="database-outline" color={url ? 'link' : 'textMuted'}>
       {text}
     </IconText>
   );
   return url ? (
-    <Touchable role="link" onPress={() => browser.mutate(url)}>
+    <Touchable role="link" onPress={() => openBrowser(url)}>
       {label}
     </Touchable>
   ) : (

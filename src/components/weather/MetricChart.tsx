@@ -1,11 +1,12 @@
 import { scaleLinear } from 'd3-scale';
 import { curveMonotoneX, line } from 'd3-shape';
 import { Fragment } from 'react';
-import Svg, { Circle, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 
 import { useFormatter } from '../../hooks/useFormatter';
-import { fonts, useTheme } from '../../styles';
+import { useTheme } from '../../styles';
 import { metricColors } from '../../styles/weatherColors';
+import { AxisLabel, LABEL_FONT_SIZE } from '../elevation/AxisLabel';
 import { convertDistanceToX, type Plot } from '../elevation/chartLayout';
 import { buildMetricSeries, type Metric } from './weatherMetrics';
 import type { SampleSection } from './weatherSections';
@@ -13,7 +14,6 @@ import type { SampleSection } from './weatherSections';
 const CHART_HEIGHT = 96;
 const PLOT_TOP = 14;
 const PLOT_BOTTOM = CHART_HEIGHT - 6;
-const LABEL_FONT_SIZE = 11;
 const MAX_BAR_GAP = 2;
 const DOT_RADIUS = 2.5;
 /** With more samples than this, their dots would hide the line. */
@@ -45,11 +45,6 @@ export function MetricChart({ metric, sections, plot, width, selectedIndex }: Me
   const fractionDigits = Math.max(...ticks.map(tick => String(tick).split('.')[1]?.length ?? 0));
   // Without an elevation axis there is no margin, so the labels go above their lines.
   const labelOffsetY = (plot.domain ? 1 : -1) * (LABEL_FONT_SIZE / 3);
-  const labelProps = {
-    fill: colors.textMuted,
-    fontFamily: fonts.regular,
-    fontSize: LABEL_FONT_SIZE,
-  };
 
   function renderSection({ startDistanceM, endDistanceM, sample }: SampleSection, index: number) {
     const value = primary[index] ?? null;
@@ -93,9 +88,9 @@ export function MetricChart({ metric, sections, plot, width, selectedIndex }: Me
         return (
           <Fragment key={tick}>
             <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.border} />
-            <SvgText x={0} y={y + labelOffsetY} {...labelProps}>
+            <AxisLabel x={0} y={y + labelOffsetY}>
               {formatter.formatNumber(tick, { fractionDigits })}
-            </SvgText>
+            </AxisLabel>
           </Fragment>
         );
       })}
@@ -108,9 +103,9 @@ export function MetricChart({ metric, sections, plot, width, selectedIndex }: Me
         strokeDasharray={SECONDARY_DASH_PATTERN}
       />
       {metric === 'rain' ? (
-        <SvgText x={plot.right} y={PLOT_TOP - LABEL_FONT_SIZE / 3} textAnchor="end" {...labelProps}>
+        <AxisLabel x={plot.right} y={PLOT_TOP - LABEL_FONT_SIZE / 3} textAnchor="end">
           {formatter.formatPercent(100)}
-        </SvgText>
+        </AxisLabel>
       ) : (
         <Path d={createLinePath(primary) ?? ''} fill="none" stroke={color} strokeWidth={2.5} />
       )}

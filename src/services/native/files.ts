@@ -1,12 +1,13 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 
+import { createTaskQueue } from '../../utils/taskQueue';
 import { INCOMING_DIRECTORY, type FilePath, type Files, type LocalFile } from '../files';
 
 const FILE_URL_PREFIX = 'file://';
 
 let uniqueNameCount = 0;
-let lastReplacement: Promise<unknown> = Promise.resolve();
+const enqueueTask = createTaskQueue();
 
 export const files: Files = {
   exists: path => fs.exists(toAbsolutePath(path)),
@@ -72,9 +73,7 @@ async function writeAtomically(path: FilePath, write: (temporaryPath: string) =>
   try {
     await write(toAbsolutePath(temporaryPath));
     // Replacing takes two steps on iOS, which concurrent writes to one path must not interleave.
-    const replacement = lastReplacement.then(() => replaceFile(temporaryPath, path));
-    lastReplacement = Promise.allSettled([replacement]);
-    await replacement;
+    await enqueueTask(() => replaceFile(temporaryPath, path));
   } catch (error) {
     await files.remove(temporaryPath);
     throw error;
