@@ -26,3 +26,11 @@ export function getRequestBodies(method: 'post' | 'put' | 'patch', path: string)
     .filter(request => request.url === path)
     .map(request => request.data && JSON.parse(request.data));
 }
+
+export function listPosts(path: string) {
+  return apiStub.history.post.filter(request => request.url === path);
+}
+
+export function listIdempotencyKeys(path: string) {
+  return listPosts(path).map(request => request.headers?.['Idempotency-Key']);
+}

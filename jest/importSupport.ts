@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import type { AnalysisProgress, ImportPreview, User } from '../src/lib/api.gen';
 import { navigationRef } from '../src/navigation/navigationRef';
@@ -40,24 +40,6 @@ export function stubImport() {
   apiStub.onPost(ANALYSE_PATH).reply(202, buildProgress());
   apiStub.onGet('/routes/route-1').reply(200, buildRoute());
   stubProgress();
-}
-
-export function listPosts(path: string) {
-  return apiStub.history.post.filter(request => request.url === path);
-}
-
-export function listIdempotencyKeys(path: string) {
-  return listPosts(path).map(request => request.headers?.['Idempotency-Key']);
-}
-
-export function listStackScreens() {
-  return navigationRef.getRootState().routes.map(route => route.name);
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-  await advanceTime();
 }
 
 export async function receiveItem(services: FakeServices, item: IncomingItem) {

@@ -63,3 +63,7 @@ export async function renderComponent(element: ReactElement, options?: SignedInO
   await advanceTime();
   return { services };
 }
+
+export function listStackScreens() {
+  return navigationRef.getRootState().routes.map(route => route.name);
+}

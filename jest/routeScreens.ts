@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Route } from '../src/lib/api.gen';
 import type { MapViewProps } from '../src/services';
@@ -17,14 +17,6 @@ export async function openRouteScreen(
   await navigateTo(name, { routeId: route.id, hazardId });
   await advanceTime();
   return app;
-}
-
-/** Presses each control in turn, and applies the renders and replies that follow. */
-export async function pressTestId(...testIds: string[]) {
-  for (const testId of testIds) {
-    fireEvent.press(screen.getByTestId(testId));
-    await advanceTime();
-  }
 }
 
 /** The props of the topmost screen's map. */

@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type { Route } from '../../src/lib/api.gen';
-import { expect, type TestRider } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import { chooseRouteAction, test } from '../support/routeDetail';
+import { fetchRoute } from '../support/routes';
 
 const SAMPLE_WITH_CLOSURE = 'volta-coll-ordino.gpx';
-
-async function fetchRoute({ api }: TestRider, routeId: string): Promise<Route> {
-  return (await api.get(`routes/${routeId}`)).json();
-}
 
 async function applyDetourAroundClosure(page: Page) {
   await page.getByTestId('panel-handle').click();

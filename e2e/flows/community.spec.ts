@@ -9,6 +9,7 @@ import {
   openPublishScreen,
   publishSample,
 } from '../support/community';
+import { setOffline } from '../support/controls';
 import { test as baseTest, expect, type TestRider } from '../support/fixtures';
 import { createAnalysedRoute } from '../support/routes';
 
@@ -79,13 +80,13 @@ test.describe("on another rider's route", () => {
   test('a comment written offline is kept and sent on Retry', async ({ page }) => {
     const routeScreen = page.getByTestId('public-route-screen');
     await expect(page.getByText('No comments yet')).toBeVisible();
-    await page.evaluate(() => window.voralPreview.setOffline(true));
+    await setOffline(page, true);
     await page.getByTestId('write-comment-button').click();
     await page.getByTestId('sheet-input').fill('Water at km 12.');
     await page.getByTestId('sheet-submit').click();
     await expect(page.getByTestId('unsent-comment')).toContainText('Not sent');
 
-    await page.evaluate(() => window.voralPreview.setOffline(false));
+    await setOffline(page, false);
     await expect(routeScreen.getByTestId('offline-banner')).toBeHidden();
     await page.getByTestId('unsent-comment').getByRole('button', { name: 'Retry' }).click();
 

@@ -6,14 +6,13 @@ import {
   chooseFile,
   chooseSample,
   EMPTY_GPX,
-  listRoutes,
   openImport,
   SAMPLE_FILE_NAME,
   shareFile,
   submitImport,
   WIKILOC_SENTENCE,
 } from '../support/importFlow';
-import { createAnalysedRoute, readSample } from '../support/routes';
+import { createAnalysedRoute, listRoutes, readSample } from '../support/routes';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 

@@ -10,7 +10,7 @@ async function submitName(page: Page, name: string) {
   await expect(page.getByTestId('sheet-input')).toBeHidden();
 }
 
-async function chooseRouteAction(page: Page, action: string) {
+async function chooseCardAction(page: Page, action: string) {
   await page.getByTestId('route-card-menu').click();
   await page.getByTestId(`route-action-${action}`).click();
 }
@@ -42,7 +42,7 @@ test.describe('with an analysed route', () => {
       await page.getByTestId('new-list-button').click();
       await submitName(page, name);
     }
-    await chooseRouteAction(page, 'move');
+    await chooseCardAction(page, 'move');
     await page.getByRole('radio', { name: 'Gravel' }).click();
     await chips.getByText('Club rides').click();
     await expect(page.getByText('This list is empty')).toBeVisible();
@@ -65,7 +65,7 @@ test.describe('with an analysed route', () => {
   });
 
   test('a rider renames a route, finds it without accents and deletes it', async ({ page }) => {
-    await chooseRouteAction(page, 'rename');
+    await chooseCardAction(page, 'rename');
     await submitName(page, 'Pujada als Àngels');
     await page.getByTestId('library-search').fill('rabassa');
     await expect(page.getByText('No routes found')).toBeVisible();
@@ -73,7 +73,7 @@ test.describe('with an analysed route', () => {
     await expect(getRouteCards(page)).toContainText('Pujada als Àngels');
 
     await page.getByTestId('clear-search').click();
-    await chooseRouteAction(page, 'delete');
+    await chooseCardAction(page, 'delete');
     await page.getByTestId('sheet-confirm').click();
     await expect(page.getByText('No routes yet')).toBeVisible();
   });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { signInThroughUi, storeSession } from '../support/accounts';
+import { setOffline } from '../support/controls';
 import { expect, test, type TestRider } from '../support/fixtures';
 import { EMPTY_GPX } from '../support/importFlow';
 import {
@@ -8,7 +9,6 @@ import {
   getRouteCards,
   importSharedFile,
   restartOfflineOnceCached,
-  setOffline,
 } from '../support/library';
 import { analyseRoute, createAnalysedRoute, readSample, uploadGpx } from '../support/routes';
 

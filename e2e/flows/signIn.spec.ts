@@ -6,6 +6,7 @@ import {
   signInThroughUi,
   storeSession,
 } from '../support/accounts';
+import { setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('a new rider signs in with the emailed code and stays signed in after a restart', async ({
@@ -63,7 +64,7 @@ test('a rejected token returns to sign-in with the email filled in', async ({
 test('requesting a code offline says so beside the field', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Sign in with email' }).click();
-  await page.evaluate(() => window.voralPreview.setOffline(true));
+  await setOffline(page, true);
 
   await page.getByRole('textbox', { name: 'Email' }).fill(createEmail());
   await page.keyboard.press('Enter');
@@ -74,7 +75,7 @@ test('requesting a code offline says so beside the field', async ({ page }) => {
 test('a restart offline opens the signed-in app', async ({ page, openApp }) => {
   await openApp();
 
-  await page.evaluate(() => window.voralPreview.setOffline(true));
+  await setOffline(page, true);
   await page.reload();
 
   await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();

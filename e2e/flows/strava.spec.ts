@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test, type TestRider } from '../support/fixtures';
-import { getConsentPage, listRoutes, openImport, submitImport } from '../support/importFlow';
+import { getConsentPage, openImport, submitImport } from '../support/importFlow';
+import { listRoutes } from '../support/routes';
 
 // The stand-in has one athlete, who is linked to the last account that connected.
 test.describe.configure({ mode: 'serial' });

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 
-import { expect, test, type TestRider } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { SAMPLE_FILE_NAME } from '../support/importFlow';
-import { analyseRoute, createAnalysedRoute } from '../support/routes';
+import { analyseRoute, createAnalysedRoute, fetchRoute } from '../support/routes';
 import { openWeather, selectStart } from '../support/weather';
 
 /** The sample weather's days follow solar time, which in Andorra is within minutes of UTC. */
@@ -10,10 +10,6 @@ function getWindyDayIndex(): number {
   const now = new Date();
   const formatDate = (timeZone: string) => now.toLocaleDateString('en', { timeZone });
   return formatDate('Europe/Andorra') === formatDate('UTC') ? 3 : 2;
-}
-
-async function fetchJson({ api }: TestRider, path: string) {
-  return (await api.get(path)).json();
 }
 
 test('a rider browses starts, and only the chosen one is analysed', async ({
@@ -35,7 +31,8 @@ test('a rider browses starts, and only the chosen one is analysed', async ({
   const routeDetail = page.getByTestId('route-detail-screen');
   await expect(routeDetail.getByTestId('weather-card')).toContainText('12:15');
   await expect(routeDetail.getByTestId('hazard-row-weather').first()).toBeVisible();
-  expect((await fetchJson(rider, `routes/${id}/analyses`)).items).toHaveLength(2);
+  const historyResponse = await rider.api.get(`routes/${id}/analyses`);
+  expect((await historyResponse.json()).items).toHaveLength(2);
 });
 
 test('clearing the planned start analyses for now', async ({ page, createRider, openApp }) => {
@@ -48,7 +45,7 @@ test('clearing the planned start analyses for now', async ({ page, createRider, 
   await page.getByTestId('clear-start-button').click();
 
   await expect(page.getByTestId('weather-card')).toContainText(/Today|Yesterday/);
-  expect((await fetchJson(rider, `routes/${id}`)).plannedStartAt).toBeNull();
+  expect((await fetchRoute(rider, id)).plannedStartAt).toBeNull();
 });
 
 test('a free rider sees the start forecast, and the whole ride after subscribing', async ({

@@ -1,4 +1,5 @@
 import { createEmail, signInThroughUi, TEST_LOGINS } from '../support/accounts';
+import { closeSheet, setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   addStorePurchase,
@@ -29,7 +30,7 @@ test('profile sheets', async ({ page, openApp, captureScreen }) => {
   })) {
     await page.getByTestId(testId).click();
     await captureScreen(`sheet-${name}`);
-    await page.getByTestId('sheet-backdrop').click({ position: { x: 10, y: 10 } });
+    await closeSheet(page);
     await expect(page.getByTestId('sheet-backdrop')).toBeHidden();
   }
 });
@@ -52,7 +53,7 @@ test('a free rider with a long name', async ({ page, createRider, openApp, captu
   await expect(page.getByTestId('road-speed-row')).toContainText('Premium');
   await captureScreen('profile-free');
 
-  await page.evaluate(() => window.voralPreview.setOffline(true));
+  await setOffline(page, true);
   await captureScreen('profile-offline');
   await page.getByTestId('subscription-card').click();
   await captureScreen('paywall-offline');

@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { TEST_LOGINS } from '../support/accounts';
 import { openPublishScreen } from '../support/community';
+import { closeSheet, setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { analyseRoute, createAnalysedRoute, uploadGpx } from '../support/routes';
 
@@ -46,7 +47,7 @@ test('Discover', async ({ page, openApp, captureScreen }) => {
 
   await page.getByTestId('clear-filters-button').click();
   await expect(page.getByTestId('selected-route-card')).toBeVisible();
-  await page.evaluate(() => window.voralPreview.setOffline(true));
+  await setOffline(page, true);
   await captureScreen('discover-offline');
 });
 
@@ -85,9 +86,9 @@ test('Public Route', async ({ page, createRider, openApp, captureScreen }) => {
   await page.getByTestId('report-route-button').click();
   await page.getByTestId('option-dangerous').click();
   await captureScreen('route-report');
-  await page.getByTestId('sheet-backdrop').click({ position: { x: 10, y: 10 } });
+  await closeSheet(page);
 
-  await page.evaluate(() => window.voralPreview.setOffline(true));
+  await setOffline(page, true);
   await page.getByTestId('write-comment-button').click();
   await page.getByTestId('sheet-input').fill('Font amb aigua al km 12, just abans del coll.');
   await captureScreen('route-write-comment');

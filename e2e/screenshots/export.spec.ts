@@ -1,3 +1,4 @@
+import { setOffline } from '../support/controls';
 import { test } from '../support/fixtures';
 import { createAnalysedRoute } from '../support/routes';
 
@@ -19,6 +20,6 @@ test('a partly checked route, offline', async ({ page, createRider, openApp, cap
   await openApp(rider);
   await page.getByTestId('route-card').click();
   await page.getByTestId('export-button').click();
-  await page.evaluate(() => window.voralPreview.setOffline(true));
+  await setOffline(page, true);
   await captureScreen('3-unchecked-offline');
 });

@@ -1,19 +1,19 @@
 import type { Page } from '@playwright/test';
 
 import { TEST_LOGINS } from '../support/accounts';
+import { setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   chooseSample,
   EMPTY_GPX,
   getConsentPage,
-  listRoutes,
   openImport,
   pickFile,
   SAMPLE_FILE_NAME,
   shareFile,
   WIKILOC_SENTENCE,
 } from '../support/importFlow';
-import { createAnalysedRoute, readSample } from '../support/routes';
+import { createAnalysedRoute, listRoutes, readSample } from '../support/routes';
 
 /** Replaces the server's reply, for a state that passes too quickly or that it can't be put in. */
 function stubReply(page: Page, path: string, json: object, status = 200) {
@@ -37,7 +37,7 @@ test('file import', async ({ page, openApp, captureScreen }) => {
   await page.getByTestId('import-rename-button').click();
   await captureScreen('rename');
 
-  await page.evaluate(() => window.voralPreview.setOffline(true));
+  await setOffline(page, true);
   await shareFile(page, 'arcalis.gpx', await readSample(rider, 'arcalis.gpx'));
   await captureScreen('offline');
 });

@@ -1,12 +1,8 @@
 import { TEST_LOGINS } from '../support/accounts';
+import { setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { EMPTY_GPX } from '../support/importFlow';
-import {
-  getRouteCards,
-  importSharedFile,
-  restartOfflineOnceCached,
-  setOffline,
-} from '../support/library';
+import { getRouteCards, importSharedFile, restartOfflineOnceCached } from '../support/library';
 import { analyseRoute, createAnalysedRoute, readSample, uploadGpx } from '../support/routes';
 
 const LIBRARY_URL = /\/api\/routes\?.*sort=/;

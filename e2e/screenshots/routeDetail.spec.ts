@@ -1,5 +1,6 @@
 import type { Route } from '../../src/lib/api.gen';
 import { TEST_LOGINS } from '../support/accounts';
+import { closeSheet, setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { chooseRouteAction, openRouteDetail } from '../support/routeDetail';
 import { readSample, uploadGpx } from '../support/routes';
@@ -15,11 +16,11 @@ test.describe('sample routes', () => {
 
     await page.getByTestId('route-score').click();
     await captureScreen('score');
-    await page.getByTestId('sheet-backdrop').click({ position: { x: 10, y: 10 } });
+    await closeSheet(page);
 
     await page.getByTestId('route-menu').click();
     await captureScreen('menu');
-    await page.getByTestId('sheet-backdrop').click({ position: { x: 10, y: 10 } });
+    await closeSheet(page);
 
     await page.getByTestId('panel-handle').click();
     await captureScreen('expanded');
@@ -66,7 +67,7 @@ test.describe('sample routes', () => {
 
   test('offline', async ({ page, captureScreen }) => {
     await openRouteDetail(page, "Port d'Envalira");
-    await page.evaluate(() => window.voralPreview.setOffline(true));
+    await setOffline(page, true);
     await captureScreen('offline');
 
     await page.getByTestId('route-menu').click();

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { SAMPLE_FILE_NAME } from '../support/importFlow';
 import { analyseRoute, createAnalysedRoute, readSample, uploadGpx } from '../support/routes';
@@ -55,7 +56,7 @@ test('planning a start', async ({ page, createRider, openApp, captureScreen }) =
   await scrollToTop(page, 'weather-profile');
   await captureScreen('09-partial');
 
-  await page.evaluate(() => window.voralPreview.setOffline(true));
+  await setOffline(page, true);
   await scrollToTop(page, 'offline-banner');
   await captureScreen('10-offline');
 });

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import type { RouteSummary } from '../../src/lib/api.gen';
 import { expect, type TestRider } from './fixtures';
 import { readSample } from './routes';
 
@@ -46,10 +45,4 @@ export function getConsentPage(page: Page) {
 export async function submitImport(page: Page) {
   await page.getByTestId('import-submit-button').click();
   await expect(page.getByTestId('route-detail-screen')).toBeVisible();
-}
-
-/** Newest first. */
-export async function listRoutes({ api }: TestRider): Promise<RouteSummary[]> {
-  const response = await api.get('routes');
-  return (await response.json()).items;
 }

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { setOffline } from './controls';
 import { expect } from './fixtures';
 import { shareFile } from './importFlow';
 
@@ -9,10 +10,6 @@ export function getLibrary(page: Page) {
 
 export function getRouteCards(page: Page) {
   return getLibrary(page).getByTestId('route-card');
-}
-
-export async function setOffline(page: Page, isOffline: boolean) {
-  await page.evaluate(value => window.voralPreview.setOffline(value), isOffline);
 }
 
 /** Starts on a Library that is short enough to show its footer. */

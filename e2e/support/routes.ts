@@ -1,4 +1,4 @@
-import type { AnalysisRequest, BikeType, Route } from '../../src/lib/api.gen';
+import type { AnalysisRequest, BikeType, Route, RouteSummary } from '../../src/lib/api.gen';
 import { expect, type TestRider } from './fixtures';
 
 interface UploadOptions {
@@ -26,14 +26,13 @@ export async function uploadGpx(
 
 /** Resolves with the route once its new analysis has finished. */
 export async function analyseRoute(
-  { api }: TestRider,
+  rider: TestRider,
   routeId: string,
   request: AnalysisRequest = {},
 ): Promise<Route> {
-  const fetchRoute = async (): Promise<Route> => (await api.get(`routes/${routeId}`)).json();
-  await api.post(`routes/${routeId}/analyse`, { data: request });
-  await expect.poll(async () => (await fetchRoute()).status).toBe('analysed');
-  return fetchRoute();
+  await rider.api.post(`routes/${routeId}/analyse`, { data: request });
+  await expect.poll(async () => (await fetchRoute(rider, routeId)).status).toBe('analysed');
+  return fetchRoute(rider, routeId);
 }
 
 export async function createAnalysedRoute(
@@ -43,4 +42,14 @@ export async function createAnalysedRoute(
 ): Promise<Route> {
   const route = await uploadGpx(rider, await readSample(rider, sampleFileName), options);
   return analyseRoute(rider, route.id);
+}
+
+export async function fetchRoute({ api }: TestRider, routeId: string): Promise<Route> {
+  return (await api.get(`routes/${routeId}`)).json();
+}
+
+/** Newest first. */
+export async function listRoutes({ api }: TestRider): Promise<RouteSummary[]> {
+  const response = await api.get('routes');
+  return (await response.json()).items;
 }

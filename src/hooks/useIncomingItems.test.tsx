@@ -3,8 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { apiStub } from '../../jest/apiStub';
 import { buildToken, buildUser } from '../../jest/builders';
 import { createFakeServices } from '../../jest/fakeServices';
-import { GPX_TEXT, listStackScreens, receiveItem, stubImport } from '../../jest/importSupport';
-import { advanceTime } from '../../jest/render';
+import { GPX_TEXT, receiveItem, stubImport } from '../../jest/importSupport';
+import { advanceTime, listStackScreens } from '../../jest/render';
 import { navigateTo, renderApp, renderSignedInApp, restartApp } from '../../jest/renderApp';
 import { startSession } from '../stores/session';
 

@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { apiStub, getRequestBodies } from '../../jest/apiStub';
-import {
-  ANALYSE_PATH,
-  leavePaywall,
-  listIdempotencyKeys,
-  pressButton,
-  stubImport,
-  stubProgress,
-} from '../../jest/importSupport';
+import { apiStub, getRequestBodies, listIdempotencyKeys } from '../../jest/apiStub';
+import { ANALYSE_PATH, leavePaywall, stubImport, stubProgress } from '../../jest/importSupport';
+import { pressButton } from '../../jest/interactions';
 import { getCurrentRoute } from '../../jest/render';
 import { navigateTo, renderSignedInApp } from '../../jest/renderApp';
 import { buildRoute } from '../../jest/routeBuilders';

@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiStub, getRequestBodies } from '../../jest/apiStub';
 import { buildAnalysisSummary, buildPage } from '../../jest/builders';
+import { ANALYSE_PATH } from '../../jest/importSupport';
+import { pressTestId } from '../../jest/interactions';
 import { getCurrentRoute } from '../../jest/render';
 import {
   buildAnalysis,
@@ -10,9 +12,8 @@ import {
   buildRoute,
   encodeTrack,
 } from '../../jest/routeBuilders';
-import { getMapProps, openRouteScreen, pressTestId } from '../../jest/routeScreens';
+import { getMapProps, openRouteScreen } from '../../jest/routeScreens';
 
-const ANALYSE_PATH = '/routes/route-1/analyse';
 const STALE_ANALYSIS = { code: 'analysis_stale', message: 'This analysis is too old.' };
 
 function buildAlternative(overrides = {}) {
@@ -92,14 +93,22 @@ test('searches again for another hazard', async () => {
   expect(screen.getByText('Hazard 2 of 2 · 1 detour found')).toBeOnTheScreen();
 });
 
-test('Apply leaves the screen and can be undone from the toast', async () => {
+test('Apply leaves the screen', async () => {
+  apiStub.onPost('/alternatives/alternative-1/apply').reply(202, buildReanalysedRoute([]));
+  await openDetours(buildAlternative());
+
+  await pressTestId('apply-detour');
+
+  expect(getCurrentRoute().name).toBe('Library');
+});
+
+test('Apply can be undone from the toast', async () => {
   apiStub.onPost('/alternatives/alternative-1/apply').reply(202, buildReanalysedRoute([]));
   apiStub.onPost('/routes/route-1/undo-detour').reply(200, buildRoute());
   await openDetours(buildAlternative());
 
   await pressTestId('apply-detour', 'toast-action');
 
-  expect(getCurrentRoute().name).toBe('Library');
   expect(screen.getByText('Detour undone')).toBeOnTheScreen();
 });
 

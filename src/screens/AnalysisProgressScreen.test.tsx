@@ -3,15 +3,9 @@ import { act, screen, within } from '@testing-library/react-native';
 import { getRequestBodies } from '../../jest/apiStub';
 import { buildToken } from '../../jest/builders';
 import { FakeWebSocket } from '../../jest/fakeWebSocket';
-import {
-  ANALYSE_PATH,
-  buildProgress,
-  listStackScreens,
-  pressButton,
-  stubImport,
-  stubProgress,
-} from '../../jest/importSupport';
-import { advanceTime, getCurrentRoute } from '../../jest/render';
+import { ANALYSE_PATH, buildProgress, stubImport, stubProgress } from '../../jest/importSupport';
+import { pressButton } from '../../jest/interactions';
+import { advanceTime, getCurrentRoute, listStackScreens } from '../../jest/render';
 import { navigateTo, renderSignedInApp } from '../../jest/renderApp';
 import { Icon } from '../components/common';
 

@@ -4,8 +4,9 @@ import { apiStub } from '../../jest/apiStub';
 import { buildPage } from '../../jest/builders';
 import { buildPublicRoute } from '../../jest/communityBuilders';
 import { createFakeServices } from '../../jest/fakeServices';
+import { pressTestId } from '../../jest/interactions';
 import { advanceTime, renderComponent } from '../../jest/render';
-import { getMapProps, pressTestId } from '../../jest/routeScreens';
+import { getMapProps } from '../../jest/routeScreens';
 import { setUnits } from '../stores/settings';
 import { DiscoverScreen } from './DiscoverScreen';
 

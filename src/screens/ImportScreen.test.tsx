@@ -1,19 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { apiStub } from '../../jest/apiStub';
+import { apiStub, listIdempotencyKeys, listPosts } from '../../jest/apiStub';
 import {
   ANALYSE_PATH,
   buildImportPreview,
   GPX_TEXT,
   leavePaywall,
-  listIdempotencyKeys,
-  listPosts,
-  listStackScreens,
-  pressButton,
   stubImport,
   stubProgress,
 } from '../../jest/importSupport';
-import { advanceTime, getCurrentRoute } from '../../jest/render';
+import { pressButton } from '../../jest/interactions';
+import { advanceTime, getCurrentRoute, listStackScreens } from '../../jest/render';
 import { navigateTo, renderSignedInApp, restartApp } from '../../jest/renderApp';
 
 const USER_WITHOUT_QUOTA = { entitlement: 'free', analysesThisMonth: 3 };
@@ -173,12 +170,19 @@ describe('quota', () => {
     expect(screen.queryByTestId('quota-banner')).toBeNull();
   });
 
-  test('a refused import is stored and opens Paywall', async () => {
+  test('a refused import is stored', async () => {
     refuseAnalysis();
 
     await importFile({ user: USER_WITHOUT_QUOTA });
 
     expect(listPosts('/routes')).toHaveLength(1);
+  });
+
+  test('a refused import opens Paywall', async () => {
+    refuseAnalysis();
+
+    await importFile({ user: USER_WITHOUT_QUOTA });
+
     expect(getCurrentRoute().name).toBe('Paywall');
   });
 

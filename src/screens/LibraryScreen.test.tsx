@@ -3,6 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import { apiStub, getRequestBodies } from '../../jest/apiStub';
 import { buildUser } from '../../jest/builders';
+import { pressButton } from '../../jest/interactions';
 import { buildRouteList, stubLibrary } from '../../jest/libraryStub';
 import { advanceTime, renderComponent } from '../../jest/render';
 import { renderSignedInApp } from '../../jest/renderApp';
@@ -17,13 +18,6 @@ const LISTS = [buildRouteList(), buildRouteList({ id: 'list-2', name: 'Gravel' }
 function renderLibrary(library, options) {
   stubLibrary(library);
   return renderComponent(<LibraryScreen />, options);
-}
-
-async function pressButtons(...names) {
-  for (const name of names) {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await advanceTime();
-  }
 }
 
 async function submitName(name) {
@@ -110,7 +104,7 @@ test('a failed re-analysis dates the score that is still shown', async () => {
 test('requests the chosen order', async () => {
   await renderLibrary({ routes: [ROUTE] });
 
-  await pressButtons('Sort routes: Newest first');
+  await pressButton('Sort routes: Newest first');
   fireEvent.press(screen.getByText('Most climbing'));
   await advanceTime();
 
@@ -121,7 +115,7 @@ test('a refused list name stays in the field, beside the reason', async () => {
   apiStub.onPost('/lists').reply(409, { code: 'list_name_in_use', message: 'That name is taken.' });
   await renderLibrary({ routes: [ROUTE] });
 
-  await pressButtons('New list');
+  await pressButton('New list');
   await submitName('Gravel');
 
   expect(screen.getByText('That name is taken.')).toBeOnTheScreen();
@@ -133,7 +127,7 @@ test('moves a route into a list created for it', async () => {
   apiStub.onPut('/routes/route-1/list').reply(204);
   await renderLibrary({ routes: [ROUTE] });
 
-  await pressButtons('More options', /Move to a list/, 'New list');
+  await pressButton('More options', /Move to a list/, 'New list');
   await submitName('Gravel');
 
   expect(getRequestBodies('put', '/routes/route-1/list')).toEqual([{ listId: 'list-2' }]);
@@ -143,7 +137,7 @@ test('restores the order of the lists when saving it fails', async () => {
   apiStub.onPut('/lists/order').networkError();
   await renderLibrary({ routes: [ROUTE], lists: LISTS });
 
-  await pressButtons(/Edit lists/, 'Move Gravel up');
+  await pressButton(/Edit lists/, 'Move Gravel up');
 
   expect(getRequestBodies('put', '/lists/order')).toEqual([{ ids: ['list-2', 'list-1'] }]);
   expect(screen.getByRole('button', { name: 'Move Club rides up' })).toBeDisabled();
@@ -152,7 +146,7 @@ test('restores the order of the lists when saving it fails', async () => {
 test('warns that deleting a published route deletes its public copy', async () => {
   await renderLibrary({ routes: [{ ...ROUTE, publicCopy: { id: 'copy-1' } }] });
 
-  await pressButtons('More options', /Delete route/);
+  await pressButton('More options', /Delete route/);
 
   expect(screen.getByText(/the copy you shared/)).toBeOnTheScreen();
 });
@@ -162,7 +156,7 @@ test('deleting a route that is already gone succeeds', async () => {
   await renderLibrary({ routes: [ROUTE] });
   stubLibrary({});
 
-  await pressButtons('More options', /Delete route/, 'Delete route');
+  await pressButton('More options', /Delete route/, 'Delete route');
 
   expect(screen.getByText('Route deleted')).toBeOnTheScreen();
 });
@@ -173,7 +167,7 @@ test.each(['reanalyse', 'rename', 'move', 'delete'])(
     const { services } = await renderLibrary({ routes: [ROUTE] });
     await act(async () => services.networkStatus.setOnline(false));
 
-    await pressButtons('More options');
+    await pressButton('More options');
 
     expect(screen.getByTestId(`route-action-${action}`)).toBeDisabled();
     expect(screen.getByTestId(`route-action-${action}`)).toHaveTextContent(/You're offline/);

@@ -3,9 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { apiStub, getRequestBodies } from '../../jest/apiStub';
 import { buildUser, PREMIUM_USER } from '../../jest/builders';
 import { createFakeServices } from '../../jest/fakeServices';
+import { pressTestId } from '../../jest/interactions';
 import { advanceTime, getCurrentRoute } from '../../jest/render';
 import { navigateTo, renderSignedInApp } from '../../jest/renderApp';
-import { pressTestId } from '../../jest/routeScreens';
 import { unavailableBilling } from '../services/billing';
 import { useSessionStore } from '../stores/session';
 

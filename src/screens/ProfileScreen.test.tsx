@@ -3,9 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { apiStub, getRequestBodies } from '../../jest/apiStub';
 import { PREMIUM_USER } from '../../jest/builders';
 import { buildRider } from '../../jest/communityBuilders';
+import { pressTestId } from '../../jest/interactions';
 import { getCurrentRoute } from '../../jest/render';
 import { renderSignedInApp } from '../../jest/renderApp';
-import { pressTestId } from '../../jest/routeScreens';
 import { useSettingsStore } from '../stores/settings';
 
 async function openProfile(user = {}) {

@@ -8,11 +8,11 @@ import {
   buildPublicRoute,
   buildRider,
 } from '../../jest/communityBuilders';
+import { pressTestId } from '../../jest/interactions';
 import { advanceTime, getCurrentRoute } from '../../jest/render';
 import { navigateTo, renderSignedInApp } from '../../jest/renderApp';
 import { buildAnalysis, buildHazard, buildRoute } from '../../jest/routeBuilders';
 import { deferReply, RATE_LIMIT_REPLY } from '../../jest/replies';
-import { pressTestId } from '../../jest/routeScreens';
 
 const USER = { id: 'user-1', displayName: 'Marta Serra' };
 
@@ -38,10 +38,15 @@ beforeEach(() => {
   stubComments([buildComment()]);
 });
 
-test('dates the score and says that it leaves the weather out', async () => {
+test('dates the score', async () => {
   await openRoute();
 
   expect(screen.getByText(/ · checked 6 May$/)).toBeOnTheScreen();
+});
+
+test('says that the score leaves the weather out', async () => {
+  await openRoute();
+
   expect(screen.getAllByTestId('score-notes')[0]).toHaveTextContent(/Weather not included/);
 });
 
@@ -97,14 +102,22 @@ test('reports the route with the chosen reason', async () => {
   ]);
 });
 
-test('shows a rating at once and rolls it back on failure', async () => {
+test('shows a rating at once', async () => {
+  deferReply(apiStub.onPost('/routes/public-1/rating'));
+  await openRoute();
+
+  await pressTestId('rating-star-4');
+
+  expect(screen.getByTestId('average-rating')).toHaveTextContent(/^4\.5\s*2 ratings$/);
+});
+
+test('rolls a rating back on failure', async () => {
   const sendReply = deferReply(apiStub.onPost('/routes/public-1/rating'));
   await openRoute();
 
   await pressTestId('rating-star-4');
-  expect(screen.getByTestId('average-rating')).toHaveTextContent(/^4\.5\s*2 ratings$/);
-
   await sendReply(RATE_LIMIT_REPLY);
+
   expect(screen.getByTestId('average-rating')).toHaveTextContent(/^5\.0\s*1 rating$/);
 });
 
@@ -119,14 +132,22 @@ test('acknowledges the XP that a rating earned', async () => {
   expect(screen.getByText('Rating saved · +2 XP')).toBeOnTheScreen();
 });
 
-test('shows a follow at once and rolls it back on failure', async () => {
+test('shows a follow at once', async () => {
+  deferReply(apiStub.onPost('/follows'));
+  await openRoute();
+
+  await pressTestId('follow-button');
+
+  expect(screen.getByText('Level 2 · 8 followers')).toBeOnTheScreen();
+});
+
+test('rolls a follow back on failure', async () => {
   const sendReply = deferReply(apiStub.onPost('/follows'));
   await openRoute();
 
   await pressTestId('follow-button');
-  expect(screen.getByText('Level 2 · 8 followers')).toBeOnTheScreen();
-
   await sendReply(RATE_LIMIT_REPLY);
+
   expect(screen.getByText('Level 2 · 7 followers')).toBeOnTheScreen();
 });
 
@@ -193,16 +214,26 @@ describe('comments', () => {
     expect(screen.queryByTestId('unsent-comment')).toBeNull();
   });
 
-  test('removes an own comment at once and restores it on failure', async () => {
+  test('removes an own comment at once', async () => {
+    stubComments([buildComment({ author: USER })]);
+    deferReply(apiStub.onDelete('/comments/comment-1'));
+    await openRoute();
+    deferReply(apiStub.onGet('/routes/public-1/comments'));
+
+    await pressTestId('comment-menu', 'action-delete-comment', 'sheet-confirm');
+
+    expect(screen.queryByTestId('comment')).toBeNull();
+  });
+
+  test('restores a comment whose deletion fails', async () => {
     stubComments([buildComment({ author: USER })]);
     const sendReply = deferReply(apiStub.onDelete('/comments/comment-1'));
     await openRoute();
     deferReply(apiStub.onGet('/routes/public-1/comments'));
 
     await pressTestId('comment-menu', 'action-delete-comment', 'sheet-confirm');
-    expect(screen.queryByTestId('comment')).toBeNull();
-
     await sendReply(RATE_LIMIT_REPLY);
+
     expect(screen.getByText('Loose gravel on the descent.')).toBeOnTheScreen();
   });
 });

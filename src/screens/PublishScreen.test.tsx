@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiStub, getRequestBodies } from '../../jest/apiStub';
 import { buildPublicRoute } from '../../jest/communityBuilders';
+import { pressTestId } from '../../jest/interactions';
 import { advanceTime, getCurrentRoute } from '../../jest/render';
 import { navigateTo, renderSignedInApp } from '../../jest/renderApp';
 import { buildRoute } from '../../jest/routeBuilders';
 import { deferReply, RATE_LIMIT_REPLY } from '../../jest/replies';
-import { pressTestId } from '../../jest/routeScreens';
 
 const PREVIEW_PATH = '/routes/route-1/publication-preview';
 const PUBLISH_PATH = '/routes/route-1/publish';

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { apiStub, getRequestBodies } from '../../jest/apiStub';
 import { buildPage } from '../../jest/builders';
 import { buildReport } from '../../jest/communityBuilders';
+import { pressTestId } from '../../jest/interactions';
 import { advanceTime, renderComponent } from '../../jest/render';
 import { deferReply, RATE_LIMIT_REPLY } from '../../jest/replies';
-import { pressTestId } from '../../jest/routeScreens';
 import { ReportsScreen } from './ReportsScreen';
 
 const DECISION_PATH = '/reports/comment-1/decision';
@@ -36,13 +36,21 @@ test.each([
   expect(getRequestBodies('post', DECISION_PATH)).toEqual([{ decision }]);
 });
 
-test('removes a decided report at once and restores it on failure', async () => {
+test('removes a decided report at once', async () => {
+  deferReply(apiStub.onPost(DECISION_PATH));
+  await renderReports();
+
+  await pressTestId('dismiss-report-button');
+
+  expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
+});
+
+test('restores a report whose decision fails', async () => {
   const sendReply = deferReply(apiStub.onPost(DECISION_PATH));
   await renderReports();
 
   await pressTestId('dismiss-report-button');
-  expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
-
   await sendReply(RATE_LIMIT_REPLY);
+
   expect(screen.getByText('Cheap wheels here')).toBeOnTheScreen();
 });

@@ -3,9 +3,10 @@ import { Profiler } from 'react';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { pressTestId } from '../../jest/interactions';
 import { advanceTime, renderComponent } from '../../jest/render';
 import { buildRoute } from '../../jest/routeBuilders';
-import { getMapProps, openRouteScreen, pressTestId } from '../../jest/routeScreens';
+import { getMapProps, openRouteScreen } from '../../jest/routeScreens';
 import { RideThroughView } from '../components/rideThrough/RideThroughView';
 import { projectOntoTrack } from '../geometry/passes';
 import { getTrack } from '../geometry/track';

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { apiStub, getRequestBodies } from '../../jest/apiStub';
 import { buildPage } from '../../jest/builders';
 import { buildPublicRoute, buildRider } from '../../jest/communityBuilders';
+import { pressTestId } from '../../jest/interactions';
 import { getCurrentRoute } from '../../jest/render';
 import { navigateTo, renderSignedInApp } from '../../jest/renderApp';
-import { pressTestId } from '../../jest/routeScreens';
 
 async function openRider(rider = buildRider(), routes = [buildPublicRoute()]) {
   apiStub.onGet(`/riders/${rider.id}`).reply(200, rider);

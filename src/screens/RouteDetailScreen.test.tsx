@@ -1,23 +1,34 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { apiStub, getRequestBodies } from '../../jest/apiStub';
+import { pressTestId } from '../../jest/interactions';
 import { advanceTime, getCurrentRoute } from '../../jest/render';
 import { navigateTo, renderSignedInApp } from '../../jest/renderApp';
 import { buildAnalysis, buildHazard, buildRoute, buildSegment } from '../../jest/routeBuilders';
-import { getMapProps, openRouteScreen, pressTestId } from '../../jest/routeScreens';
+import { getMapProps, openRouteScreen } from '../../jest/routeScreens';
 
 const openRoute = (route = {}, options = {}) =>
   openRouteScreen('RouteDetail', buildRoute(route), options);
 const openAnalysis = analysis => openRoute({ analysis: buildAnalysis(analysis) });
 
 describe('an analysed route', () => {
-  test('shows its score, figures and hazards by type with advice', async () => {
+  test('shows its score', async () => {
     await openRoute();
 
     expect(
       screen.getByRole('button', { name: 'Score 3 out of 5, Moderate risk' }),
     ).toBeOnTheScreen();
+  });
+
+  test('shows its distance', async () => {
+    await openRoute();
+
     expect(screen.getByTestId('route-distance')).toHaveTextContent(/10\.0 km/);
+  });
+
+  test('lists its hazards by type, with advice', async () => {
+    await openRoute();
+
     expect(screen.getByTestId('hazard-list')).toHaveTextContent(
       /Dangerous roads · 1.*CG-2, 80 km\/h.*Ride in single file\..*Tunnels · 1/,
     );

@@ -3,7 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { apiStub, getRequestBodies } from '../../jest/apiStub';
 import { buildPage, buildToken } from '../../jest/builders';
 import { createFakeServices } from '../../jest/fakeServices';
-import { buildImportPreview, pressButton, stubImport } from '../../jest/importSupport';
+import { buildImportPreview, stubImport } from '../../jest/importSupport';
+import { pressButton } from '../../jest/interactions';
 import { advanceTime } from '../../jest/render';
 import { navigateTo, renderSignedInApp } from '../../jest/renderApp';
 

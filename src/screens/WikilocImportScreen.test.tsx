@@ -1,13 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiStub } from '../../jest/apiStub';
-import {
-  buildImportPreview,
-  GPX_TEXT,
-  listStackScreens,
-  pressButton,
-  receiveItem,
-} from '../../jest/importSupport';
+import { buildImportPreview, GPX_TEXT, receiveItem } from '../../jest/importSupport';
+import { pressButton } from '../../jest/interactions';
+import { listStackScreens } from '../../jest/render';
 import { navigateTo, renderSignedInApp } from '../../jest/renderApp';
 
 async function openLink(text) {

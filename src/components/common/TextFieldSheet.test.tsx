@@ -83,9 +83,14 @@ test("Android's back button closes an unchanged sheet", async () => {
   expect(screen.queryByLabelText('Name')).toBeNull();
 });
 
-test('shows its title and hides the screen behind it', async () => {
+test('shows its title', async () => {
   await typeName('Gravel');
 
   expect(screen.getByRole('heading', { name: 'Rename list' })).toBeOnTheScreen();
+});
+
+test('hides the screen behind it', async () => {
+  await typeName('Gravel');
+
   expect(screen.queryByRole('button', { name: 'Rename [Gravel]' })).toBeNull();
 });

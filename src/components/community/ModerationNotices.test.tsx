@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { apiStub } from '../../../jest/apiStub';
 import { buildPage, NOW } from '../../../jest/builders';
+import { pressTestId } from '../../../jest/interactions';
 import { advanceTime, renderComponent } from '../../../jest/render';
 import { deferReply } from '../../../jest/replies';
-import { pressTestId } from '../../../jest/routeScreens';
 import { ModerationNotices } from './ModerationNotices';
 
 beforeEach(async () => {

@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createFakeServices } from '../../../jest/fakeServices';
+import { pressTestId } from '../../../jest/interactions';
 import { advanceTime, getCurrentRoute } from '../../../jest/render';
 import { navigateTo } from '../../../jest/renderApp';
 import {
@@ -12,7 +13,7 @@ import {
   buildRoute,
   encodeTrack,
 } from '../../../jest/routeBuilders';
-import { getMapProps, openRouteScreen, pressTestId } from '../../../jest/routeScreens';
+import { getMapProps, openRouteScreen } from '../../../jest/routeScreens';
 import { calculateViewport } from '../../services/mapCamera';
 
 const openRoute = (route = {}, options = {}) =>
@@ -149,10 +150,15 @@ describe('Locate me', () => {
     expect(services.geolocation.isGranted).toBe(false);
   });
 
-  test('marks and centres a rider near the route', async () => {
+  test("marks the rider's position", async () => {
     await locateRider();
 
     expect(screen.getByLabelText('Your position')).toBeOnTheScreen();
+  });
+
+  test('centres the map on a rider near the route', async () => {
+    await locateRider();
+
     expect(getMapProps().camera.center).toEqual(buildCoordinate(3000, 200));
   });
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiStub } from '../../../jest/apiStub';
-import { pressButton } from '../../../jest/importSupport';
+import { pressButton } from '../../../jest/interactions';
 import { renderComponent } from '../../../jest/render';
 import { StravaSettingsRow } from './StravaSettingsRow';
 
