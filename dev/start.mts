@@ -39,7 +39,7 @@ for (const [variableName, port] of Object.entries(ports)) {
 }
 
 // Metro and the preview start after the server, so that their output does not hide its error.
-const waitForServer = `wait-on tcp:127.0.0.1:${ports.PORT}`;
+const waitForServer = `wait-on http-get://127.0.0.1:${ports.PORT}/healthz`;
 const env = { ...ports, API_URL: `http://127.0.0.1:${ports.PORT}` };
 const commands = [
   'npm run --silent dev:server',
