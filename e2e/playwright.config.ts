@@ -2,6 +2,12 @@ import { defineConfig } from '@playwright/test';
 
 import { createWebServers, findChromium, previewUrl } from './support/environment';
 
+const screenshotOptions = {
+  deviceScaleFactor: 1.5,
+  // No picture is taken in the middle of an animation.
+  contextOptions: { reducedMotion: 'reduce' },
+} as const;
+
 export default defineConfig({
   outputDir: '../test-results',
   timeout: 120_000,
@@ -21,11 +27,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'flows' },
-    { name: 'screenshots-en', testDir: 'screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'screenshots-en', testDir: 'screenshots', fullyParallel: true, use: screenshotOptions },
     {
       name: 'screenshots-ca',
       testDir: 'screenshots',
-      use: { deviceScaleFactor: 2, locale: 'ca-ES', viewport: { width: 320, height: 640 } },
+      fullyParallel: true,
+      use: { ...screenshotOptions, locale: 'ca-ES', viewport: { width: 320, height: 640 } },
     },
   ],
 });

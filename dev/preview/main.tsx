@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 
+import { preventClippedScrolling } from './clipping';
 import './fonts.css';
 
 const MIN_DESKTOP_WIDTH = 760;
@@ -10,4 +11,5 @@ const Root =
     ? (await import('./desktop/Desktop')).Desktop
     : (await import('./Phone')).Phone;
 
+preventClippedScrolling();
 createRoot(document.getElementById('root')!).render(<Root />);

@@ -32,7 +32,9 @@ textarea {
 .system-bars::before {
   content: '9:41';
   top: 16px;
+  right: 26px;
   left: 32px;
+  background: url('/status-icons.svg') right center no-repeat;
   color: #eee;
   font: 15px Inter-SemiBold;
 }

@@ -1,8 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
+import type { Route } from '../../src/lib/api.gen';
 import { TEST_LOGINS } from '../support/accounts';
 import { openPublishScreen } from '../support/community';
-import { closeSheet, setOffline } from '../support/controls';
+import { clickTestIds, closeSheet, scrollToCenter, setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { analyseRoute, createAnalysedRoute, uploadGpx } from '../support/routes';
 
@@ -11,12 +12,8 @@ const SHORT_GPX = `<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">
   <trkpt lat="42.5560" lon="1.5330"/><trkpt lat="42.5570" lon="1.5325"/><trkpt lat="42.5578" lon="1.5320"/>
 </trkseg></trk></gpx>`;
 
-function scrollToCenter(locator: Locator) {
-  return locator.evaluate(element => element.scrollIntoView({ block: 'center' }));
-}
-
 function goBack(page: Page) {
-  return page.getByTestId('back-button').filter({ visible: true }).click();
+  return clickTestIds(page, 'back-button');
 }
 
 test('Discover', async ({ page, openApp, captureScreen }) => {
@@ -34,6 +31,12 @@ test('Discover', async ({ page, openApp, captureScreen }) => {
   await page.getByTestId('sheet-confirm').click();
   await page.getByTestId('view-mode-list').click();
   await captureScreen('discover-list');
+
+  for (const filter of ['gain', 'bikeType', 'authors']) {
+    await page.getByTestId(`filter-${filter}`).click();
+    await captureScreen(`discover-${filter}`);
+    await closeSheet(page);
+  }
 
   await page.getByTestId('filter-minScore').click();
   await captureScreen('discover-score');
@@ -63,6 +66,9 @@ test('Public Route', async ({ page, createRider, openApp, captureScreen }) => {
 
   await scrollToCenter(page.getByTestId('comment').nth(1));
   await captureScreen('route-comments');
+  await clickTestIds(page, 'comment-menu');
+  await captureScreen('route-comment-menu');
+  await closeSheet(page);
   await scrollToCenter(page.getByTestId(/^hazard-row/).last());
   await captureScreen('route-hazards');
   await page
@@ -105,9 +111,20 @@ test('Publish', async ({ page, createRider, openApp, captureScreen }) => {
   await expect(page.getByTestId('privacy-preview')).toBeVisible();
   await captureScreen('publish');
 
+  await page.getByTestId('description-input').fill('Pujada constant i amb poc trànsit.');
+  await goBack(page);
+  await captureScreen('publish-discard');
+  await clickTestIds(page, 'sheet-cancel');
+
   await page.getByTestId('publish-button').click();
   await expect(page.getByTestId('average-rating')).toBeVisible();
   await captureScreen('publish-done');
+
+  await clickTestIds(page, 'write-comment-button');
+  await page.getByTestId('sheet-input').fill('Millor a primera hora.');
+  await clickTestIds(page, 'sheet-submit', 'comment-menu', 'action-delete-comment');
+  await captureScreen('route-delete-comment');
+  await clickTestIds(page, 'sheet-confirm');
   await goBack(page);
   await page.getByTestId('route-menu').click();
   await page.getByTestId('action-publish').click();
@@ -131,18 +148,31 @@ test('Publish with nothing left', async ({ page, createRider, openApp, captureSc
   await captureScreen('publish-nothing-left');
 });
 
-test('Reports', async ({ page, createRider, openApp, captureScreen }) => {
-  await openApp(await createRider({ email: TEST_LOGINS.moderator }));
-  await page.getByTestId('tab-profile').click();
-  await page.getByTestId('reports-row').click();
-  await expect(page.getByTestId('report-card').first()).toBeVisible();
-  await captureScreen('reports');
+for (const [refusal, changes] of Object.entries({
+  strava: { source: 'strava' },
+  hidden: { publicCopy: { isHidden: true } },
+  unanalysed: { analysisSummary: undefined },
+})) {
+  test(`Publish refused: ${refusal}`, async ({ page, createRider, openApp, captureScreen }) => {
+    await page.route('**/api/routes/*', async request => {
+      const route: Route = await (await request.fetch()).json();
+      await request.fulfill({ json: { ...route, ...changes } });
+    });
+    await openApp(await createRider({ email: TEST_LOGINS.trial }));
+    await clickTestIds(page, 'route-card', 'route-menu', 'action-publish');
+    await expect(page.getByTestId('publication-refusal')).toBeVisible();
+    await captureScreen(`publish-${refusal}`);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  });
+}
 
-  await goBack(page);
-  await page.getByTestId('published-count').click();
+test('a rider without routes or follows', async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await clickTestIds(page, 'tab-profile', 'published-count');
   await expect(page.getByTestId('no-published-routes')).toBeVisible();
   await captureScreen('rider-empty');
-  await page.getByTestId('rider-screen').getByTestId('following-count').click();
+
+  await clickTestIds(page, 'following-count');
   await expect(page.getByTestId('no-riders')).toBeVisible();
   await captureScreen('rider-following-empty');
 });

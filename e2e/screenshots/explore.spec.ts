@@ -44,7 +44,6 @@ test.describe('sample routes', () => {
   test('ride-through', async ({ page, captureScreen }) => {
     await openRouteDetail(page, "Coll d'Ordino i Beixalís");
     await page.getByTestId('ride-through-button').click();
-    await page.getByTestId('ride-toggle').click();
     await page.getByTestId('ride-speed-4').click();
     await page.getByTestId('ride-skip').click();
     await captureScreen('ride-through');

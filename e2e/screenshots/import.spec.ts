@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { TEST_LOGINS } from '../support/accounts';
 import { setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
@@ -14,11 +12,7 @@ import {
   WIKILOC_SENTENCE,
 } from '../support/importFlow';
 import { createAnalysedRoute, listRoutes, readSample } from '../support/routes';
-
-/** Replaces the server's reply, for a state that passes too quickly or that it can't be put in. */
-function stubReply(page: Page, path: string, json: object, status = 200) {
-  return page.route(`**/${path}`, route => route.fulfill({ status, json }));
-}
+import { stubReply } from '../support/stubs';
 
 test('file import', async ({ page, openApp, captureScreen }) => {
   const rider = await openApp();

@@ -1,5 +1,5 @@
 import { TEST_LOGINS } from '../support/accounts';
-import { setOffline } from '../support/controls';
+import { clickTestIds, setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { EMPTY_GPX } from '../support/importFlow';
 import { getRouteCards, importSharedFile, restartOfflineOnceCached } from '../support/library';
@@ -9,9 +9,7 @@ const LIBRARY_URL = /\/api\/routes\?.*sort=/;
 
 test('library and its sheets', async ({ page, createRider, openApp, captureScreen }) => {
   async function captureSheet(name: string, ...testIds: string[]) {
-    for (const testId of testIds) {
-      await page.getByTestId(testId).first().click();
-    }
+    await clickTestIds(page, ...testIds);
     await captureScreen(name);
     await page.reload();
   }
@@ -19,9 +17,14 @@ test('library and its sheets', async ({ page, createRider, openApp, captureScree
   await openApp(await createRider({ email: TEST_LOGINS.trial }));
   await expect(getRouteCards(page).first()).toBeVisible();
   await captureScreen('routes');
+  await getRouteCards(page).first().hover();
+  await page.mouse.wheel(0, 5000);
+  await captureScreen('routes-end');
+  await page.reload();
   await captureSheet('sort', 'sort-button');
   await captureSheet('new-list', 'new-list-button');
   await captureSheet('edit-lists', 'edit-lists-button');
+  await captureSheet('list-menu', 'edit-lists-button', 'list-menu');
   await captureSheet('delete-list', 'edit-lists-button', 'list-menu', 'list-action-delete');
   await captureSheet('route-menu', 'route-card-menu');
   await captureSheet('move-route', 'route-card-menu', 'route-action-move');
@@ -86,6 +89,10 @@ test('empty states and pending imports', async ({ page, openApp, captureScreen }
   await setOffline(page, false);
   await expect(page.getByTestId('cache-complete')).toBeVisible();
   await captureScreen('rejected');
+
+  await clickTestIds(page, 'discard-import');
+  await captureScreen('discard-import');
+  await clickTestIds(page, 'sheet-cancel');
 
   await page.getByTestId('list-chip').click();
   await expect(page.getByTestId('empty-list')).toBeVisible();

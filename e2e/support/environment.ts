@@ -6,6 +6,9 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const START_TIMEOUT_MS = 5 * 60 * 1000;
 
+/** Without a GPU, Chromium draws the map on the CPU. */
+export const MAP_TIMEOUT_MS = 60_000;
+
 const serverPort = process.env.E2E_SERVER_PORT ?? '8090';
 const previewPort = process.env.E2E_PREVIEW_PORT ?? '8091';
 

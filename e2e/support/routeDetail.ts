@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import type { Route } from '../../src/lib/api.gen';
+import { MAP_TIMEOUT_MS } from './environment';
 import { test as baseTest, expect, type TestRider } from './fixtures';
 import { createAnalysedRoute } from './routes';
-
-/** Without a GPU, Chromium draws the map on the CPU. */
-const MAP_TIMEOUT_MS = 60_000;
 
 interface Fixtures {
   /** Opens Route Detail on a sample that a new rider has analysed. */

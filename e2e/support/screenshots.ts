@@ -2,10 +2,12 @@ import path from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
 
-import { projectDirectory } from './environment';
+import { MAP_TIMEOUT_MS, projectDirectory } from './environment';
 
-/** Longer than the slide of a sheet, which runs in JavaScript and so cannot be awaited. */
-const ANIMATION_DELAY_MS = 400;
+/** Longer than a closed sheet stays mounted. */
+const SETTLE_DELAY_MS = 300;
+/** Sheets and panels take this many frames to measure and position themselves. */
+const LAYOUT_FRAME_COUNT = 3;
 
 const textScale = Number(process.env.TEXT_SCALE ?? 1);
 
@@ -13,17 +15,28 @@ const textScale = Number(process.env.TEXT_SCALE ?? 1);
 export async function saveScreenshots(page: Page, subject: string, name: string, language: string) {
   const colorSchemes = language === 'en' ? (['dark', 'light'] as const) : (['light'] as const);
   if (textScale !== 1) {
-    await page.waitForTimeout(ANIMATION_DELAY_MS);
+    await waitForLayout(page);
     await scaleText(page);
   }
   for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(() => document.fonts.ready);
-    await page.waitForTimeout(ANIMATION_DELAY_MS);
-    await expect(page.locator('[data-map-state="busy"]:visible')).toHaveCount(0);
+    await waitForLayout(page);
+    await expect(page.locator('[data-map-state="busy"]:visible')).toHaveCount(0, {
+      timeout: MAP_TIMEOUT_MS,
+    });
     const fileName = `${name}.${language}-${colorScheme}.png`;
     await page.screenshot({ path: path.join(projectDirectory, 'screenshots', subject, fileName) });
   }
+}
+
+async function waitForLayout(page: Page) {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.evaluate(async frameCount => {
+    await document.fonts.ready;
+    for (let frame = 0; frame < frameCount; frame++) {
+      await new Promise(requestAnimationFrame);
+    }
+  }, LAYOUT_FRAME_COUNT);
 }
 
 /** Imitates a phone's text size setting, which a browser lacks. Icons keep their size. */

@@ -86,7 +86,7 @@ var samplePublications = []samplePublication{
 		comments: []sampleComment{
 			{authorEmail: platoEmail, ageHours: 120, text: "Asfalto perfecto y casi sin coches a partir de Llorts."},
 			{
-				authorEmail: trialLoginEmail, ageHours: 40, text: "Venc unes rodes gairebé noves, si a algú li interessen.",
+				authorEmail: freeLoginEmail, ageHours: 40, text: "Venc unes rodes gairebé noves, si a algú li interessen.",
 				moderation: sampleModeration{reasonByReporter: map[string]string{lanterneEmail: "spam"}, decision: community.DecisionHide},
 			},
 		},

@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BackButton, Text, useBottomPadding } from '../components/common';
+import { BackButton, Text } from '../components/common';
 import { ElevationProfile } from '../components/elevation/ElevationProfile';
 import { getHazards } from '../components/hazards/hazardGroups';
 import { HazardRow } from '../components/hazards/HazardRow';
 import { createStretchCamera } from '../components/map/cameras';
+import { MapPanel } from '../components/map/MapPanel';
 import { MapTopBar } from '../components/map/MapTopBar';
 import { RouteMap } from '../components/map/RouteMap';
 import { RouteMapScreen } from '../components/routeDetail/RouteMapScreen';
 import { getTrack } from '../geometry/track';
 import type { Hazard, Route } from '../lib/api.gen';
 import type { ScreenProps } from '../navigation/types';
-import { spacing } from '../styles';
 
 /** A public route's movable map, which shares the selected hazard with its profile. */
 export function PublicRouteMapScreen({ route: { params } }: ScreenProps<'PublicRouteMap'>) {
@@ -28,7 +28,7 @@ export function PublicRouteMapScreen({ route: { params } }: ScreenProps<'PublicR
 function HazardExplorer({ route, initialHazardId }: { route: Route; initialHazardId?: string }) {
   const { t } = useTranslation('community');
   const { top } = useSafeAreaInsets();
-  const paddingBottom = useBottomPadding();
+  const [panelHeight, setPanelHeight] = useState(0);
   const [selectedHazardId, setSelectedHazardId] = useState(initialHazardId);
   const hazards = getHazards(route);
   const hazard = hazards.find(({ id }) => id === selectedHazardId);
@@ -42,13 +42,13 @@ function HazardExplorer({ route, initialHazardId }: { route: Route; initialHazar
       <RouteMap
         route={route}
         camera={hazard && createStretchCamera(getTrack(route), hazard)}
-        insets={{ top }}
+        insets={{ top, bottom: panelHeight }}
         onPress={() => setSelectedHazardId(undefined)}
-        style={styles.map}
+        style={StyleSheet.absoluteFill}
         {...selection}
       />
       <MapTopBar leading={<BackButton variant="floating" />} />
-      <ScrollView style={styles.panel} contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <MapPanel onHeightChange={setPanelHeight}>
         {hazard && <HazardRow hazard={hazard} />}
         {!hazard && hazards.length > 0 && (
           <Text variant="secondary" color="textMuted">
@@ -56,13 +56,7 @@ function HazardExplorer({ route, initialHazardId }: { route: Route; initialHazar
           </Text>
         )}
         <ElevationProfile route={route} {...selection} />
-      </ScrollView>
+      </MapPanel>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { flex: 1 },
-  panel: { flexGrow: 0, maxHeight: '55%' },
-  content: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.screen },
-});

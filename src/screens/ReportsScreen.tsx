@@ -44,6 +44,7 @@ export function ReportsScreen() {
             icon="flag-outline"
             title={t('moderation.emptyTitle')}
             message={t('moderation.emptyMessage')}
+            testID="no-reports"
           />
         }
         bottomPadding={bottomPadding}

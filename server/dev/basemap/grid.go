@@ -8,7 +8,7 @@ import (
 	"github.com/paulmach/orb/planar"
 )
 
-const gridSize = 768
+const gridSize = 1280
 
 // A grid is a square of gridSize × gridSize values, row by row. Reads outside it repeat its edge.
 type grid []float64

@@ -5,6 +5,7 @@ import (
 	"image"
 	"image/color"
 	"image/png"
+	"math"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/maptile"
@@ -14,14 +15,17 @@ import (
 const (
 	// minPassCount tells a mountain region from a flat one, which gets no shading.
 	minPassCount = 10
-	// gridMarginFraction is the room around the waterways, in which the shading fades out.
-	gridMarginFraction = 0.2
-	fadeStartCells     = 55
-	fadeEndCells       = 105
+	// gridMarginFraction is the room around the waterways.
+	gridMarginFraction = 0.65
+	// fadeWidthCells is the border of the grid in which the shading fades out.
+	fadeWidthCells = 150
+	// The ground levels off at about these distances from a river and from any waterway.
+	riverValleyWidthCells    = 70
+	waterwayValleyWidthCells = 35
 	// riverWeight is the share of the height that comes from the main valleys.
 	riverWeight    = 0.35
 	flatShade      = 0.35
-	slopeContrast  = 0.55
+	slopeContrast  = 0.3
 	reliefTileSize = 256
 )
 
@@ -67,16 +71,18 @@ func newRelief(features []feature) *relief {
 func calculateShades(riverDistances, waterwayDistances grid) grid {
 	heights := make(grid, len(riverDistances))
 	for index := range heights {
-		heights[index] = riverWeight*riverDistances[index] + (1-riverWeight)*waterwayDistances[index]
+		heights[index] = riverWeight*saturateValue(riverDistances[index], riverValleyWidthCells) +
+			(1-riverWeight)*saturateValue(waterwayDistances[index], waterwayValleyWidthCells)
 	}
-	heights = blurGrid(blurGrid(heights))
+	addRidges(heights, waterwayDistances)
+	heights = blurGrid(heights)
 
 	shades := make(grid, len(heights))
 	for index := range shades {
 		x, y := index%gridSize, index/gridSize
 		// The light comes from the north-west.
 		descent := (heights.getValue(x-1, y-1) - heights.getValue(x+1, y+1)) / 2
-		opacity := (fadeEndCells - waterwayDistances[index]) / (fadeEndCells - fadeStartCells)
+		opacity := float64(min(x, y, gridSize-1-x, gridSize-1-y)) / fadeWidthCells
 		shades[index] = clampToUnit(flatShade+slopeContrast*descent) * clampToUnit(opacity)
 	}
 	return shades
@@ -114,6 +120,11 @@ func (r *relief) projectToGrid(point orb.Point) orb.Point {
 
 func projectToUnitSquare(point orb.Point) orb.Point {
 	return maptile.Fraction(point, 0)
+}
+
+// saturateValue is close to value near zero and approaches limit smoothly.
+func saturateValue(value, limit float64) float64 {
+	return limit * math.Tanh(value/limit)
 }
 
 func clampToUnit(value float64) float64 {

@@ -14,6 +14,8 @@ interface AlternativeCardProps {
   alternative: Alternative;
   /** The analysis that it would replace. */
   analysis: Analysis;
+  /** Tells apart detours that have the same name. */
+  optionNumber?: number;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -21,12 +23,16 @@ interface AlternativeCardProps {
 export function AlternativeCard({
   alternative,
   analysis,
+  optionNumber,
   isSelected,
   onPress,
 }: AlternativeCardProps) {
   const { t } = useTranslation(['explore', 'common']);
   const { getDistanceParts, getElevationParts, getDurationParts } = useFormatter();
   const { viaRoadLabel, viaRoadType, addedDistanceM, addedGainM, addedTimeS, result } = alternative;
+  const name = viaRoadLabel
+    ? t('alternatives.viaRoad', { road: viaRoadLabel })
+    : t(`alternatives.via.${viaRoadType}`);
   return (
     <Card
       role="radio"
@@ -39,9 +45,7 @@ export function AlternativeCard({
       <Row gap="sm">
         <LabelBlock
           title={
-            viaRoadLabel
-              ? t('alternatives.viaRoad', { road: viaRoadLabel })
-              : t(`alternatives.via.${viaRoadType}`)
+            optionNumber ? `${name} · ${t('alternatives.option', { number: optionNumber })}` : name
           }
           description={t('alternatives.hazardCounts', {
             before: analysis.hazardCount,

@@ -28,11 +28,13 @@ export function AlternativeResults({
   const navigation = useNavigation();
 
   if (items.length > 0) {
-    return items.map(alternative => (
+    const names = new Set(items.map(item => item.viaRoadLabel || item.viaRoadType));
+    return items.map((alternative, index) => (
       <AlternativeCard
         key={alternative.id}
         alternative={alternative}
         analysis={analysis}
+        optionNumber={names.size < items.length ? index + 1 : undefined}
         isSelected={alternative.id === selectedId}
         onPress={() => onSelect(alternative.id)}
       />

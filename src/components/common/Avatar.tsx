@@ -1,7 +1,8 @@
 import { Image, StyleSheet, View } from 'react-native';
 
 import type { RiderReference } from '../../lib/api.gen';
-import { createStyles, radii } from '../../styles';
+import { radii } from '../../styles';
+import { getAvatarColor } from '../../styles/avatarColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -14,10 +15,11 @@ interface AvatarProps {
 }
 
 export function Avatar({ rider, size = 40 }: AvatarProps) {
-  const styles = useStyles();
-  const initials = getInitials(rider?.displayName ?? '');
+  const displayName = rider?.displayName ?? '';
+  const initials = getInitials(displayName);
+  const backgroundColor = getAvatarColor(displayName);
   return (
-    <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
       {initials ? (
         <Text
           variant="heading"
@@ -43,12 +45,11 @@ function getInitials(displayName: string): string {
   return words.map(word => Array.from(word)[0]?.toUpperCase()).join('');
 }
 
-const useStyles = createStyles(({ colors, isDark }) => ({
+const styles = StyleSheet.create({
   avatar: {
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.pill,
-    backgroundColor: isDark ? colors.selectedIndicator : colors.brandSurface,
   },
-}));
+});

@@ -46,5 +46,10 @@ const useStyles = createStyles(({ colors }) => ({
   warning: { borderColor: colors.warningSurface, backgroundColor: colors.warningSurface },
   topAligned: { alignItems: 'flex-start' },
   content: { flex: 1 },
-  action: { alignSelf: 'flex-start', marginTop: -4, marginBottom: -10 },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    marginTop: -4,
+    marginBottom: -10,
+  },
 }));

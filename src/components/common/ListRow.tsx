@@ -76,7 +76,7 @@ export function ListGroup({ children, style, ...props }: CardProps) {
 const styles = StyleSheet.create({
   // A disabled row is muted, not faded, so that the reason in its description stays legible.
   target: { opacity: 1 },
-  row: { minHeight: 48, paddingVertical: spacing.sm },
+  row: { minHeight: 48, paddingVertical: 10 },
   value: { maxWidth: '45%' },
   group: { paddingHorizontal: spacing.lg },
 });

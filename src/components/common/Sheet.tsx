@@ -30,7 +30,7 @@ import { useIsTopmostSheet } from './SheetHost';
 import { Text } from './Text';
 
 const SLIDE_ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
-const BACKDROP_OPACITY = 0.5;
+const BACKDROP_OPACITY = 0.4;
 
 /** Null outside a sheet. */
 export const SheetContext = createContext<{ hasOpened: boolean } | null>(null);

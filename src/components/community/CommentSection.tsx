@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useComments, useDeleteComment, useUnsentComments } from '../../hooks/useComments';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -105,7 +104,7 @@ function SendFailure({ onRetry, onDiscard }: { onRetry(): void; onDiscard(): voi
       <IconText icon="alert-circle-outline" color="danger">
         {t('comments.notSent')}
       </IconText>
-      <Row gap="lg" canWrap style={styles.failureActions}>
+      <Row gap="lg" rowGap={0} canWrap>
         <Button variant="link" label={t('common:actions.retry')} onPress={onRetry} />
         <Button variant="destructiveLink" label={t('common:discard.confirm')} onPress={onDiscard} />
       </Row>
@@ -170,7 +169,3 @@ function CommentSheets({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  failureActions: { rowGap: 0 },
-});

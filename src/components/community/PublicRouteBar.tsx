@@ -41,7 +41,7 @@ export function PublicRouteBar({ route, isOpaque }: PublicRouteBarProps) {
     >
       <BackButton variant={variant} />
       {isOpaque && (
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+        <Text variant="routeTitle" numberOfLines={1} style={styles.title}>
           {route.name}
         </Text>
       )}
@@ -72,6 +72,10 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.screen,
   },
   transparent: { pointerEvents: 'box-none' },
-  opaque: { backgroundColor: colors.background, boxShadow: `0 1px 0 ${colors.border}` },
-  title: { flexShrink: 1 },
+  opaque: {
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.background,
+    boxShadow: `0 1px 0 ${colors.border}`,
+  },
+  title: { flex: 1, fontSize: 18 },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Units } from '../../lib/api.gen';
 import { useSettingsStore } from '../../stores/settings';
+import { spacing } from '../../styles';
 import { OPEN_RANGE, setRangeEnd, type MetreRange } from '../../utils/discoverFilters';
 import { Button, ButtonRow, Chip, Row, Sheet, Text, type SheetProps } from '../common';
 
@@ -54,7 +55,8 @@ export function RangeSheet({ dimension, range, onChange, ...sheetProps }: RangeS
           <Text role="heading" variant="secondaryStrong">
             {t(`filters.${name}`)}
           </Text>
-          <Row gap="sm" canWrap style={styles.choices}>
+          {/* A chip's touch target is taller than its pill, which already separates the lines. */}
+          <Row gap="sm" rowGap={0} canWrap style={styles.choices}>
             {choices.map(({ valueM, label }) => (
               <Chip
                 key={label}
@@ -96,6 +98,5 @@ export function useRangeLabel(dimension: Dimension, { minM, maxM }: MetreRange):
 }
 
 const styles = StyleSheet.create({
-  // A chip's touch target is taller than its pill, which already separates the rows.
-  choices: { rowGap: 0 },
+  choices: { marginVertical: spacing.xs },
 });

@@ -17,7 +17,7 @@ import { ProfileCursor } from './ProfileCursor';
 import { DISTANCE_AXIS_HEIGHT, ProfileDrawing, STRIP_ROW_HEIGHT } from './ProfileDrawing';
 import { useProfileGesture, type ProfileInteraction } from './useProfileGesture';
 
-const DEFAULT_HEIGHT = 116;
+const DEFAULT_HEIGHT = 112;
 const HEIGHT_WITHOUT_ELEVATION = 60;
 
 interface ElevationProfileProps extends ProfileInteraction {

@@ -44,7 +44,7 @@ export function HistoryCard({ entry, showsRouteName, onPress }: HistoryCardProps
         </View>
         <ScoreBadge score={entry.score} />
       </Row>
-      <ScoreNotes summary={entry} />
+      <ScoreNotes summary={entry} variant="caption" />
     </Card>
   );
 }

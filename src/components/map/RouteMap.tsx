@@ -51,13 +51,13 @@ export function RouteMap({
   const { width } = useWindowDimensions();
   // Until the map reports its viewport, pins are grouped as for a square map.
   const [zoom, setZoom] = useState(() =>
-    Math.round(resolveCamera(camera, { width, height: width }).zoom),
+    Math.floor(resolveCamera(camera, { width, height: width }).zoom),
   );
   const [detailWindow, setDetailWindow] = useState<DetailWindow | null>(null);
   const [shownCamera, overrideCamera] = useCameraOverride(camera);
 
   function setViewport(viewport: MapViewport) {
-    setZoom(Math.round(viewport.zoom));
+    setZoom(Math.floor(viewport.zoom));
     setDetailWindow(currentWindow => selectDetailWindow(track, viewport, currentWindow));
   }
   useImperativeHandle(ref, () => ({ setViewport }));

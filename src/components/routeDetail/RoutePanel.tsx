@@ -25,7 +25,7 @@ const LOWERED_INDEX = 0;
 const DEFAULT_INDEX = 1;
 const EXPANDED_INDEX = 2;
 /** The share of the window that the panel and its footer take when the screen opens. */
-const DEFAULT_HEIGHT_RATIO = 0.6;
+const DEFAULT_HEIGHT_RATIO = 0.61;
 const HEADER_HEIGHT = 56;
 const HEADER_ENTRY = FadeIn.duration(180);
 /** Sideways drags stay with the profile. */

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Route } from '../../lib/api.gen';
-import { OfflineBanner, SectionTitle } from '../common';
+import { spacing } from '../../styles';
+import { OfflineBanner } from '../common';
 import { ElevationProfile } from '../elevation/ElevationProfile';
 import { HazardList } from '../hazards/HazardList';
 import { NoticeList } from '../hazards/NoticeList';
@@ -31,7 +33,9 @@ export function RouteReport({ route, selection, statusBanner }: RouteReportProps
       <OfflineBanner message={t('banners.offline')} />
       {statusBanner}
       {analysis && <CoverageBanner analysis={analysis} />}
-      <ElevationProfile route={route} {...selection.profileInteraction} />
+      <View style={styles.profile}>
+        <ElevationProfile route={route} {...selection.profileInteraction} />
+      </View>
       {analysis && (
         <>
           <WeatherCard route={route} />
@@ -42,7 +46,6 @@ export function RouteReport({ route, selection, statusBanner }: RouteReportProps
               onHazardPress={selection.selectHazard}
             />
           )}
-          <SectionTitle title={t('hazards.title')} />
           <HazardList
             analysis={analysis}
             selectedHazardId={selection.hazardId}
@@ -56,3 +59,8 @@ export function RouteReport({ route, selection, statusBanner }: RouteReportProps
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chart has its own top margin, for pins.
+  profile: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
+});

@@ -52,18 +52,22 @@ export function RouteCard({
       <Touchable onPress={onPress} onLongPress={onOpenMenu} style={styles.content} testID={testID}>
         <Row>
           <TrackOutline outlines={route.outlines} size={outlineSize} />
-          <View style={styles.texts}>
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {route.name}
-            </Text>
-            <RouteFigures distanceM={route.distanceM} gainM={route.gainM} />
-            <View style={styles.detail}>{detail ?? <AnalysisStatus route={route} />}</View>
-          </View>
-          <View style={onOpenMenu && styles.badgeUnderMenu}>
-            {summary && <ScoreBadge score={summary.score} />}
+          <View style={styles.body}>
+            <Row>
+              <View style={styles.texts}>
+                <Text variant="bodyStrong" numberOfLines={2}>
+                  {route.name}
+                </Text>
+                <RouteFigures distanceM={route.distanceM} gainM={route.gainM} />
+                <View style={styles.detail}>{detail ?? <AnalysisStatus route={route} />}</View>
+              </View>
+              <View style={onOpenMenu && styles.badgeUnderMenu}>
+                {summary && <ScoreBadge score={summary.score} />}
+              </View>
+            </Row>
+            {summary && <ScoreNotes summary={summary} variant="caption" />}
           </View>
         </Row>
-        {summary && <ScoreNotes summary={summary} />}
       </Touchable>
       {onOpenMenu && (
         <IconButton
@@ -126,7 +130,8 @@ export function useOutlineSize(): number {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 10, padding: spacing.md },
+  content: { padding: spacing.md },
+  body: { flex: 1, gap: spacing.xs },
   texts: { flex: 1 },
   detail: { marginTop: 6 },
   badgeUnderMenu: { minWidth: 44, alignSelf: 'flex-start', paddingTop: spacing.xxl },

@@ -5,6 +5,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { ScoreSummary, WorstFinding } from '../../lib/api.gen';
 import { spacing, useTheme } from '../../styles';
 import { IconText } from '../common';
+import type { TextVariant } from '../common/Text';
 import { getHazardIconName, NOTICE_ICONS } from '../hazards/hazardIcons';
 
 /** `weatherFor` is null on public and saved copies, which are scored without weather. */
@@ -12,6 +13,7 @@ type NotedSummary = ScoreSummary & { weatherFor?: string | null };
 
 interface ScoreNotesProps {
   summary: NotedSummary;
+  variant?: 'secondary' | 'caption';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,16 +21,18 @@ interface ScoreNotesProps {
  * What must be read with a score or with "No hazards found": the worst finding, the checked share
  * and the unchecked sources. Renders nothing when there is none of them.
  */
-export function ScoreNotes({ summary, style }: ScoreNotesProps) {
+export function ScoreNotes({ summary, variant = 'secondary', style }: ScoreNotesProps) {
   const caveats = useCoverageCaveats(summary);
   if (!summary.worstFinding && caveats.length === 0) {
     return null;
   }
   return (
     <View style={[styles.notes, style]} testID="score-notes">
-      {summary.worstFinding && <WorstFindingNote {...summary.worstFinding} />}
+      {summary.worstFinding && (
+        <WorstFindingNote finding={summary.worstFinding} variant={`${variant}Strong`} />
+      )}
       {caveats.length > 0 && (
-        <IconText icon="alert-circle-outline" color="warning">
+        <IconText icon="alert-circle-outline" color="warning" variant={variant}>
           {caveats.join(' · ')}
         </IconText>
       )}
@@ -36,14 +40,15 @@ export function ScoreNotes({ summary, style }: ScoreNotesProps) {
   );
 }
 
-function WorstFindingNote({ hazardType, noticeKind, text }: WorstFinding) {
+function WorstFindingNote({ finding, variant }: { finding: WorstFinding; variant: TextVariant }) {
+  const { hazardType, noticeKind, text } = finding;
   const { hazardTextColors } = useTheme();
   const noticeIcon = noticeKind ? NOTICE_ICONS[noticeKind] : 'alert';
   return (
     <IconText
       icon={hazardType ? getHazardIconName(hazardType) : noticeIcon}
       color={hazardType ? hazardTextColors[hazardType] : 'danger'}
-      variant="secondaryStrong"
+      variant={variant}
     >
       {text}
     </IconText>

@@ -53,6 +53,6 @@ export function BestStartRow({ best, startAt, onChange }: StartSelection & { bes
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.md, paddingVertical: 10 },
+  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   texts: { flex: 1 },
 });

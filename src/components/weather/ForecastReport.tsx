@@ -77,8 +77,8 @@ function ForecastHeading({ forecast }: { forecast: WeatherPreview }) {
   const warning = findMainWarning(forecast);
   const isChecked = weather.status === 'checked';
   return (
-    <Row accessible style={styles.heading} testID="forecast-heading">
-      <RideWeatherIcon weather={weather} size={44} color={isChecked ? 'link' : 'textMuted'} />
+    <Row accessible testID="forecast-heading">
+      <RideWeatherIcon weather={weather} size={36} color={isChecked ? 'link' : 'textMuted'} />
       <View style={styles.headingTexts}>
         <Text variant="secondaryStrong" color="textMuted">
           {formatRideTimes(weather)}
@@ -102,7 +102,7 @@ function ForecastHeading({ forecast }: { forecast: WeatherPreview }) {
 export function ForecastSkeleton() {
   return (
     <>
-      <Skeleton width="40%" style={styles.heading} />
+      <Skeleton width="40%" />
       <Skeleton width="65%" height={24} />
       <Skeleton height={46} radius={radii.pill} />
       <Skeleton height={220} radius={radii.card} />
@@ -112,6 +112,5 @@ export function ForecastSkeleton() {
 
 const styles = StyleSheet.create({
   report: { gap: spacing.md },
-  heading: { marginTop: spacing.xs },
   headingTexts: { flex: 1 },
 });

@@ -15,7 +15,7 @@ import type { StartSelection } from './StartStepper';
 
 const BAR_WIDTH = 32;
 const MIN_BAR_HEIGHT = 16;
-const MAX_BAR_HEIGHT = 52;
+const MAX_BAR_HEIGHT = 40;
 const MARK_SIZE = 13;
 
 const RATING_ICONS: Partial<Record<StartRating, IconName>> = { best: 'star', poor: 'alert' };

@@ -11,7 +11,7 @@ import { convertDistanceToX, type Plot } from '../elevation/chartLayout';
 import { buildMetricSeries, type Metric } from './weatherMetrics';
 import type { SampleSection } from './weatherSections';
 
-const CHART_HEIGHT = 96;
+const CHART_HEIGHT = 80;
 const PLOT_TOP = 14;
 const PLOT_BOTTOM = CHART_HEIGHT - 6;
 const MAX_BAR_GAP = 2;

@@ -24,6 +24,7 @@ import { METRICS, type Metric } from './weatherMetrics';
 import { coarsenWindSections, listSampleSections, type SampleSection } from './weatherSections';
 
 const WIND_STRIP_BIN_COUNT = 20;
+const PROFILE_HEIGHT = 92;
 
 interface WeatherProfileProps {
   route: Route;
@@ -88,6 +89,7 @@ export function WeatherProfile({ route, details, hazards }: WeatherProfileProps)
         <ElevationProfile
           route={route}
           hazards={hazards}
+          height={PROFILE_HEIGHT}
           strip={windSections.map(({ relation, ...stretch }) => ({
             ...stretch,
             color: windRelationColors[relation],
@@ -135,6 +137,6 @@ function useSectionCursor(sections: readonly SampleSection[]) {
 
 const styles = StyleSheet.create({
   profile: { gap: spacing.xs },
-  metrics: { marginBottom: spacing.sm },
+  metrics: { marginBottom: spacing.xs },
   readout: { gap: spacing.xs, marginTop: spacing.sm },
 });

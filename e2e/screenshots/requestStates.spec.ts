@@ -1,0 +1,66 @@
+import { TEST_LOGINS } from '../support/accounts';
+import { clickTestIds, setOffline } from '../support/controls';
+import { expect, test } from '../support/fixtures';
+
+interface RequestingScreen {
+  /** The request that the screen waits for. */
+  url: RegExp;
+  /** The controls that lead from Library to the screen. */
+  testIds: string[];
+  email?: string;
+}
+
+const ROUTE_URL = /\/api\/routes\/[^/]+$/;
+
+const SCREENS: Record<string, RequestingScreen> = {
+  history: { url: /\/api\/analyses(\?|$)/, testIds: ['history-button'] },
+  strava: { url: /\/strava\/connection/, testIds: ['import-button', 'source-strava'] },
+  route: { url: ROUTE_URL, testIds: ['route-card'] },
+  weather: { url: /\/weather\/starts/, testIds: ['route-card', 'panel-handle', 'weather-card'] },
+  alternatives: {
+    url: /\/hazards\/.+\/alternatives/,
+    testIds: ['route-card', 'route-menu', 'action-alternatives'],
+  },
+  publish: {
+    url: /\/publication-preview/,
+    testIds: ['route-card', 'route-menu', 'action-publish'],
+  },
+  discover: { url: /\/api\/discover/, testIds: ['tab-discover'] },
+  'public-route': { url: ROUTE_URL, testIds: ['tab-discover', 'selected-route-card'] },
+  rider: { url: /\/api\/riders\//, testIds: ['tab-profile', 'published-count'] },
+  followers: { url: /\/followers/, testIds: ['tab-profile', 'follower-count'] },
+  reports: {
+    url: /\/api\/reports/,
+    testIds: ['tab-profile', 'reports-row'],
+    email: TEST_LOGINS.moderator,
+  },
+};
+
+for (const [name, { url, testIds, email = TEST_LOGINS.trial }] of Object.entries(SCREENS)) {
+  test(`${name} while loading, failed and offline`, async ({
+    page,
+    createRider,
+    openApp,
+    captureScreen,
+  }) => {
+    async function captureState(state: string, testId: string) {
+      await expect(page.getByTestId(testId).last()).toBeVisible();
+      await captureScreen(`${name}-${state}`);
+    }
+
+    let failRequests!: () => void;
+    const failure = new Promise<void>(resolve => (failRequests = resolve));
+    await page.route(url, request => failure.then(() => request.fulfill({ status: 500 })));
+    await openApp(await createRider({ email }));
+    await clickTestIds(page, ...testIds);
+    await captureState('loading', 'skeleton');
+
+    failRequests();
+    await captureState('error', 'error-state');
+
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await setOffline(page, true);
+    await clickTestIds(page, 'retry-button');
+    await captureState('offline', 'offline-state');
+  });
+}
