@@ -36,7 +36,7 @@ func MatchTrack(graph *roadgraph.Graph, ride track.Track) []Piece {
 		if firstIndex > 0 {
 			gapM += track.MeasureDistanceM(ride.Points[firstIndex-1], points[0])
 		}
-		observations := model.selectObservations(points, ride.DistancesM[firstIndex:])
+		observations := decoder.removeInterpolations(model.selectObservations(points, ride.DistancesM[firstIndex:]))
 		matched := removeRetraces(decoder.decodePieces(observations), model.maxRetraceM)
 		if len(matched) == 0 {
 			continue

@@ -30,7 +30,7 @@ const (
 	spacingPerNoise = 3.0
 	retracePerNoise = 9.0
 
-	// Relative to the median step, a step this long is a leap to a stray fix, or a loss of signal.
+	// Relative to the median step, a step this long is a leap, possibly to a stray fix.
 	leapStepRatio = 4.0
 )
 

@@ -10,6 +10,12 @@ const (
 	stopSinuosity = 3.0
 	// A corner is kept when cutting it would shorten the track by this many times the noise.
 	cornerPerNoise = 1.5
+
+	// A step lacks fixes when it is this many times the median of the lostFixNeighbourCount steps on either side.
+	lostFixStepRatio      = 3.0
+	lostFixNeighbourCount = 6
+	// At walking pace, noise alone gives a shorter step that ratio.
+	minLostFixStepM = 12.0
 )
 
 // observation is a track point that takes part in the model.
@@ -32,7 +38,7 @@ func (m model) selectObservations(points []track.Point, distancesM []float64) []
 			point:            points[index],
 			distanceM:        distancesM[index],
 			movement:         roadgraph.MeasureDisplacement(points[keptIndex], points[index]),
-			followsLostFixes: distancesM[index]-distancesM[index-1] > m.leapStepM,
+			followsLostFixes: m.followsLostFixes(distancesM[:len(points)], index),
 		})
 		keptIndex = index
 	}
@@ -46,6 +52,21 @@ func (m model) selectObservations(points []track.Point, distancesM []float64) []
 		keepPoint(index)
 	}
 	return observations
+}
+
+// followsLostFixes reports whether a recording lacks fixes just before index. The reference is the neighbouring steps,
+// because a descent has several times the step of a climb.
+func (m model) followsLostFixes(distancesM []float64, index int) bool {
+	stepM := distancesM[index] - distancesM[index-1]
+	if m.noiseM < minRecordingNoiseM || stepM < minLostFixStepM {
+		return false
+	}
+	windowM := distancesM[max(index-1-lostFixNeighbourCount, 0):min(index+1+lostFixNeighbourCount, len(distancesM))]
+	stepsM := make([]float64, 0, 2*lostFixNeighbourCount+1)
+	for startIndex, endM := range windowM[1:] {
+		stepsM = append(stepsM, endM-windowM[startIndex])
+	}
+	return stepM > findQuantile(stepsM, 0.5)*lostFixStepRatio
 }
 
 func (m model) hasMoved(points []track.Point, distancesM []float64, fromIndex, toIndex int) bool {

@@ -46,6 +46,8 @@ const (
 
 	uTurnCost         = 6.0
 	observedUTurnCost = 2.0
+	// A rider turns back at a portal rather than inside the tunnel, where noise may put the last fix.
+	tunnelUTurnCost = 10.0
 )
 
 // step holds what the transitions between two consecutive observations have in common.
@@ -62,7 +64,7 @@ type step struct {
 	detourM       float64
 	maxSearchCost float64
 	uTurnCost     float64
-	// openAirCost is the cost of a path without a tunnel.
+	// openAirCost is the cost of a path with less than minTunnelShare of the step in a tunnel.
 	openAirCost float64
 	isOutage    bool
 }
@@ -115,7 +117,7 @@ func (s *step) calculatePathCost(arrival roadgraph.Arc, path roadgraph.Path, cho
 		return math.Inf(1)
 	}
 	cost := math.Abs(lengthM-chordM) / s.detourM
-	if tunnelM == 0 {
+	if tunnelM <= s.lengthM*minTunnelShare {
 		cost += s.openAirCost
 	}
 	for _, span := range path {
@@ -147,6 +149,8 @@ func (s *step) calculateTurnCost(from, to roadgraph.Arc) float64 {
 	switch {
 	case from.Edge == nil || from.Edge.Road == to.Edge.Road && from.IsReversed == to.IsReversed:
 		return 0
+	case isUTurn(from, to) && to.Edge.Road.IsTunnel:
+		return s.uTurnCost + tunnelUTurnCost + getWrongWayEntryCost(from, to)
 	case isUTurn(from, to):
 		return s.uTurnCost + getWrongWayEntryCost(from, to)
 	default:

@@ -4,6 +4,7 @@ import (
 	"slices"
 
 	"voral/server/internal/roadgraph"
+	"voral/server/internal/track"
 )
 
 const (
@@ -15,14 +16,16 @@ const (
 
 // findGapTunnel returns the road through the gap between two segments, if the gap's ends lie at a tunnel's portals.
 func (d *decoder) findGapTunnel(before, after Piece, gapM float64) (roadgraph.Path, bool) {
-	if !before.IsMatched() || !after.IsMatched() || !d.canSearch(gapM) {
+	if !before.IsMatched() || !after.IsMatched() {
 		return nil, false
 	}
-	from, to := before.InterpolateLocation(1), after.InterpolateLocation(0)
-	for _, end := range [...]roadgraph.Location{from, to} {
-		if _, isNear := d.graph.FindNearest(end.ToPoint(), maxPortalDistanceM, isTunnelRoad); !isNear {
-			return nil, false
-		}
+	return d.findTunnelPath(before.InterpolateLocation(1), after.InterpolateLocation(0), gapM)
+}
+
+// findTunnelPath returns the road between two locations that are gapM apart, if they lie at a tunnel's portals.
+func (d *decoder) findTunnelPath(from, to roadgraph.Location, gapM float64) (roadgraph.Path, bool) {
+	if !d.canSearch(gapM) || !d.isNearTunnel(from.ToPoint()) || !d.isNearTunnel(to.ToPoint()) {
+		return nil, false
 	}
 	// The open air is priced so that the search cannot stray far from the tunnels, however wide the gap is.
 	maxTunnelM := gapM * maxTunnelSinuosity
@@ -44,6 +47,11 @@ func (d *decoder) findGapTunnel(before, after Piece, gapM float64) (roadgraph.Pa
 	beforeEntryM := path[:firstIndex].LengthM()
 	afterEntryM := path[firstIndex:].LengthM() - measureTunnelLengthM(path)
 	return path, beforeEntryM <= maxPortalDistanceM && afterEntryM <= maxPortalDistanceM
+}
+
+func (d *decoder) isNearTunnel(point track.Point) bool {
+	_, isNear := d.graph.FindNearest(point, maxPortalDistanceM, isTunnelRoad)
+	return isNear
 }
 
 func isTunnelRoad(road *roadgraph.Road) bool {

@@ -156,6 +156,11 @@ func (d *decoder) findPath(source, target *state, maxSearchCost float64) (isFoun
 		return true
 	}
 	if !d.isSearchStarted {
+		// In a tunnel, the shorter path back must not hide the path ahead. Elsewhere, a point often marks a turn.
+		d.search.OriginArrival = roadgraph.Arc{}
+		if source.isInTunnel() {
+			d.search.OriginArrival = source.arrival
+		}
 		d.search.Start(source.Location, d.step.end, d.candidateRadiusM)
 		d.isSearchStarted = true
 	}

@@ -26,14 +26,15 @@ func findTunnels(route matchedRoute) []hazard.Hazard {
 	return hazards
 }
 
-// listTunnelPasses merges neighbouring tunnels, but starts a new run where the rider comes out and goes back in.
+// listTunnelPasses merges neighbouring tunnels, but starts a new run where the rider turns back. A sparse track may
+// have its last point before the turn inside the tunnel.
 func listTunnelPasses(route matchedRoute) []hazard.Run {
 	var passes []hazard.Run
 	for _, run := range hazard.MergeStretches(route.listStretches(classifyTunnel), tunnelMergeGapM) {
 		firstIndex, isRidden := 0, map[int64]bool{}
 		for index, stretch := range run {
 			wayID := route.findPiece(stretch.EndM).Edge.Road.WayID
-			if isRidden[wayID] && stretch.StartM > run[index-1].EndM {
+			if isRidden[wayID] {
 				passes, firstIndex = append(passes, run[firstIndex:index]), index
 				clear(isRidden)
 			}

@@ -24,6 +24,8 @@ type Search struct {
 	// GetTurnCost, when set, gives the cost of passing from one arc to the next. It must not be negative. The search
 	// keeps one arrival per junction, so with turn costs the path is not always the cheapest.
 	GetTurnCost func(from, to Arc) float64
+	// OriginArrival, when set before Start, is the arc that led to the origin. The turn from it has a cost too.
+	OriginArrival Arc
 	// SettledCount is the number of junctions settled since NewSearch, a measure of the work done.
 	SettledCount int
 
@@ -160,8 +162,12 @@ func (s *Search) measureCostAfter(labelIndex int32, span Span) float64 {
 	if span.FromM == span.ToM {
 		return cost
 	}
-	if cost > 0 && s.GetTurnCost != nil {
-		cost += s.GetTurnCost(s.labels[labelIndex].arc, span.Arc())
+	previous := s.OriginArrival
+	if cost > 0 {
+		previous = s.labels[labelIndex].arc
+	}
+	if previous.Edge != nil && s.GetTurnCost != nil {
+		cost += s.GetTurnCost(previous, span.Arc())
 	}
 	return cost + span.LengthM()*s.getCost(span.Arc())
 }
