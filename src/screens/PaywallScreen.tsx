@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Banner, Button, Logo, QueryState, Row, Screen, Text } from '../components/common';
 import { CheckoutActions } from '../components/paywall/CheckoutActions';
@@ -15,15 +15,15 @@ import type { Plan } from '../services';
 import { showToast } from '../stores/toast';
 import { hasStoreSubscription } from '../utils/subscription';
 
-/** In a shorter window, the large title would push the plans out of view. */
-const LARGE_TITLE_MIN_WINDOW_HEIGHT = 740;
+/** In a shorter window, the logo and the large title would push the plans out of view. */
+const COMPACT_WINDOW_HEIGHT = 740;
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation(['account', 'common']);
   const user = useUser();
   const productsQuery = useProducts();
   const isFocused = useIsFocused();
-  const hasLargeTitle = useWindowDimensions().height >= LARGE_TITLE_MIN_WINDOW_HEIGHT;
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const [plan, setPlan] = useState<Plan>('annual');
   const isSubscribed = user.entitlement === 'premium';
   const hasOfferedPlans = useRef(false);
@@ -39,9 +39,17 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     }
   }, [isSubscribed, isFocused, navigation, t]);
 
+  const status = (
+    <Row style={isCompact && styles.headerStatus} testID="entitlement-status">
+      {!isCompact && <Logo size={48} />}
+      <EntitlementStatus user={user} />
+    </Row>
+  );
+
   return (
     <Screen
       backKind="close"
+      headerAccessory={isCompact && status}
       footer={
         isSubscribed ? (
           <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
@@ -51,11 +59,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
       }
       testID="paywall-screen"
     >
-      <Row testID="entitlement-status">
-        <Logo size={48} />
-        <EntitlementStatus user={user} />
-      </Row>
-      <Text role="heading" variant={hasLargeTitle ? 'largeTitle' : 'title'}>
+      {!isCompact && status}
+      <Text role="heading" variant={isCompact ? 'title' : 'largeTitle'}>
         {t(isSubscribed ? 'paywall.activeTitle' : 'paywall.title')}
       </Text>
       <FeatureList highlightedFeature={route.params?.feature} />
@@ -70,3 +75,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  headerStatus: { width: '80%', justifyContent: 'flex-end' },
+});

@@ -123,7 +123,8 @@ export const darkTheme: Theme = {
     5: '#5FD68B',
     none: darkColors.textMuted,
   },
-  shadow: '0 3px 12px rgba(0, 0, 0, 0.5)',
+  // A shadow alone does not show on a dark map, hence the outline.
+  shadow: `0 0 0 1px ${darkColors.border}, 0 3px 12px rgba(0, 0, 0, 0.5)`,
 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, screen: 16 } as const;

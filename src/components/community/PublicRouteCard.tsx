@@ -40,8 +40,8 @@ export function PublicRouteCard({ route, riderPosition, ...cardProps }: PublicRo
       route={route}
       onPress={() => navigation.navigate('PublicRoute', { routeId: route.id })}
       detail={
-        <Row gap="xs" style={styles.detail}>
-          {average !== null && <Icon name="star" size={15} color="star" />}
+        <Row gap="sm" style={styles.detail}>
+          {average !== null && <Icon name="star" size={16} color="star" />}
           <Text
             variant="caption"
             color="textMuted"

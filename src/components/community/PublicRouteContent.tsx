@@ -22,6 +22,10 @@ import { RatingCard } from './RatingCard';
 
 /** The part between the status bar and the panel. */
 export const MAP_HEIGHT = 216;
+/** Scrolling further would slide the expand mark under the floating buttons. */
+const OPAQUE_BAR_OFFSET = 100;
+/** With the camera's padding, it keeps the track clear of the buttons on the right. */
+const BUTTON_INSET = 36;
 
 export function PublicRouteContent({ route }: { route: Route }) {
   const { t } = useTranslation('community');
@@ -31,7 +35,7 @@ export function PublicRouteContent({ route }: { route: Route }) {
   const isOwnRoute = useUser().id === route.ownerId;
   const scrollRef = useRef<ScrollView>(null);
   const [summaryHeight, setSummaryHeight] = useState(0);
-  const [isMapHidden, setIsMapHidden] = useState(false);
+  const [isBarOpaque, setIsBarOpaque] = useState(false);
   const summaryOffset = MAP_HEIGHT - BAR_HEIGHT;
 
   const openMap = (hazard?: Hazard) =>
@@ -44,11 +48,13 @@ export function PublicRouteContent({ route }: { route: Route }) {
       footer={<PublicRouteFooter route={route} onCommentSubmit={scrollToComments} />}
       testID="public-route-screen"
     >
-      <PublicRouteBar route={route} isOpaque={isMapHidden} />
+      <PublicRouteBar route={route} isOpaque={isBarOpaque} />
       <ScrollView
         ref={scrollRef}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => setIsMapHidden(nativeEvent.contentOffset.y >= summaryOffset)}
+        onScroll={({ nativeEvent }) =>
+          setIsBarOpaque(nativeEvent.contentOffset.y >= OPAQUE_BAR_OFFSET)
+        }
       >
         {/* A still map, because a movable one would capture the gestures that scroll the screen. */}
         <View style={{ height: top + MAP_HEIGHT + radii.sheet }}>
@@ -56,7 +62,7 @@ export function PublicRouteContent({ route }: { route: Route }) {
             <RouteMap
               route={route}
               isInteractive={false}
-              insets={{ top, bottom: radii.sheet }}
+              insets={{ top, right: BUTTON_INSET, bottom: radii.sheet }}
               style={StyleSheet.absoluteFill}
             />
           </View>

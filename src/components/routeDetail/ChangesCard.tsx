@@ -52,7 +52,7 @@ export function ChangesCard({ analysis, changes, onHazardPress }: ChangesCardPro
     <>
       <Card onPress={() => setIsOpen(true)} testID="changes-card">
         <Row>
-          <Icon name="history" size={28} color={isWorse ? 'warning' : 'link'} />
+          <Icon name="history" size={30} color={isWorse ? 'warning' : 'link'} />
           <LabelBlock
             title={counts.join(' · ') || t('changes.none')}
             description={[t('changes.title'), ...caveats].join(' · ')}

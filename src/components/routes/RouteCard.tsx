@@ -47,6 +47,7 @@ export function RouteCard({
   const { t } = useTranslation();
   const outlineSize = useOutlineSize();
   const summary = route.analysisSummary;
+  const detailLine = detail ?? <AnalysisStatus route={route} />;
   return (
     <Card hasPadding={false} {...cardProps}>
       <Touchable onPress={onPress} onLongPress={onOpenMenu} style={styles.content} testID={testID}>
@@ -59,12 +60,14 @@ export function RouteCard({
                   {route.name}
                 </Text>
                 <RouteFigures distanceM={route.distanceM} gainM={route.gainM} />
-                <View style={styles.detail}>{detail ?? <AnalysisStatus route={route} />}</View>
+                {onOpenMenu && <View style={styles.detail}>{detailLine}</View>}
               </View>
               <View style={onOpenMenu && styles.badgeUnderMenu}>
                 {summary && <ScoreBadge score={summary.score} />}
               </View>
             </Row>
+            {/* Without a menu the badge is short, so this line may extend under it. */}
+            {!onOpenMenu && detailLine}
             {summary && <ScoreNotes summary={summary} variant="caption" />}
           </View>
         </Row>
