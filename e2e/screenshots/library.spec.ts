@@ -68,6 +68,27 @@ test('offline reading', async ({ page, createRider, openApp, captureScreen }) =>
   await captureScreen('offline-route');
 });
 
+test('a route whose latest analysis is not cached', async ({
+  page,
+  createRider,
+  openApp,
+  captureScreen,
+}) => {
+  const rider = await createRider();
+  const { id } = await createAnalysedRoute(rider, 'volta-coll-ordino.gpx');
+  await openApp(rider);
+  await expect(page.getByTestId('cache-complete')).toBeVisible();
+  await analyseRoute(rider, id);
+  await page.route(`**/api/routes/${id}`, request => request.fulfill({ status: 500 }));
+  await page.reload();
+  await expect(getRouteCards(page)).toBeVisible();
+  await setOffline(page, true);
+
+  await getRouteCards(page).click();
+  await expect(page.getByTestId('newer-analysis')).toBeVisible();
+  await captureScreen('offline-newer-analysis');
+});
+
 test('empty states and pending imports', async ({ page, openApp, captureScreen }) => {
   const rider = await openApp();
   await page.getByTestId('history-button').click();
