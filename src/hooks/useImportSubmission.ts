@@ -8,7 +8,7 @@ import type { Route } from '../lib/api.gen';
 import { ConnectionError, getErrorMessage, hasErrorCode } from '../lib/errors';
 import { createIdempotencyKey } from '../lib/idempotency';
 import { uploadRoute, type FileImport } from '../lib/imports';
-import { invalidateAnalysedRoute } from '../lib/invalidation';
+import { invalidateAnalysedRoute, invalidateKeys } from '../lib/invalidation';
 import { queryKeys } from '../lib/queryKeys';
 import { importStravaRoute } from '../lib/strava';
 import { useServices } from '../services';
@@ -42,7 +42,7 @@ export function useImportSubmission(candidate: ImportCandidate) {
     onSuccess(route, { bikeType }) {
       setBikeType(bikeType);
       if (route) {
-        void queryClient.invalidateQueries({ queryKey: queryKeys.routeLists });
+        void invalidateKeys(queryClient, [queryKeys.routeLists]);
         analyseRoute(route.id);
       }
     },

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { RouteList } from '../lib/api.gen';
+import { invalidateKeys } from '../lib/invalidation';
 import { queryKeys } from '../lib/queryKeys';
 import {
   createRouteList,
@@ -35,7 +36,7 @@ export function useSaveRouteList(listId?: string) {
   return useMutation({
     mutationFn: (name: string) => (listId ? renameRouteList(listId, name) : createRouteList(name)),
     meta: { handlesErrors: true },
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.routeLists }),
+    onSuccess: () => invalidateKeys(queryClient, [queryKeys.routeLists]),
   });
 }
 
@@ -44,8 +45,8 @@ export function useDeleteRouteList() {
   return useMutation({
     mutationFn: deleteRouteList,
     async onSuccess() {
-      void queryClient.invalidateQueries({ queryKey: queryKeys.routes.all });
-      await queryClient.invalidateQueries({ queryKey: queryKeys.routeLists });
+      void invalidateKeys(queryClient, [queryKeys.routes.all]);
+      await invalidateKeys(queryClient, [queryKeys.routeLists]);
     },
   });
 }
@@ -68,7 +69,7 @@ export function useReorderRouteLists() {
     onSettled() {
       // A refetch between two queued requests would show the earlier order.
       if (queryClient.isMutating({ mutationKey: REORDER_MUTATION_KEY }) === 1) {
-        void queryClient.invalidateQueries({ queryKey });
+        void invalidateKeys(queryClient, [queryKey]);
       }
     },
   });

@@ -1,15 +1,23 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { partialMatchKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { queryKeys } from './queryKeys';
 
-/** Resolves once the active queries under `staleKeys` have been fetched again. */
+const LIBRARY_KEYS = [queryKeys.routes.lists, queryKeys.routeLists];
+
+/**
+ * Resolves once the active queries under `staleKeys` have been fetched again. When those keys cover
+ * the library it also starts a sync of the offline cache, without waiting for the downloads.
+ */
 export async function invalidateKeys(queryClient: QueryClient, staleKeys: readonly QueryKey[]) {
-  await Promise.all(staleKeys.map(queryKey => queryClient.invalidateQueries({ queryKey })));
+  const refetches = staleKeys.map(queryKey => queryClient.invalidateQueries({ queryKey }));
+  if (LIBRARY_KEYS.some(libraryKey => staleKeys.some(key => partialMatchKey(libraryKey, key)))) {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.cacheSync });
+  }
+  await Promise.all(refetches);
 }
 
-/** Refreshes the library's routes and lists, which also syncs the offline cache. */
 export function invalidateLibrary(queryClient: QueryClient) {
-  return invalidateKeys(queryClient, [queryKeys.routes.lists, queryKeys.routeLists]);
+  return invalidateKeys(queryClient, LIBRARY_KEYS);
 }
 
 /** Refreshes what the start or the end of an analysis changes, the quota included. */

@@ -8,6 +8,7 @@ import { buildRouteList, stubLibrary } from '../../jest/libraryStub';
 import { advanceTime, renderComponent } from '../../jest/render';
 import { renderSignedInApp, restartApp } from '../../jest/renderApp';
 import { buildAnalysis, buildRoute } from '../../jest/routeBuilders';
+import { openRouteScreen } from '../../jest/routeScreens';
 import { SignOutSheet } from '../components/auth/SignOutSheet';
 import { endSession, startSession, storeUser } from '../stores/session';
 import { getRouteEntry } from './cacheEntries';
@@ -160,6 +161,26 @@ test('a new pace renews the cached routes', async () => {
 
   const actual = await createFileCache(services, 'user-1').readEntry(getRouteEntry('route-1'));
   expect(actual.durationS).toBe(1200);
+});
+
+test('a change made while the library is still refreshing reaches the cache', async () => {
+  async function undoDetour(updatedAt) {
+    const route = buildRoute({ canUndoDetour: true, updatedAt });
+    stubLibrary({ routes: [route] });
+    // Only the sync sends a limit, so the screen's own request stays pending.
+    apiStub
+      .onGet('/routes')
+      .reply(({ params }) => (params.limit ? [200, buildPage([route])] : new Promise(() => {})));
+    apiStub.onPost('/routes/route-1/undo-detour').reply(200, route);
+    await pressTestId('route-menu', 'action-undo-detour');
+  }
+  const { services } = await openRouteScreen('RouteDetail', buildRoute({ canUndoDetour: true }));
+
+  await undoDetour('2027-05-06T10:01:00Z');
+  await undoDetour('2027-05-06T10:02:00Z');
+
+  const actual = await createFileCache(services, 'user-1').readEntry(getRouteEntry('route-1'));
+  expect(actual.updatedAt).toBe('2027-05-06T10:02:00Z');
 });
 
 test('deleting a route removes its cached copy', async () => {

@@ -1,11 +1,4 @@
-import {
-  matchQuery,
-  queryOptions,
-  useQuery,
-  useQueryClient,
-  type QueryClient,
-} from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
 
 import { useUserFingerprint } from '../hooks/useUser';
 import { queryKeys } from '../lib/queryKeys';
@@ -15,14 +8,11 @@ import { syncCache, type SyncResult } from './syncCache';
 const SYNC_STALE_TIME_MS = 5 * 60 * 1000;
 const RUNNING_ANALYSIS_SYNC_INTERVAL_MS = 5000;
 
-const TRIGGER_QUERY_KEYS = [queryKeys.routes.lists, queryKeys.routeLists];
-
 /**
- * Syncs the offline cache at start, on reconnection, on return to the app and whenever the library's
- * queries are invalidated. Mounted once.
+ * Syncs the offline cache at start, on reconnection, on return to the app and whenever
+ * `invalidateKeys` covers the library. Mounted once.
  */
 export function useCacheSync() {
-  const queryClient = useQueryClient();
   useQuery({
     ...useSyncQueryOptions(),
     staleTime: SYNC_STALE_TIME_MS,
@@ -31,21 +21,6 @@ export function useCacheSync() {
       !state.error && state.data?.hasRunningAnalysis ? RUNNING_ANALYSIS_SYNC_INTERVAL_MS : false,
     notifyOnChangeProps: [],
   });
-
-  // Not a key below the library's: whoever awaits an invalidation would wait for the downloads.
-  useEffect(
-    () =>
-      queryClient.getQueryCache().subscribe(event => {
-        if (
-          event.type === 'updated' &&
-          event.action.type === 'invalidate' &&
-          TRIGGER_QUERY_KEYS.some(queryKey => matchQuery({ queryKey }, event.query))
-        ) {
-          void queryClient.invalidateQueries({ queryKey: queryKeys.cacheSync });
-        }
-      }),
-    [queryClient],
-  );
 }
 
 /** Observes the sync without starting one. `data` is null until the first has finished. */

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { usePendingImports } from '../hooks/usePendingImports';
 import { ApiError } from '../lib/errors';
-import { invalidateAnalysedRoute } from '../lib/invalidation';
+import { invalidateAnalysedRoute, invalidateKeys } from '../lib/invalidation';
 import { queryKeys } from '../lib/queryKeys';
 import { useServices } from '../services';
 import { showToast } from '../stores/toast';
@@ -46,7 +46,7 @@ function useSendImports() {
       const routeId = await sendPendingImport(files, importQueue, pendingImport);
       if (routeId) {
         showToast({ message: t('pending.sent', { name: getImportName(pendingImport) }) });
-        void queryClient.invalidateQueries({ queryKey: queryKeys.routeLists });
+        void invalidateKeys(queryClient, [queryKeys.routeLists]);
         await invalidateAnalysedRoute(queryClient, routeId);
       }
     } catch (error) {
