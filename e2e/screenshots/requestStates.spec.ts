@@ -8,6 +8,8 @@ interface RequestingScreen {
   /** The controls that lead from Library to the screen. */
   testIds: string[];
   email?: string;
+  /** Offline, the screen shows the saved analysis instead of an error. */
+  hasOfflineCopy?: boolean;
 }
 
 const ROUTE_URL = /\/api\/routes\/[^/]+$/;
@@ -16,7 +18,11 @@ const SCREENS: Record<string, RequestingScreen> = {
   history: { url: /\/api\/analyses(\?|$)/, testIds: ['history-button'] },
   strava: { url: /\/strava\/connection/, testIds: ['import-button', 'source-strava'] },
   route: { url: ROUTE_URL, testIds: ['route-card'] },
-  weather: { url: /\/weather\/starts/, testIds: ['route-card', 'panel-handle', 'weather-card'] },
+  weather: {
+    url: /\/weather\/starts/,
+    testIds: ['route-card', 'panel-handle', 'weather-card'],
+    hasOfflineCopy: true,
+  },
   alternatives: {
     url: /\/hazards\/.+\/alternatives/,
     testIds: ['route-card', 'route-menu', 'action-alternatives'],
@@ -36,7 +42,8 @@ const SCREENS: Record<string, RequestingScreen> = {
   },
 };
 
-for (const [name, { url, testIds, email = TEST_LOGINS.trial }] of Object.entries(SCREENS)) {
+for (const [name, screen] of Object.entries(SCREENS)) {
+  const { url, testIds, email = TEST_LOGINS.trial, hasOfflineCopy } = screen;
   test(`${name} while loading, failed and offline`, async ({
     page,
     createRider,
@@ -60,7 +67,9 @@ for (const [name, { url, testIds, email = TEST_LOGINS.trial }] of Object.entries
 
     await page.unrouteAll({ behavior: 'ignoreErrors' });
     await setOffline(page, true);
-    await clickTestIds(page, 'retry-button');
-    await captureState('offline', 'offline-state');
+    if (!hasOfflineCopy) {
+      await clickTestIds(page, 'retry-button');
+    }
+    await captureState('offline', hasOfflineCopy ? 'forecast-report' : 'offline-state');
   });
 }
