@@ -9,6 +9,7 @@ import { hydrateDiscover } from '../stores/discover';
 import { hydrateSession } from '../stores/session';
 import { hydrateSettings } from '../stores/settings';
 import { hydrateSignIn } from '../stores/signIn';
+import { hydrateWikilocLinks } from '../stores/wikilocLinks';
 
 /** Connects the API client and the stores to `services`. Returns true once the stores are loaded. */
 export function useAppStartup(services: Services): boolean {
@@ -21,6 +22,7 @@ export function useAppStartup(services: Services): boolean {
       hydrateSession(services),
       hydrateDiscover(services),
       hydrateSignIn(services),
+      hydrateWikilocLinks(services),
     ]).then(() => setIsReady(true));
     return startConnectivityMonitor(services.networkStatus);
   }, [services]);

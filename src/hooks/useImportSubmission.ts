@@ -14,6 +14,7 @@ import { importStravaRoute } from '../lib/strava';
 import { useServices } from '../services';
 import { setBikeType } from '../stores/settings';
 import { showToast } from '../stores/toast';
+import { removeWikilocLink } from '../stores/wikilocLinks';
 import type { ImportCandidate } from '../utils/importCandidate';
 import { useIsOnline } from './useIsOnline';
 import { useAddPendingImport } from './usePendingImports';
@@ -79,9 +80,12 @@ export function useImportSubmission(candidate: ImportCandidate) {
     });
   }
 
-  function submitImport(choices: ImportChoices) {
+  function submitImport(choices: ImportChoices, wikilocTrailId?: string) {
     creation.mutate(choices, {
       onSuccess(route) {
+        if (wikilocTrailId) {
+          removeWikilocLink(wikilocTrailId);
+        }
         if (!route) {
           openLibrary(t('offline.queued'));
         }

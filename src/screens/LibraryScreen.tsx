@@ -21,6 +21,7 @@ import { LibraryToolbar, SortSheet } from '../components/library/LibraryToolbar'
 import { ListChips } from '../components/library/ListChips';
 import { PendingImportList } from '../components/library/PendingImportList';
 import { RouteCardMenu, type RouteCardMenuState } from '../components/library/RouteCardMenu';
+import { SavedLinkCard } from '../components/library/SavedLinkCard';
 import { RouteListSkeleton } from '../components/routes/RouteCard';
 import { useLibraryRoutes, useRefreshLibrary, useRouteCount } from '../hooks/useLibrary';
 import { useLibraryFilter } from '../hooks/useLibraryFilter';
@@ -28,6 +29,7 @@ import { usePendingImports } from '../hooks/usePendingImports';
 import { useRouteLists } from '../hooks/useRouteLists';
 import { useStartAnalysis } from '../hooks/useStartAnalysis';
 import { selectVisibleImports } from '../offline/routeFilter';
+import { useWikilocLinksStore } from '../stores/wikilocLinks';
 import { sizes, spacing } from '../styles';
 
 const FLOATING_BUTTON_CLEARANCE = sizes.button + 2 * spacing.lg;
@@ -41,6 +43,8 @@ export function LibraryScreen() {
   const routes = query.data ?? [];
   const routeCount = useRouteCount();
   const pendingImports = selectVisibleImports(usePendingImports(), routes, filter);
+  const { savedLinks } = useWikilocLinksStore();
+  const visibleLinks = filter.search || filter.listId ? [] : savedLinks;
   const refreshLibrary = useRefreshLibrary();
   const { startAnalysis, isStarting, confirmation } = useStartAnalysis();
   const [routeMenu, setRouteMenu] = useState<RouteCardMenuState>();
@@ -52,7 +56,7 @@ export function LibraryScreen() {
 
   const mayHaveRoutes = routeCount === undefined ? !query.isError : routeCount > 0;
   const hasFilters = mayHaveRoutes || lists.length > 0 || searchText !== '';
-  const isEmpty = query.data?.length === 0 && pendingImports.length === 0;
+  const isEmpty = query.data?.length === 0 && pendingImports.length + visibleLinks.length === 0;
   const importAction: ButtonProps = {
     label: t('actions.import'),
     icon: 'plus',
@@ -111,6 +115,9 @@ export function LibraryScreen() {
                 onOpenSheet={setOpenSheet}
               />
             )}
+            {visibleLinks.map(link => (
+              <SavedLinkCard key={link.trailId} link={link} />
+            ))}
             <PendingImportList pendingImports={pendingImports} />
           </>
         }

@@ -5,15 +5,19 @@ import { QuotaBanner } from '../components/analysis/QuotaBanner';
 import { Button, IconText, OfflineBanner, Screen, TextField } from '../components/common';
 import { WikilocStep } from '../components/import/WikilocStep';
 import { useFilePicker } from '../hooks/useFilePicker';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { useWikilocSteps } from '../hooks/useWikilocSteps';
 import type { ScreenProps } from '../navigation/types';
 import { spacing } from '../styles';
 
 export function WikilocImportScreen(props: ScreenProps<'WikilocImport'>) {
   const { t } = useTranslation(['import', 'common']);
-  const { text, changeText, linkFault, stepNumber, openTrail } = useWikilocSteps(props);
+  const { text, changeText, linkFault, stepNumber, submitLink } = useWikilocSteps(props);
   const { pickFile, isPicking } = useFilePicker();
-  const openButton = { onPress: openTrail, testID: 'wikiloc-open-button' };
+  const offlineProps = useIsOnline()
+    ? undefined
+    : ({ label: t('wikiloc.save'), icon: 'bookmark-outline' } as const);
+  const openButton = { onPress: submitLink, testID: 'wikiloc-open-button', ...offlineProps };
   const pickButton = { onPress: pickFile, isLoading: isPicking, testID: 'wikiloc-pick-button' };
 
   return (
@@ -45,7 +49,7 @@ export function WikilocImportScreen(props: ScreenProps<'WikilocImport'>) {
             error={linkFault && t(`wikiloc.link.${linkFault}`)}
             value={text}
             onChangeText={changeText}
-            onSubmitEditing={openTrail}
+            onSubmitEditing={submitLink}
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="go"

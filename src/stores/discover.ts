@@ -5,7 +5,7 @@ import { persist } from 'zustand/middleware';
 import type { Services } from '../services';
 import type { CameraPosition } from '../services/mapCamera';
 import { createPersistOptions, hydrateStore } from './persistence';
-import { useSessionStore } from './session';
+import { subscribeToAccountChange } from './session';
 
 const discoverSchema = v.object({
   /** The last position of Discover's map; null before its first use. */
@@ -23,11 +23,7 @@ export const useDiscoverStore = create<DiscoverState>()(
 );
 
 // The position is often the rider's home, so it does not outlast their session.
-useSessionStore.subscribe((session, previousSession) => {
-  if (previousSession.user && previousSession.user.id !== session.user?.id) {
-    useDiscoverStore.setState(DEFAULT_STATE);
-  }
-});
+subscribeToAccountChange(() => useDiscoverStore.setState(DEFAULT_STATE));
 
 export function hydrateDiscover({ keyValueStorage, crashReporter }: Services) {
   return hydrateStore<DiscoverState>(useDiscoverStore, {

@@ -55,3 +55,12 @@ export function replaceToken(previousToken: string, token: string | null) {
 export function endSession() {
   useSessionStore.setState(SIGNED_OUT_STATE);
 }
+
+/** Calls `listener` at sign-out, and when another account follows an expired session. */
+export function subscribeToAccountChange(listener: () => void) {
+  useSessionStore.subscribe((session, previousSession) => {
+    if (previousSession.user && previousSession.user.id !== session.user?.id) {
+      listener();
+    }
+  });
+}

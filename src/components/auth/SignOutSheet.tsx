@@ -2,14 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { usePendingImports } from '../../hooks/usePendingImports';
 import { endSession } from '../../stores/session';
+import { useWikilocLinksStore } from '../../stores/wikilocLinks';
 import { Banner, ConfirmSheet, type SheetProps } from '../common';
 
 /** Confirms signing out, which erases the offline cache and the imports that are not sent yet. */
 export function SignOutSheet(sheetProps: SheetProps) {
   const { t } = useTranslation('library');
-  const count = usePendingImports().filter(
+  const unsentFiles = usePendingImports().filter(
     ({ routeId, rejection }) => !routeId && !rejection,
-  ).length;
+  );
+  const { savedLinks } = useWikilocLinksStore();
+  const count = unsentFiles.length + savedLinks.length;
   const hasUnsentImports = count > 0;
   return (
     <ConfirmSheet

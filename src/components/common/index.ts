@@ -15,6 +15,7 @@ export { FieldMessage } from './FieldMessage';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconText } from './IconText';
+export { IconTile } from './IconTile';
 export { LabelBlock } from './LabelBlock';
 export { LinkCard } from './LinkCard';
 export { ListGroup, ListRow } from './ListRow';

@@ -47,6 +47,8 @@ export function ImportForm({ candidate, listId }: ImportFormProps) {
   const name = customName ?? (state.status === 'ready' ? state.preview.name : undefined);
   const provisionalName = state.status === 'offline' ? state.provisionalName : undefined;
   const shownName = name ?? provisionalName ?? getCandidateName(candidate);
+  const previewTrailId = state.status === 'ready' ? state.preview.wikilocTrailId : undefined;
+  const trailId = previewTrailId ?? (isFile ? candidate.expectedTrailId : undefined);
 
   function renameRoute(newName: string) {
     setCustomName(newName);
@@ -61,7 +63,7 @@ export function ImportForm({ candidate, listId }: ImportFormProps) {
           isQueued={isFile && !isOnline}
           disabled={state.status === 'loading'}
           isLoading={isSubmitting}
-          onPress={() => submitImport({ name, provisionalName, bikeType, listId })}
+          onPress={() => submitImport({ name, provisionalName, bikeType, listId }, trailId)}
         />
       }
     >
