@@ -26,6 +26,8 @@ interface RouteMapProps extends Partial<Omit<MapViewProps, 'isDark'>> {
   route: Pick<Route, 'name' | 'polylines' | 'stepLengthsDm' | 'analysis'>;
   /** Colours the track instead of the hazards. */
   stretches?: readonly ColoredStretch[];
+  /** Defaults to all the route's hazards. */
+  pinnedHazards?: readonly Hazard[];
   selectedHazardId?: string;
   onHazardPress?: (hazard: Hazard) => void;
   ref?: Ref<RouteMapHandle>;
@@ -35,6 +37,7 @@ interface RouteMapProps extends Partial<Omit<MapViewProps, 'isDark'>> {
 export function RouteMap({
   route,
   stretches,
+  pinnedHazards,
   selectedHazardId,
   onHazardPress,
   camera = createRouteCamera(getTrack(route)),
@@ -73,7 +76,7 @@ export function RouteMap({
     [trackPolylines, polylines],
   );
   const endMarkers = useTrackEndMarkers(track);
-  const hazardMarkers = useHazardMarkers(hazards, {
+  const hazardMarkers = useHazardMarkers(pinnedHazards ?? hazards, {
     zoom,
     selectedHazardId,
     onHazardPress,

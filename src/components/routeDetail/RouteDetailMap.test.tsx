@@ -14,6 +14,7 @@ import {
   encodeTrack,
 } from '../../../jest/routeBuilders';
 import { getMapProps, openRouteScreen } from '../../../jest/routeScreens';
+import { buildRouteWeather } from '../../../jest/weatherBuilders';
 import { calculateViewport } from '../../services/mapCamera';
 
 const openRoute = (route = {}, options = {}) =>
@@ -115,6 +116,18 @@ describe('layers', () => {
       expect(screen.getByTestId('layer-legend')).toHaveTextContent(/Unknown$/);
     },
   );
+
+  test('the weather layer labels samples that have a hazard at their position', async () => {
+    const hazards = [0, 5000, 10_000].map(startDistanceM =>
+      buildHazard({ id: `hazard-${startDistanceM}`, startDistanceM }),
+    );
+    await openRoute({ analysis: buildAnalysis({ hazards, weather: buildRouteWeather() }) });
+    await settleCamera(12);
+
+    await pressTestId('layers-button', 'layer-weather');
+
+    expect(screen.getAllByTestId('weather-marker')).toHaveLength(3);
+  });
 
   test('a locked layer leads a free rider to Paywall', async () => {
     await openRoute({}, { user: { entitlement: 'free' } });

@@ -69,7 +69,12 @@ export function RouteDetailMap({
     [analysis, layer],
   );
   const weatherSamples = layer === 'weather' ? analysis?.weather?.details?.samples : undefined;
-  const weatherMarkers = useWeatherMarkers(weatherSamples ?? [], getHazards(route), zoom);
+  // Pins along the whole track would leave no room for the weather labels.
+  const pinnedHazards = useMemo(
+    () => weatherSamples && getHazards(route).filter(({ id }) => id === selection.hazardId),
+    [weatherSamples, route, selection.hazardId],
+  );
+  const weatherMarkers = useWeatherMarkers(weatherSamples ?? [], pinnedHazards ?? [], zoom);
   const cursorPosition = useCursorPosition(track, selection.cursorM);
   const location = useLocation({ onLocate: showRider });
 
@@ -99,6 +104,7 @@ export function RouteDetailMap({
         route={route}
         camera={routeCamera.camera}
         stretches={stretches}
+        pinnedHazards={pinnedHazards}
         markers={[...weatherMarkers, ...(location.fix ? [createLocationMarker(location.fix)] : [])]}
         movingMarker={
           // A selected hazard's pin marks the position itself.
