@@ -26,6 +26,7 @@ export function createDateFormatter(language: Language) {
   const formatWeekday = createFormat({ weekday: 'short' });
 
   const formatTime = (date: DateInput) => dayjs(date).format('HH:mm');
+  const formatWeekdayTime = (date: DateInput) => `${formatWeekday(date)} ${formatTime(date)}`;
 
   const formatDate = (date: DateInput) =>
     dayjs().isSame(date, 'year') ? formatDayAndMonth(date) : formatDateWithYear(date);
@@ -55,7 +56,10 @@ export function createDateFormatter(language: Language) {
     /** `Saturday 8 May` */
     formatLongDate: createFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
     /** `Sat 08:00` */
-    formatWeekdayTime: (date: DateInput) => `${formatWeekday(date)} ${formatTime(date)}`,
+    formatWeekdayTime,
+    /** `10:01`, with the weekday when `passAt` is on another day than `startAt`. */
+    formatPassTime: (passAt: DateInput, startAt: DateInput) =>
+      dayjs(passAt).isSame(startAt, 'day') ? formatTime(passAt) : formatWeekdayTime(passAt),
     /** `Today, 08:52` or `6 May, 08:52` */
     formatDayTime: (date: DateInput) => `${formatDay(date)}, ${formatTime(date)}`,
     /** `4 minutes ago`. Within a minute either way it is `just now`, which absorbs clock skew. */

@@ -6,6 +6,7 @@ import { advanceTime, getCurrentRoute } from '../../jest/render';
 import { navigateTo, renderSignedInApp } from '../../jest/renderApp';
 import { buildAnalysis, buildHazard, buildRoute, buildSegment } from '../../jest/routeBuilders';
 import { getMapProps, openRouteScreen } from '../../jest/routeScreens';
+import { buildRouteWeather } from '../../jest/weatherBuilders';
 
 const openRoute = (route = {}, options = {}) =>
   openRouteScreen('RouteDetail', buildRoute(route), options);
@@ -33,6 +34,26 @@ describe('an analysed route', () => {
       /Dangerous roads · 1.*CG-2, 80 km\/h.*Ride in single file\..*Tunnels · 1/,
     );
   });
+
+  test('gives the weekday of a hazard that is passed on a later day than the start', async () => {
+    await openAnalysis({ hazards: [buildHazard({ passAt: '2027-05-07T21:23:00Z' })] });
+
+    expect(screen.getByTestId('hazard-row-tunnel')).toHaveTextContent(/Fri 23:23/);
+  });
+
+  test.each([
+    ['without a planned start', null, 'trial', 1],
+    ['with a planned start', '2027-05-08T06:00:00Z', 'trial', 0],
+    ['of a free rider', null, 'free', 0],
+  ])(
+    'offers a choice of start only when it applies: %s',
+    async (_name, plannedStartAt, entitlement, expected) => {
+      const analysis = buildAnalysis({ weather: buildRouteWeather() });
+      await openRoute({ analysis, plannedStartAt }, { user: { entitlement } });
+
+      expect(screen.queryAllByText('Choose your day and time')).toHaveLength(expected);
+    },
+  );
 
   test('describes the profile to a screen reader', async () => {
     await openRoute();
@@ -114,6 +135,12 @@ describe('incomplete checks', () => {
     );
   });
 
+  test('an incomplete forecast that found a hazard is described as partial', async () => {
+    await openAnalysis({ hazardTypes: ['weather'], uncheckedSources: ['weather'] });
+
+    expect(screen.getByText('Weather unavailable for part of the ride')).toBeOnTheScreen();
+  });
+
   test('a route without a score names the covered regions and claims nothing', async () => {
     await openAnalysis({
       score: null,
@@ -148,6 +175,13 @@ describe('states', () => {
     await openRoute(route);
 
     expect(screen.getByTestId(`banner-${state}`)).toHaveTextContent(expected);
+  });
+
+  test('an old analysis names the planned start that a new one would use', async () => {
+    const analysis = buildAnalysis({ createdAt: '2027-05-04T10:00:00Z' });
+    await openRoute({ analysis, plannedStartAt: '2027-05-08T06:00:00Z' });
+
+    expect(screen.getByTestId('banner-old')).toHaveTextContent(/for your start \(Sat 08:00\)/);
   });
 
   test('an analysis of 23 hours invites no new one', async () => {

@@ -42,6 +42,7 @@ export function HazardList({ analysis, selectedHazardId, onHazardPress }: Hazard
             <HazardRow
               key={hazard.id}
               hazard={hazard}
+              startAt={analysis.weatherFor}
               hasAdvice={hazard.advice !== hazards[index - 1]?.advice}
               isSelected={hazard.id === selectedHazardId}
               onPress={onHazardPress}

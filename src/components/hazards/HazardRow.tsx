@@ -9,17 +9,26 @@ import { useExtentText } from './useExtentText';
 
 interface HazardRowProps {
   hazard: Hazard;
+  /** The ride's start. A pass time on a later day is shown with its weekday. */
+  startAt?: string | null;
   hasAdvice?: boolean;
   isSelected?: boolean;
   onPress?: (hazard: Hazard) => void;
 }
 
-export function HazardRow({ hazard, hasAdvice = true, isSelected, onPress }: HazardRowProps) {
+export function HazardRow({
+  hazard,
+  startAt,
+  hasAdvice = true,
+  isSelected,
+  onPress,
+}: HazardRowProps) {
   const { t } = useTranslation('route');
-  const { formatTime } = useFormatter();
+  const { formatPassTime } = useFormatter();
+  const { passAt } = hazard;
   const facts = [
     useExtentText(hazard),
-    hazard.passAt && t('hazards.passTime', { time: formatTime(hazard.passAt) }),
+    passAt && t('hazards.passTime', { time: formatPassTime(passAt, startAt ?? passAt) }),
   ];
   return (
     <FindingRow

@@ -5,7 +5,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Analysis, Route } from '../../lib/api.gen';
 import { Banner } from '../common';
-import { selectAnalysisPrompt } from './analysisStatus';
+import { useWeatherTexts } from '../weather/useWeatherTexts';
+import { selectAnalysisPrompt, type AnalysisPrompt } from './analysisStatus';
 import { useCoverageMessage } from './useCoverageMessage';
 
 const PROMPT_APPEARANCES = {
@@ -25,9 +26,10 @@ interface AnalysisBannerProps {
 export function AnalysisBanner({ route, isStarting, onAnalyse }: AnalysisBannerProps) {
   const { t } = useTranslation('route');
   const { formatRelativeTime } = useFormatter();
+  const { formatStart } = useWeatherTexts();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { analysis } = route;
+  const { analysis, plannedStartAt } = route;
   const age = analysis ? formatRelativeTime(analysis.createdAt) : '';
   const previousResultNote = analysis && t('banners.previousResult', { age });
 
@@ -48,12 +50,16 @@ export function AnalysisBanner({ route, isStarting, onAnalyse }: AnalysisBannerP
     );
   }
 
+  const messageOverrides: Partial<Record<AnalysisPrompt, string | null>> = {
+    failed: previousResultNote,
+    old: plannedStartAt && t('banners.old.plannedMessage', { start: formatStart(plannedStartAt) }),
+  };
   const prompt = selectAnalysisPrompt(route, new Date());
   return (
     prompt && (
       <Banner
         title={t(`banners.${prompt}.title`, { age })}
-        message={(prompt === 'failed' && previousResultNote) || t(`banners.${prompt}.message`)}
+        message={messageOverrides[prompt] ?? t(`banners.${prompt}.message`)}
         // Without an analysis, the screen's main button starts one.
         action={
           analysis && {

@@ -60,17 +60,21 @@ export function useCoverageCaveats({
   isPartial,
   checkedPercent,
   uncheckedSources,
+  hazardTypes,
   weatherFor,
 }: NotedSummary): string[] {
   const { t } = useTranslation('score');
   const { formatPercent } = useFormatter();
   const sources = new Set(isPartial ? (['roads', ...uncheckedSources] as const) : uncheckedSources);
+  // A weather hazard implies a forecast for part of the ride.
+  const forecastKey = hazardTypes.includes('weather') ? 'weatherPartial' : 'weather';
+  const weatherKey = weatherFor === null ? 'weatherExcluded' : forecastKey;
   return Array.from(sources, source =>
     source === 'roads' && checkedPercent > 0
       ? t(score === null ? 'coverage.insufficient' : 'coverage.partial', {
           percent: formatPercent(checkedPercent),
         })
-      : t(`unchecked.${source === 'weather' && weatherFor === null ? 'weatherExcluded' : source}`),
+      : t(`unchecked.${source === 'weather' ? weatherKey : source}`),
   );
 }
 

@@ -57,8 +57,13 @@ export const ForecastReport = memo(function ForecastReportView({
         <>
           <SectionTitle title={t('hazards.title')} />
           <FindingGroup
-            rows={hazards.map(hazard => (
-              <HazardRow key={hazard.id} hazard={hazard} />
+            rows={hazards.map((hazard, index) => (
+              <HazardRow
+                key={hazard.id}
+                hazard={hazard}
+                startAt={weather.startAt}
+                hasAdvice={hazard.advice !== hazards[index - 1]?.advice}
+              />
             ))}
           />
         </>

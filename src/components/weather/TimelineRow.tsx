@@ -22,8 +22,8 @@ interface TimelineRowProps {
 
 export function TimelineRow({ sample, startAt, hazards }: TimelineRowProps) {
   const { t } = useTranslation('weather');
-  const { formatPosition, formatElevation } = useFormatter();
-  const { describeSample, formatPassTime } = useWeatherTexts();
+  const { formatPosition, formatElevation, formatPassTime } = useFormatter();
+  const { describeSample } = useWeatherTexts();
   const description = describeSample(sample);
   const { kind, passAt, distanceM, elevationM, values } = sample;
   const time = formatPassTime(passAt, startAt);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsPremium } from '../../hooks/usePremium';
 import type { Route, WeatherPreview } from '../../lib/api.gen';
 import { Card, Icon, LabelBlock, LinkCard, Row, Text } from '../common';
 import { useWeatherTexts } from './useWeatherTexts';
@@ -11,10 +12,10 @@ import { extractForecast, findMainWarning } from './weatherFindings';
 import { RideWeatherIcon } from './WeatherIcon';
 
 interface WeatherCardProps {
-  route: Pick<Route, 'id' | 'isPublic' | 'analysis'>;
+  route: Pick<Route, 'id' | 'isPublic' | 'analysis' | 'plannedStartAt'>;
 }
 
-/** The analysed weather in two lines. It leads to Weather, except from a past analysis. */
+/** A summary of the analysed weather. It leads to Weather, except from a past analysis. */
 export function WeatherCard({ route }: WeatherCardProps) {
   const { t } = useTranslation('weather');
   const navigation = useNavigation();
@@ -22,6 +23,7 @@ export function WeatherCard({ route }: WeatherCardProps) {
   const { formatSpeed } = useFormatter();
   const forecast = extractForecast(route.analysis);
   const isCurrent = !route.isPublic && route.analysis?.isCurrent !== false;
+  const canChooseStart = useIsPremium() && isCurrent && !route.plannedStartAt;
   const openWeather = () => navigation.navigate('Weather', { routeId: route.id });
 
   function describeMainFact(preview: WeatherPreview): string | undefined {
@@ -70,6 +72,11 @@ export function WeatherCard({ route }: WeatherCardProps) {
           {caveats.length > 0 && (
             <Text variant="secondary" color="warning">
               {caveats.join(' · ')}
+            </Text>
+          )}
+          {canChooseStart && (
+            <Text variant="secondaryStrong" color="link">
+              {t('card.chooseStart')}
             </Text>
           )}
         </View>

@@ -29,15 +29,8 @@ export function useWeatherTexts() {
       : formatter.formatDayTime(startAt);
   }
 
-  /** `10:01`, with the weekday when `passAt` is on another day than `startAt`. */
-  function formatPassTime(passAt: string, startAt: string): string {
-    return dayjs(passAt).isSame(startAt, 'day')
-      ? formatter.formatTime(passAt)
-      : formatter.formatWeekdayTime(passAt);
-  }
-
   function formatRideTimes({ startAt, finishAt }: RouteWeather): string {
-    return `${formatStart(startAt)} – ${formatPassTime(finishAt, startAt)}`;
+    return `${formatStart(startAt)} – ${formatter.formatPassTime(finishAt, startAt)}`;
   }
 
   function formatWindDirection({ windFromDeg }: WeatherValues): string | undefined {
@@ -114,7 +107,6 @@ export function useWeatherTexts() {
 
   return {
     formatStart,
-    formatPassTime,
     formatRideTimes,
     formatWindDirection,
     describeWarning,
