@@ -20,6 +20,12 @@ textarea {
   outline: none;
 }
 
+/* As on a phone, a covered screen keeps its size, which a panel that mounts there measures. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Blending keeps the status bar and the home indicator legible on light and dark screens. */
 .system-bars::before,
 .system-bars::after {

@@ -37,6 +37,11 @@ async function downloadExport(page: Page) {
   return {
     fileName: download.suggestedFilename(),
     countElements: (tagName: string) => xml.getElementsByTagName(tagName).length,
+    listWaypointTexts: (tagName: string) =>
+      Array.from(
+        xml.getElementsByTagName('wpt'),
+        waypoint => waypoint.getElementsByTagName(tagName)[0]?.textContent,
+      ),
   };
 }
 
@@ -57,6 +62,12 @@ test.describe('a route with 4 hazards', () => {
 
     expect(file.fileName).toBe('anada-tornada-2.gpx');
     expect(file.countElements('wpt')).toBe(4);
+    expect(file.listWaypointTexts('name').sort()).toEqual([
+      'Dangerous road',
+      'Dangerous road',
+      'Tunnel',
+      'Tunnel',
+    ]);
   });
 
   test('its TCX course has 4 course points', async ({ page }) => {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createEmail, signInThroughUi } from '../support/accounts';
+import { setOffline } from '../support/controls';
 import { expect, test, type TestRider } from '../support/fixtures';
 import {
   chooseFile,
@@ -156,6 +157,31 @@ test('a Wikiloc link leads through the download to an analysed route', async ({
   await submitImport(page);
 
   expect(await listRoutes(rider)).toMatchObject([{ source: 'wikiloc', status: 'analysed' }]);
+});
+
+test('a Wikiloc link saved offline is imported as gravel after a restart', async ({
+  page,
+  openApp,
+}) => {
+  const rider = await openApp();
+  await expect(page.getByText('No routes yet')).toBeVisible();
+  await setOffline(page, true);
+  await openImport(page);
+  await page.getByTestId('source-wikiloc').click();
+  await page.getByLabel('Wikiloc link').fill(WIKILOC_SENTENCE);
+  await getButton(page, 'Save the link').click();
+  await expect(page.getByTestId('saved-link-card')).toContainText('Waiting for a connection');
+  await setOffline(page, false);
+  await page.reload();
+
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Open on Wikiloc').click();
+  await getButton(page, 'Download').click();
+  await page.getByTestId('bike-type-gravel').click();
+  await submitImport(page);
+
+  expect(await listRoutes(rider)).toMatchObject([{ source: 'wikiloc', bikeType: 'gravel' }]);
+  await expect(page.getByTestId('saved-link-card')).toHaveCount(0);
 });
 
 test('a file without an extension, shared while signed out, survives sign-in', async ({

@@ -10,6 +10,7 @@ import {
   importSharedFile,
   restartOfflineOnceCached,
 } from '../support/library';
+import { expectTrackOnMap } from '../support/routeDetail';
 import { analyseRoute, createAnalysedRoute, readSample, uploadGpx } from '../support/routes';
 
 const EXPIRED_TOKEN = `header.${btoa(JSON.stringify({ iat: 1, exp: 2 }))}.signature`;
@@ -75,7 +76,7 @@ test.describe('with an analysed route', () => {
     await setOffline(page, true);
     await getRouteCards(page).click();
 
-    await expect(page.getByTestId('route-map')).toBeVisible();
+    await expectTrackOnMap(page);
     await expect(page.getByTestId(/^map-pin-/).first()).toBeVisible();
     await expect(page.getByTestId('hazard-row-tunnel')).toBeVisible();
     await page.getByTestId('route-menu').click();

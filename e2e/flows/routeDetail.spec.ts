@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import { expect } from '../support/fixtures';
-import { chooseRouteAction, test, waitForMap } from '../support/routeDetail';
+import { chooseRouteAction, expectTrackOnMap, test, waitForMap } from '../support/routeDetail';
 
 /** The entrance of the tunnel on the CG-1, 59.6 km into the 60.4 km of rabassa-gallina.gpx. */
 const TUNNEL_PORTAL = { lat: 42.474, lon: 1.4905 };
@@ -28,7 +28,7 @@ test('acceptance check 2: a 40 km GPX imported as road shows its track, score an
   await page.getByTestId('bike-type-road').click();
   await page.getByTestId('import-submit-button').click();
 
-  await waitForMap(page, 'route-map');
+  await expectTrackOnMap(page);
   await expect(page.getByTestId('route-map').getByLabel('Start and finish')).toBeInViewport();
   await expect(page.getByTestId('route-score')).toHaveText(/^[1-5]\/5$/);
   await expect(page.getByTestId('route-distance')).toContainText('40.1 km');
@@ -119,6 +119,16 @@ test('Re-analyse returns to the route and compares it with the previous analysis
   await chooseRouteAction(page, 'action-reanalyse');
 
   await expect(page.getByTestId('changes-card')).toBeVisible();
+});
+
+test('the panel has its default height after Re-analyse', async ({ page, openSample }) => {
+  await openSample('la-rabassa.gpx');
+
+  await chooseRouteAction(page, 'action-reanalyse');
+  await expect(page.getByTestId('changes-card')).toBeVisible();
+  await waitForMap(page, 'route-map');
+
+  await expect(page.getByTestId('weather-card')).toBeInViewport();
 });
 
 test('Delete returns to a library without the route', async ({ page, openSample }) => {

@@ -5,12 +5,8 @@ import { SAMPLE_FILE_NAME } from '../support/importFlow';
 import { analyseRoute, createAnalysedRoute, fetchRoute } from '../support/routes';
 import { openWeather, selectStart } from '../support/weather';
 
-/** The sample weather's days follow solar time, which in Andorra is within minutes of UTC. */
-function getWindyDayIndex(): number {
-  const now = new Date();
-  const formatDate = (timeZone: string) => now.toLocaleDateString('en', { timeZone });
-  return formatDate('Europe/Andorra') === formatDate('UTC') ? 3 : 2;
-}
+/** The sample week's wet day, or around midnight its windy day. Both have a hazard at noon. */
+const ADVERSE_DAY_INDEX = 2;
 
 test('a rider browses starts, and only the chosen one is analysed', async ({
   page,
@@ -22,7 +18,7 @@ test('a rider browses starts, and only the chosen one is analysed', async ({
   await openApp(rider);
   await openWeather(page);
   await selectStart(page, { dayIndex: 5, hour: 23 });
-  await selectStart(page, { dayIndex: getWindyDayIndex(), hour: 12 });
+  await selectStart(page, { dayIndex: ADVERSE_DAY_INDEX, hour: 12 });
   await page.getByTestId('start-later').click();
   await expect(page.getByTestId('forecast-heading')).toContainText('12:15 –');
 

@@ -38,3 +38,9 @@ export async function chooseRouteAction(page: Page, actionTestId: string) {
   await page.getByTestId('route-menu').click();
   await page.getByTestId(actionTestId).click();
 }
+
+export async function expectTrackOnMap(page: Page) {
+  await expect(page.getByTestId('route-map').locator('[data-has-polylines="true"]')).toBeVisible({
+    timeout: MAP_TIMEOUT_MS,
+  });
+}

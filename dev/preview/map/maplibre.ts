@@ -24,7 +24,11 @@ export function createMap(container: HTMLElement): MapLibreMap {
   map.keyboard.disableRotation();
   map.on('movestart', () => setMapState(map, 'busy'));
   map.on('render', () => setMapState(map, 'busy'));
-  map.on('idle', () => setMapState(map, 'idle'));
+  map.on('idle', () => {
+    // Lines are drawn on a canvas, so tests read their presence from this attribute.
+    container.dataset.hasPolylines = String(map.querySourceFeatures('polylines').length > 0);
+    setMapState(map, 'idle');
+  });
   // As on a phone, tiles that fail to load only leave the base blank.
   map.on('error', ({ error }) => console.warn(error.message));
   return map;
