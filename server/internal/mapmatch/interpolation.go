@@ -49,16 +49,22 @@ func findLineEnd(observations []observation) int {
 func (d *decoder) isTunnelChord(line []observation) bool {
 	start, end := line[0], line[len(line)-1]
 	lengthM := end.distanceM - start.distanceM
-	if len(line) == 2 || lengthM < minLineLengthM || !d.isNearTunnel(start.point) || !slices.ContainsFunc(line, d.isFarFromRoads) {
+	if len(line) == 2 || lengthM < minLineLengthM {
 		return false
 	}
-	from, hasStart := d.graph.FindNearest(start.point, d.model.radiusM, nil)
-	to, hasEnd := d.graph.FindNearest(end.point, d.model.radiusM, nil)
-	if !hasStart || !hasEnd {
+	entries := d.graph.AppendNearby(nil, start.point, maxPortalDistanceM, isTunnelRoad)
+	if len(entries) == 0 || !slices.ContainsFunc(line, d.isFarFromRoads) {
 		return false
 	}
-	_, isFound := d.findTunnelPath(from.Location, to.Location, lengthM)
-	return isFound
+	// Every pair is tried, because the nearest tunnel may be another tube or a service tunnel.
+	for _, exit := range d.graph.AppendNearby(nil, end.point, maxPortalDistanceM, isTunnelRoad) {
+		for _, entry := range entries {
+			if path, isFound := d.findTunnelPath(entry.Location, exit.Location, lengthM); isFound && measureTunnelLengthM(path) > lengthM*minTunnelShare {
+				return true
+			}
+		}
+	}
+	return false
 }
 
 func (d *decoder) isFarFromRoads(observed observation) bool {

@@ -32,6 +32,8 @@ const (
 
 	// Relative to the median step, a step this long is a leap, possibly to a stray fix.
 	leapStepRatio = 4.0
+	// A track with a longer median step is simplified, and one point may be all that remains of an out-and-back.
+	maxDenseStepM = 30.0
 )
 
 // model holds the parameters that are estimated from each track.
@@ -44,7 +46,8 @@ type model struct {
 	spacingM float64
 	// maxRetraceM is the longest out-and-back that noise explains.
 	maxRetraceM float64
-	// leapStepM is the length from which a step of a recording is abnormal. It is infinite for a planned track.
+	// leapStepM is the length from which a step of a recording is abnormal. It is infinite for a planned or
+	// simplified track.
 	leapStepM float64
 }
 
@@ -58,8 +61,8 @@ func estimateModel(graph *roadgraph.Graph, ride track.Track) model {
 	}
 	noiseM := min(max(findQuantile(roadDistancesM, noiseQuantile), minNoiseM), maxNoiseM)
 	leapStepM := math.Inf(1)
-	if noiseM >= minRecordingNoiseM {
-		leapStepM = max(findQuantile(stepsM, 0.5)*leapStepRatio, baseRadiusM)
+	if medianStepM := findQuantile(stepsM, 0.5); noiseM >= minRecordingNoiseM && medianStepM <= maxDenseStepM {
+		leapStepM = max(medianStepM*leapStepRatio, baseRadiusM)
 	}
 	radiusM := baseRadiusM + noiseM*radiusPerNoise
 	return model{

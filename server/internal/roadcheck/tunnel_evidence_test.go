@@ -51,6 +51,14 @@ func TestFixesInterpolatedBetweenPortalsMatchCurvedTunnel(t *testing.T) {
 	}
 }
 
+func TestInterpolatedLineThatEndsNearerToAnotherTunnelMatchesCurvedTunnel(t *testing.T) {
+	graph := buildCurvedTunnelGraph(newWay(tunnel, at(1620, -60), at(1900, -60)))
+
+	result := checkSegments(graph, drawLine(at(0, -1000), at(0, 0), at(1600, -60), at(1600, -1000)))
+
+	assert.Equal(t, []int64{1, 2, 3}, listWayIDs(result))
+}
+
 func TestStraightStreetBetweenPortalsIsNoTunnel(t *testing.T) {
 	graph := buildCurvedTunnelGraph(newWay(street, at(0, 0), at(1600, 0)))
 
@@ -77,6 +85,12 @@ func TestSparseOutAndBackWithFarthestPointInTunnelGivesTwoHazards(t *testing.T) 
 	result := checkSegments(buildTunnelGraph(), roadtest.ResamplePoints(310, at(0, 0), at(2300, 0), at(0, 0)))
 
 	assert.Equal(t, []hazard.Type{hazard.Tunnel, hazard.Tunnel}, listHazardTypes(result))
+}
+
+func TestSimplifiedOutAndBackWithOnePointBeyondTunnelGivesTwoHazards(t *testing.T) {
+	points := slices.Concat(recordSouthOfStreet(60, 0, 960), []track.Point{at(2300, -3)}, recordSouthOfStreet(60, 950, 0))
+
+	assert.Equal(t, []hazard.Type{hazard.Tunnel, hazard.Tunnel}, listHazardTypes(checkSegments(buildTunnelGraph(), points)))
 }
 
 func TestSparseTrackWithPointJustInsideTunnelPassesThroughIt(t *testing.T) {

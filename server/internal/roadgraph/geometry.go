@@ -9,7 +9,7 @@ import (
 const (
 	unitsPerDegree = 1e7
 	// metresPerUnit is the length of one unit of latitude.
-	metresPerUnit = 111_195.08 / unitsPerDegree
+	metresPerUnit = track.MetresPerDegree / unitsPerDegree
 	// minLonScale keeps distances convertible to longitudes near the poles.
 	minLonScale = 0.05
 )

@@ -20,9 +20,8 @@ import (
 
 // The origin of At lies outside the bundled extract.
 const (
-	originLat       = 41.5
-	originLon       = 1.5
-	metresPerDegree = 111_195.08
+	originLat = 41.5
+	originLon = 1.5
 )
 
 // At returns the point eastM and northM from a fixed origin.
@@ -32,8 +31,8 @@ func At(eastM, northM float64) track.Point {
 
 // MovePoint returns point displaced by eastM and northM.
 func MovePoint(point track.Point, eastM, northM float64) track.Point {
-	point.Lon += eastM / metresPerDegree / math.Cos(point.Lat*math.Pi/180)
-	point.Lat += northM / metresPerDegree
+	point.Lon += eastM / track.MetresPerDegree / math.Cos(point.Lat*math.Pi/180)
+	point.Lat += northM / track.MetresPerDegree
 	return point
 }
 
