@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Banner, Button, Logo, QueryState, Row, Screen, Text } from '../components/common';
 import { CheckoutActions } from '../components/paywall/CheckoutActions';
@@ -10,20 +10,19 @@ import { FeatureList } from '../components/paywall/FeatureList';
 import { PlanPicker, PlanPickerSkeleton } from '../components/paywall/PlanPicker';
 import { useProducts } from '../hooks/useBilling';
 import { useUser } from '../hooks/useUser';
+import { useWindowClass } from '../hooks/useWindowClass';
 import type { ScreenProps } from '../navigation/types';
 import type { Plan } from '../services';
 import { showToast } from '../stores/toast';
 import { hasStoreSubscription } from '../utils/subscription';
-
-/** In a shorter window, the logo and the large title would push the plans out of view. */
-const COMPACT_WINDOW_HEIGHT = 740;
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation(['account', 'common']);
   const user = useUser();
   const productsQuery = useProducts();
   const isFocused = useIsFocused();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  // In a short window, the logo and the large title would push the plans out of view.
+  const { isShort } = useWindowClass();
   const [plan, setPlan] = useState<Plan>('annual');
   const isSubscribed = user.entitlement === 'premium';
   const hasOfferedPlans = useRef(false);
@@ -40,8 +39,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   }, [isSubscribed, isFocused, navigation, t]);
 
   const status = (
-    <Row style={isCompact && styles.headerStatus} testID="entitlement-status">
-      {!isCompact && <Logo size={48} />}
+    <Row style={isShort && styles.headerStatus} testID="entitlement-status">
+      {!isShort && <Logo size={48} />}
       <EntitlementStatus user={user} />
     </Row>
   );
@@ -49,7 +48,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   return (
     <Screen
       backKind="close"
-      headerAccessory={isCompact && status}
+      headerAccessory={isShort && status}
       footer={
         isSubscribed ? (
           <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
@@ -59,8 +58,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
       }
       testID="paywall-screen"
     >
-      {!isCompact && status}
-      <Text role="heading" variant={isCompact ? 'title' : 'largeTitle'}>
+      {!isShort && status}
+      <Text role="heading" variant={isShort ? 'title' : 'largeTitle'}>
         {t(isSubscribed ? 'paywall.activeTitle' : 'paywall.title')}
       </Text>
       <FeatureList highlightedFeature={route.params?.feature} />

@@ -6,13 +6,12 @@ import {
   EmptyState,
   PagedList,
   Screen,
-  Skeleton,
   useBottomPadding,
 } from '../components/common';
 import { ReportCard } from '../components/community/ReportCard';
+import { RouteListSkeleton } from '../components/routes/RouteCard';
 import { useDecideReport, useReports } from '../hooks/useReports';
 import type { Report } from '../lib/api.gen';
-import { radii } from '../styles';
 
 export function ReportsScreen() {
   const { t } = useTranslation(['community', 'common']);
@@ -38,7 +37,7 @@ export function ReportsScreen() {
             onDismiss={() => decideReport({ id: item.id, decision: 'dismiss' })}
           />
         )}
-        skeleton={<Skeleton height={300} radius={radii.card} />}
+        skeleton={<RouteListSkeleton />}
         emptyState={
           <EmptyState
             icon="flag-outline"

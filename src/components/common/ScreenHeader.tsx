@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: spacing.screen },
   // Aligns the arrow, rather than its touch target, with the screen's margin.
   backButton: { marginLeft: -spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -28,12 +28,14 @@ export function Skeleton({ width = '100%', height = 14, radius = 7, style }: Ske
 export function SkeletonGroup({ style, ...props }: ViewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const opacity = useSharedValue(PULSE_MIN_OPACITY);
+  const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
-  // With reduced motion, Reanimated jumps to the final value and does not repeat.
+  // With reduced motion, a reversing animation stays at its initial value.
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true));
+    opacity.set(
+      withRepeat(withTiming(PULSE_MIN_OPACITY, { duration: PULSE_DURATION_MS }), -1, true),
+    );
   }, [opacity]);
 
   return (

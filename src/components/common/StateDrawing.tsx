@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { createStyles, radii, useTheme } from '../../styles';
 import { Icon, type IconName } from './Icon';
 
@@ -8,13 +9,16 @@ const WIDTH = 200;
 const HEIGHT = 168;
 const RIDER_SIZE = 46;
 const BADGE_SIZE = 60;
+/** Leaves room for the action under the drawing in a short window. */
+const COMPACT_SCALE = 0.75;
 
 /** Mountains and a dotted track, with a rider on it or any other `icon` in a badge. */
 export function StateDrawing({ icon }: { icon: IconName }) {
   const { colors, isDark } = useTheme();
+  const { isShort } = useWindowClass();
   const styles = useStyles();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={isShort && styles.compact}>
       <Svg width={WIDTH} height={HEIGHT}>
         <Circle cx={100} cy={84} r={82} fill={colors.selectedSurface} />
         <Circle cx={136} cy={42} r={9} fill={colors.trackMuted} />
@@ -51,6 +55,10 @@ export function StateDrawing({ icon }: { icon: IconName }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  compact: {
+    marginVertical: (HEIGHT * (COMPACT_SCALE - 1)) / 2,
+    transform: [{ scale: COMPACT_SCALE }],
+  },
   rider: { position: 'absolute', top: 72, left: (WIDTH - RIDER_SIZE) / 2 },
   badge: {
     position: 'absolute',

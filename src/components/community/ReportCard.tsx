@@ -75,5 +75,5 @@ export function ReportCard({ report, onHide, onDismiss }: ReportCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { gap: spacing.md },
 });

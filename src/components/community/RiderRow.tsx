@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFollow, useRider, useRiderName, useUpdateBlock } from '../../hooks/useRiders';
 import { useUser } from '../../hooks/useUser';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import type { Rider, RiderReference } from '../../lib/api.gen';
 import { radii, spacing } from '../../styles';
 import { Avatar, LabelBlock, PillButton, Row, Skeleton, Touchable } from '../common';
-
-/** In a narrower window, the icon would wrap the rider's level and followers. */
-const FOLLOW_ICON_MIN_WINDOW_WIDTH = 360;
 
 /** A link to a rider's profile, with Follow or Unblock unless the rider is the user. */
 export function RiderRow({ rider: savedRider }: { rider: Rider }) {
@@ -18,7 +16,7 @@ export function RiderRow({ rider: savedRider }: { rider: Rider }) {
   const { rider, toggleFollow } = useFollow(savedRider);
   const blockUpdate = useUpdateBlock();
   const isUser = useUser().id === rider.id;
-  const hasFollowIcon = useWindowDimensions().width >= FOLLOW_ICON_MIN_WINDOW_WIDTH;
+  const { isNarrow } = useWindowClass();
   const followIcon = rider.isFollowed ? 'check' : 'plus';
   const description = [
     t('rider.level', { level: rider.level }),
@@ -37,7 +35,7 @@ export function RiderRow({ rider: savedRider }: { rider: Rider }) {
       )}
       {!rider.isBlocked && !isUser && (
         <PillButton
-          icon={hasFollowIcon ? followIcon : undefined}
+          icon={isNarrow ? undefined : followIcon}
           label={t(rider.isFollowed ? 'rider.following' : 'rider.follow')}
           accessibilityHint={rider.displayName}
           isHighlighted={!rider.isFollowed}

@@ -25,7 +25,8 @@ interface ExportFormProps {
 
 export function ExportForm({ routeId, analysis, onOpenGuide, onShared }: ExportFormProps) {
   const { t } = useTranslation('export');
-  const { formatDistance } = useFormatter();
+  // In feet for imperial riders: `formatDistance` would mix feet and miles in one control.
+  const { formatElevation } = useFormatter();
   const isOnline = useIsOnline();
   const format = useSettingsStore(settings => settings.exportFormat);
   const warningDistanceM = useSettingsStore(settings => settings.warningDistanceM);
@@ -55,7 +56,7 @@ export function ExportForm({ routeId, analysis, onOpenGuide, onShared }: ExportF
               label:
                 value === 0
                   ? t('warningDistance.atHazard')
-                  : t('warningDistance.before', { distance: formatDistance(value) }),
+                  : t('warningDistance.before', { distance: formatElevation(value) }),
             }))}
             value={warningDistanceM}
             onChange={setWarningDistance}

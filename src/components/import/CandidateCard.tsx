@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PreviewState } from '../../hooks/useImportPreview';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import { radii, spacing } from '../../styles';
 import type { ImportCandidate } from '../../utils/importCandidate';
 import { Button, Card, Icon, Row, Skeleton, SkeletonGroup, Text, Touchable } from '../common';
@@ -21,6 +22,7 @@ interface CandidateCardProps {
 /** The chosen route, before it is stored. */
 export function CandidateCard({ candidate, state, name, onRename, onChange }: CandidateCardProps) {
   const { t } = useTranslation('import');
+  const { isNarrow } = useWindowClass();
   const preview = state.status === 'ready' ? state.preview : null;
 
   function describeOrigin() {
@@ -50,7 +52,9 @@ export function CandidateCard({ candidate, state, name, onRename, onChange }: Ca
         )}
       </View>
       <Row style={styles.summary}>
-        <Icon name={preview ? 'file-check-outline' : 'file-clock-outline'} color="link" />
+        {!isNarrow && (
+          <Icon name={preview ? 'file-check-outline' : 'file-clock-outline'} color="link" />
+        )}
         <Touchable
           accessibilityHint={t('rename.title')}
           onPress={onRename}

@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import type { RouteSummary } from '../../lib/api.gen';
 import { radii, spacing } from '../../styles';
 import { Card, IconButton, Row, Skeleton, Text, Touchable } from '../common';
@@ -18,7 +13,6 @@ import { ScoreBadge } from './ScoreBadge';
 import { ScoreNotes } from './ScoreNotes';
 import { TrackOutline } from './TrackOutline';
 
-const NARROW_WINDOW_WIDTH = 360;
 const SKELETON_CARD_COUNT = 4;
 
 interface RouteCardProps {
@@ -129,7 +123,7 @@ function AnalysisStatus({ route: { status, analysisSummary } }: { route: RouteSu
 }
 
 export function useOutlineSize(): number {
-  return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 56 : 76;
+  return useWindowClass().isNarrow ? 56 : 76;
 }
 
 const styles = StyleSheet.create({
