@@ -60,8 +60,32 @@
     font: inherit;
   }
 
-  button {
+  input:not([type='checkbox'], [type='file']),
+  select,
+  button,
+  ::file-selector-button {
+    padding: 6px 10px;
+    border: 1px solid #dfe6e7;
+    border-radius: 10px;
+    background: #f6f9f9;
+    color: inherit;
+  }
+
+  input:not([type='checkbox']) {
+    flex: 1;
+  }
+
+  input {
+    accent-color: #008b8b;
+  }
+
+  button,
+  ::file-selector-button {
     flex: none;
+    background: #e2f9f6;
+    color: #00706f;
+    font-family: Inter-SemiBold;
+    cursor: pointer;
   }
 
   code,

@@ -39,7 +39,7 @@ export function useStartMarkers(
     [routes],
   );
 
-  return listClusters(Math.round(zoom)).map(({ items, separationZoom }) => {
+  return listClusters(Math.floor(zoom)).map(({ items, separationZoom }) => {
     const group = [...items].sort((first, second) => (first.score ?? 0) - (second.score ?? 0));
     const selectedIndex = group.findIndex(({ id }) => id === selectedRouteId);
     const isSelected = selectedIndex >= 0;

@@ -3,7 +3,8 @@ import Supercluster from 'supercluster';
 import type { Coordinate, MapCamera } from '../../services';
 import { calculateBounds } from '../../utils/polyline';
 
-const CLUSTER_RADIUS_POINTS = 32;
+/** A pin's width with its count. */
+const CLUSTER_RADIUS_POINTS = 38;
 const TILE_SIZE_POINTS = 256;
 /** Pins that still overlap here are at one location, such as a tunnel that is ridden twice. */
 const MAX_SEPARATION_ZOOM = 18;
