@@ -135,3 +135,16 @@ func TestShortTunnelOnServiceRoadDoesNotExplainLongOutage(t *testing.T) {
 
 	assert.Equal(t, []int64{1}, listWayIDs(checkSegments(graph, fixes)))
 }
+
+func TestStraightStepAlongCyclewayAvoidsLongerServiceRoadWithTunnel(t *testing.T) {
+	graph := roadtest.BuildGraph(
+		newWay("highway=service", at(0, 0), at(100, 0), at(115, -18)),
+		newWay("highway=service tunnel=yes", at(115, -18), at(135, -18)),
+		newWay("highway=service", at(135, -18), at(150, 0)),
+		newWay("highway=cycleway", at(100, 0), at(150, 0), at(300, 0)),
+	)
+
+	result := checkSegments(graph, []track.Point{at(0, 0), at(95, 0), at(200, 0), at(300, 0)})
+
+	assert.Equal(t, []int64{1, 4}, listWayIDs(result))
+}

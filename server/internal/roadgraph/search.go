@@ -21,8 +21,7 @@ func (g *Graph) FindPath(from, to Location, getCost CostFunc, maxCost float64) (
 // Search is an A* search from one origin to any number of targets near one goal. It resumes for each target, and
 // reuses its memory from one origin to the next. It is not safe for concurrent use.
 type Search struct {
-	// GetTurnCost, when set, gives the cost of passing from one arc to the next. It must not be negative. The search
-	// keeps one arrival per junction, so with turn costs the path is not always the cheapest.
+	// GetTurnCost, when set, gives the cost of passing from one arc to the next. It must not be negative.
 	GetTurnCost func(from, to Arc) float64
 	// OriginArrival, when set before Start, is the arc that led to the origin. The turn from it has a cost too.
 	OriginArrival Arc
@@ -44,9 +43,11 @@ const noLabel = -1
 
 // label is a way to reach a junction: the parent label's path, then arc. Without a parent, arc is the origin's edge.
 type label struct {
-	arc          Arc
-	cost         float64
-	parentIndex  int32
+	arc         Arc
+	cost        float64
+	parentIndex int32
+	// siblingIndex is the index of the previous label of the same junction, or noLabel.
+	siblingIndex int32
 	isSuperseded bool
 }
 
@@ -82,7 +83,7 @@ func (s *Search) AppendPath(path Path, target Location, maxCost float64) (Path, 
 	}
 	entries := [...]Arc{{target.Edge, false}, {target.Edge, true}}
 	for _, entry := range entries {
-		if index, isReached := s.labelIndexByJunction[entry.StartVertex()]; isReached {
+		for index := s.findLastLabel(entry.StartVertex()); index != noLabel; index = s.labels[index].siblingIndex {
 			considerArrival(index, entry.ToSpan().FromM)
 		}
 	}
@@ -116,17 +117,26 @@ func (s *Search) addLabel(added label) {
 		return
 	}
 	junction := added.arc.EndVertex()
-	if index, isReached := s.labelIndexByJunction[junction]; isReached {
-		if s.labels[index].cost <= added.cost {
+	added.siblingIndex = s.findLastLabel(junction)
+	for index := added.siblingIndex; index != noLabel; index = s.labels[index].siblingIndex {
+		sibling := &s.labels[index]
+		if s.isDominated(&added, sibling) {
 			return
 		}
-		s.labels[index].isSuperseded = true
+		sibling.isSuperseded = sibling.isSuperseded || s.isDominated(sibling, &added)
 	}
 	index := int32(len(s.labels))
 	s.labels = append(s.labels, added)
 	s.labelIndexByJunction[junction] = index
 	remainingM := max(s.goal.projectVertex(junction).LengthM()-s.goalRadiusM, 0)
 	s.queue.pushEntry(queueEntry{added.cost + remainingM, index})
+}
+
+func (s *Search) findLastLabel(junction Vertex) int32 {
+	if index, isReached := s.labelIndexByJunction[junction]; isReached {
+		return index
+	}
+	return noLabel
 }
 
 func (s *Search) appendSpans(path Path, labelIndex int32, lastSpan Span) Path {
@@ -166,10 +176,20 @@ func (s *Search) measureCostAfter(labelIndex int32, span Span) float64 {
 	if cost > 0 {
 		previous = s.labels[labelIndex].arc
 	}
-	if previous.Edge != nil && s.GetTurnCost != nil {
-		cost += s.GetTurnCost(previous, span.Arc())
+	return cost + s.measureTurnCost(previous, span.Arc()) + span.LengthM()*s.getCost(span.Arc())
+}
+
+func (s *Search) measureTurnCost(from, to Arc) float64 {
+	if s.GetTurnCost == nil || from.Edge == nil {
+		return 0
 	}
-	return cost + span.LengthM()*s.getCost(span.Arc())
+	return s.GetTurnCost(from, to)
+}
+
+// isDominated reports whether other reaches the same junction at no more than candidate's cost, even after the turn
+// that candidate has already paid for.
+func (s *Search) isDominated(candidate, other *label) bool {
+	return other.cost <= candidate.cost && other.cost+s.measureTurnCost(other.arc, candidate.arc) <= candidate.cost
 }
 
 type queueEntry struct {
