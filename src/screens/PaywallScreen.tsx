@@ -14,6 +14,7 @@ import { useWindowClass } from '../hooks/useWindowClass';
 import type { ScreenProps } from '../navigation/types';
 import type { Plan } from '../services';
 import { showToast } from '../stores/toast';
+import { spacing } from '../styles';
 import { hasStoreSubscription } from '../utils/subscription';
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
@@ -76,5 +77,5 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
 }
 
 const styles = StyleSheet.create({
-  headerStatus: { width: '80%', justifyContent: 'flex-end' },
+  headerStatus: { width: '86%', justifyContent: 'flex-end', paddingVertical: spacing.xs },
 });

@@ -24,13 +24,15 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, radii, spacing } from '../../styles';
+import { createStyles, radii, spacing, useTheme } from '../../styles';
 import { useBottomPadding } from './ScreenFooter';
 import { useIsTopmostSheet } from './SheetHost';
 import { Text } from './Text';
 
 const SLIDE_ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
-const BACKDROP_OPACITY = 0.4;
+const LIGHT_BACKDROP_OPACITY = 0.4;
+/** Any less dims a dark map to the sheet's own colour. */
+const DARK_BACKDROP_OPACITY = 0.65;
 
 /** Null outside a sheet. */
 export const SheetContext = createContext<{ hasOpened: boolean } | null>(null);
@@ -92,6 +94,7 @@ function SheetOverlay({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [sheetState, setSheetState] = useState({ hasOpened: false });
+  const openOpacity = useTheme().isDark ? DARK_BACKDROP_OPACITY : LIGHT_BACKDROP_OPACITY;
   const backdropOpacity = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: backdropOpacity.get() }));
   const handleBackPress = useEffectEvent(() => {
@@ -101,8 +104,8 @@ function SheetOverlay({
   const isTopmost = useIsTopmostSheet(isOpen);
 
   useEffect(() => {
-    backdropOpacity.set(withTiming(isOpen ? BACKDROP_OPACITY : 0, SLIDE_ANIMATION));
-  }, [isOpen, backdropOpacity]);
+    backdropOpacity.set(withTiming(isOpen ? openOpacity : 0, SLIDE_ANIMATION));
+  }, [isOpen, openOpacity, backdropOpacity]);
 
   useEffect(() => {
     if (!isOpen) {
