@@ -1,4 +1,4 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type QueryState } from '@tanstack/react-query';
 import { HttpStatusCode } from 'axios';
 
 import type { CrashReporter } from '../services';
@@ -22,6 +22,10 @@ interface QueryClientOptions {
   onPaymentRequired: (error: ApiError) => void;
 }
 
+function isRepeatedTimeout({ error, errorUpdateCount }: QueryState): boolean {
+  return error instanceof ConnectionError && error.isTimeout && errorUpdateCount > 1;
+}
+
 export function createQueryClient({ crashReporter, onPaymentRequired }: QueryClientOptions) {
   function recordError(error: Error) {
     if (hasErrorStatus(error, HttpStatusCode.PaymentRequired)) {
@@ -42,8 +46,12 @@ export function createQueryClient({ crashReporter, onPaymentRequired }: QueryCli
 
   const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
-      // A query that failed for lack of a connection runs again on reconnection.
-      queries: { staleTime: STALE_TIME_MS, retry: false },
+      queries: {
+        staleTime: STALE_TIME_MS,
+        retry: false,
+        // A timeout counts as a lost connection, so a hanging endpoint would reload without end.
+        refetchOnReconnect: ({ state }) => !isRepeatedTimeout(state),
+      },
       // An offline mutation fails at once instead of running later, unannounced.
       mutations: { networkMode: 'always' },
     },

@@ -64,6 +64,17 @@ describe('a query', () => {
     expect(await screen.findByText('La Rabassa')).toBeVisible();
   });
 
+  test('waits for Retry after a second timeout', async () => {
+    apiStub.onGet('/name').timeoutOnce();
+    apiStub.onGet('/name').timeoutOnce();
+    apiStub.onGet('/name').reply(() => new Promise(() => {}));
+    await renderComponent(<RouteName />);
+
+    await advanceTime(12_000);
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+  });
+
   test('opens Paywall on a 402', async () => {
     apiStub.onGet('/name').reply(402, { code: 'premium_required', message: 'Premium only.' });
 
