@@ -34,11 +34,13 @@ test('dragging the speed slider past its end selects the highest speed', async (
   await page.getByTestId('tab-profile').click();
   await page.getByTestId('gravel-speed-row').click();
 
-  await page
-    .getByTestId('speed-slider')
-    .dragTo(page.getByRole('button', { name: 'Faster' }), { steps: 10 });
-
-  await expect(page.getByTestId('speed-value')).toHaveText('40 km/h');
+  // A drag that begins while the sheet is still opening misses the slider.
+  await expect(async () => {
+    await page
+      .getByTestId('speed-slider')
+      .dragTo(page.getByRole('button', { name: 'Faster' }), { steps: 10 });
+    await expect(page.getByTestId('speed-value')).toHaveText('40 km/h', { timeout: 2_000 });
+  }).toPass();
 });
 
 test.describe('on the profile of a rider with a route', () => {
