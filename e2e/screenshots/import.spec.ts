@@ -119,7 +119,7 @@ test('Strava consent', async ({ page, openApp, captureScreen }) => {
 });
 
 // The stand-in's one athlete can't be linked to the riders of two parallel projects.
-test('Strava routes', async ({ page, createRider, openApp, captureScreen }) => {
+test('Strava routes', async ({ page, language, createRider, openApp, captureScreen }) => {
   const rider = await createRider({ email: TEST_LOGINS.trial });
   const routes = await listRoutes(rider);
   const items = routes.map((route, index) => ({ ...route, isPrivate: index === 1 }));
@@ -143,7 +143,10 @@ test('Strava routes', async ({ page, createRider, openApp, captureScreen }) => {
   await stubReply(page, 'strava/routes', { items: [], nextCursor: null });
   await captureStrava('strava-empty', 'strava-partial-scope');
 
-  const message = 'Strava is limiting Voral’s requests. Try again in 15 minutes.';
+  const message =
+    language === 'ca'
+      ? 'Strava limita les peticions de Voral. Torna-ho a provar d’aquí a 15 minuts.'
+      : 'Strava is limiting Voral’s requests. Try again in 15 minutes.';
   await stubReply(page, 'strava/routes', { code: 'strava_rate_limited', message }, 429);
   await captureStrava('strava-rate-limited', 'strava-outage');
 

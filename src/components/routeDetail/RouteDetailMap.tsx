@@ -31,6 +31,8 @@ import type { RouteSelection } from './useRouteSelection';
 const FAR_FROM_ROUTE_M = 2000;
 /** With the camera's padding, it keeps the route clear of the buttons on the right. */
 const CONTROLS_INSET = 52;
+/** The same for the back button, which covers only a corner. */
+const BACK_BUTTON_INSET = 32;
 
 interface RouteDetailMapProps {
   route: Route;
@@ -120,6 +122,7 @@ export function RouteDetailMap({
         insets={{
           top: insets.top + spacing.sm,
           right: CONTROLS_INSET,
+          left: BACK_BUTTON_INSET,
           bottom: bottomInset + legendHeight,
         }}
         selectedHazardId={selection.hazardId}
