@@ -4,6 +4,7 @@ const buildSegment = y => [0, 10].map(x => [x, y]);
 const vertices = measureOutline([buildSegment(0), buildSegment(50)]);
 
 test.each([
+  [-0.01, { x: 0, y: 0 }],
   [0, { x: 0, y: 0 }],
   [0.25, { x: 5, y: 0 }],
   [1, { x: 10, y: 50 }],

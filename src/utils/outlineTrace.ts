@@ -22,7 +22,8 @@ export function measureOutline(segments: readonly OutlinePoint[][]): TraceVertex
 /** Returns the SVG path data of the first `fraction` of an outline, and the point where it ends. */
 export function traceOutline(vertices: readonly TraceVertex[], fraction: number) {
   'worklet';
-  const endOffset = (vertices[vertices.length - 1]?.offset ?? 0) * fraction;
+  // An animation's first frame can be timestamped before its start, giving a negative fraction.
+  const endOffset = (vertices[vertices.length - 1]?.offset ?? 0) * Math.max(fraction, 0);
   const trace = { path: '', x: 0, y: 0 };
   let previousOffset = 0;
   for (const { x, y, offset, startsSegment } of vertices) {
