@@ -106,23 +106,42 @@ describe('an analysed route', () => {
 
     expect(screen.getAllByTestId('hazard-row-tunnel')).toHaveLength(9);
   });
+});
 
-  test('sums up the changes since the previous analysis and what was not rechecked', async () => {
+describe('the changes since the previous analysis', () => {
+  const buildChanges = overrides => ({
+    previousAnalysisId: 'analysis-0',
+    previousCreatedAt: '2027-05-04T10:00:00Z',
+    previousScore: 3,
+    items: [],
+    notRecheckedSources: [],
+    ...overrides,
+  });
+
+  test('are summed up with what was not rechecked', async () => {
     const change = { type: 'closure', cause: 'road_closed', startDistanceM: 0, detail: 'CG-2' };
     const items = ['gone', 'new', 'new'].map(kind => ({ ...change, kind }));
+    const weather = { status: 'unchecked', dataAt: null, attributions: [] };
     await openAnalysis({
-      changes: {
-        previousAnalysisId: 'analysis-0',
-        previousCreatedAt: '2027-05-04T10:00:00Z',
-        previousScore: 4,
-        items,
-        notRecheckedSources: ['weather'],
-      },
+      sources: { ...buildAnalysis().sources, weather },
+      changes: buildChanges({ items, notRecheckedSources: ['weather'] }),
     });
 
     expect(screen.getByTestId('changes-card')).toHaveTextContent(
       /2 new hazards · 1 hazard gone.*Weather not rechecked/,
     );
+  });
+
+  test('name a source that only the current analysis checked', async () => {
+    await openAnalysis({ changes: buildChanges({ notRecheckedSources: ['weather'] }) });
+
+    expect(screen.getByTestId('changes-card')).toHaveTextContent(/Weather not compared/);
+  });
+
+  test('give a changed score when no compared hazard differs', async () => {
+    await openAnalysis({ score: 3, changes: buildChanges({ previousScore: 5 }) });
+
+    expect(screen.getByTestId('changes-card')).toHaveTextContent(/The score went from 5 to 3/);
   });
 });
 

@@ -30,7 +30,7 @@ type Change struct {
 type Changes struct {
 	// Items is ordered by distance.
 	Items []Change `json:"items"`
-	// NotRecheckedSources were checked before but not now, so their hazards may still be there.
+	// NotRecheckedSources were checked by only one of the two analyses, so Items omits their hazards.
 	NotRecheckedSources []Source `json:"notRecheckedSources"`
 }
 
@@ -47,6 +47,9 @@ func FindChanges(previous, current Version) Changes {
 	for _, source := range Sources {
 		previousStatus, currentStatus := previous.Result.Checks[source].Status, current.Result.Checks[source].Status
 		if previousStatus == hazard.StatusUnchecked {
+			if currentStatus != hazard.StatusUnchecked {
+				changes.NotRecheckedSources = append(changes.NotRecheckedSources, source)
+			}
 			continue
 		}
 		// Segments locate what partial roads lack, whereas a feed or a forecast can fail anywhere.

@@ -150,11 +150,20 @@ func TestFindChangesDoesNotCallUnpavedStretchGoneForGravelBike(t *testing.T) {
 	assert.Empty(t, describeChanges(newVersion(straightTrack, newHazard(hazard.Unpaved, 3, 700, 1900)), current))
 }
 
-func TestFindChangesSkipsASourceThatWasUncheckedBefore(t *testing.T) {
+func TestFindChangesMarksASourceThatWasUncheckedBefore(t *testing.T) {
 	previous := newVersion(straightTrack)
 	previous.Result.Checks[SourceIncidents] = SourceCheck{Status: hazard.StatusUnchecked}
 
-	assert.Empty(t, describeChanges(previous, newVersion(straightTrack, newHazard(hazard.Closure, 3, 700, 900))))
+	actual := describeChanges(previous, newVersion(straightTrack, newHazard(hazard.Closure, 3, 700, 900)))
+
+	assert.Equal(t, []string{"incidents not rechecked"}, actual)
+}
+
+func TestFindChangesSkipsASourceThatNeitherAnalysisChecked(t *testing.T) {
+	version := newVersion(straightTrack)
+	version.Result.Checks[SourceIncidents] = SourceCheck{Status: hazard.StatusUnchecked}
+
+	assert.Empty(t, describeChanges(version, version))
 }
 
 func TestAnalysisDoesNotDifferFromItself(t *testing.T) {

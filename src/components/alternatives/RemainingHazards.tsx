@@ -8,6 +8,7 @@ import { Banner } from '../common';
 import { HazardList } from '../hazards/HazardList';
 import { MapPanel } from '../map/MapPanel';
 import { RouteMap } from '../map/RouteMap';
+import { useComparisonCaveats } from '../routeDetail/useComparisonCaveats';
 
 interface RemainingHazardsProps {
   route: Route;
@@ -16,13 +17,11 @@ interface RemainingHazardsProps {
 
 /** Shown when a re-analysis no longer has the hazard that the rider came for. */
 export function RemainingHazards({ route, onHazardPress }: RemainingHazardsProps) {
-  const { t } = useTranslation(['explore', 'route']);
+  const { t } = useTranslation('explore');
   const { top } = useSafeAreaInsets();
   const [panelHeight, setPanelHeight] = useState(0);
   const { analysis } = route;
-  const caveats = (analysis?.changes?.notRecheckedSources ?? []).map(source =>
-    t(`route:changes.notRechecked.${source}`),
-  );
+  const caveats = useComparisonCaveats(analysis);
   return (
     <>
       <RouteMap

@@ -8,6 +8,7 @@ import { Button, Card, Icon, IconText, LabelBlock, Row, Sheet, Text } from '../c
 import { FindingGroup } from '../hazards/FindingGroup';
 import { FindingRow } from '../hazards/FindingRow';
 import { HazardIcon } from '../hazards/HazardIcon';
+import { useComparisonCaveats } from './useComparisonCaveats';
 
 const CHANGE_KINDS = ['new', 'worse', 'gone'] as const satisfies ChangeKind[];
 
@@ -32,10 +33,14 @@ export function ChangesCard({ analysis, changes, onHazardPress }: ChangesCardPro
   const counts = groups.map(({ kind, items }) =>
     t(`changes.count.${kind}`, { count: items.length }),
   );
-  const caveats = changes.notRecheckedSources.map(source => t(`changes.notRechecked.${source}`));
-  const isWorse = groups.some(({ kind }) => kind !== 'gone');
-  const hasScoreChanged =
-    previousScore !== null && analysis.score !== null && previousScore !== analysis.score;
+  const caveats = useComparisonCaveats(analysis);
+  const scoreDelta =
+    previousScore !== null && analysis.score !== null ? analysis.score - previousScore : 0;
+  const scoreText =
+    scoreDelta === 0
+      ? null
+      : t('changes.score', { previous: previousScore, current: analysis.score });
+  const isWorse = scoreDelta < 0 || groups.some(({ kind }) => kind !== 'gone');
 
   function showHazard(hazard: Hazard) {
     setIsOpen(false);
@@ -54,7 +59,7 @@ export function ChangesCard({ analysis, changes, onHazardPress }: ChangesCardPro
         <Row>
           <Icon name="history" size={30} color={isWorse ? 'warning' : 'link'} />
           <LabelBlock
-            title={counts.join(' · ') || t('changes.none')}
+            title={counts.join(' · ') || scoreText || t('changes.none')}
             description={[t('changes.title'), ...caveats].join(' · ')}
           />
           <Icon name="chevron-right" color="textMuted" />
@@ -67,9 +72,7 @@ export function ChangesCard({ analysis, changes, onHazardPress }: ChangesCardPro
         description={formatDayTime(previousCreatedAt)}
         testID="changes-sheet"
       >
-        {hasScoreChanged && (
-          <Text>{t('changes.score', { previous: previousScore, current: analysis.score })}</Text>
-        )}
+        {scoreText !== null && <Text>{scoreText}</Text>}
         {groups.length === 0 && <Text>{t('changes.noneMessage')}</Text>}
         {groups.map(({ kind, items }) => (
           <FindingGroup
