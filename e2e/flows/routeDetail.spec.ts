@@ -57,6 +57,17 @@ test('acceptance check 5: a tunnel has a pin at its location and on the profile'
     .toBeLessThan(3);
 });
 
+test('a blocked location appears once it is allowed in Settings', async ({ page, openSample }) => {
+  await openSample('ordino-beixalis.gpx');
+  await page.evaluate(() => window.voralPreview.setLocationOutcome('blocked'));
+  await page.getByTestId('locate-button').click();
+
+  await page.getByRole('button', { name: 'Open Settings' }).click();
+  await page.getByRole('dialog', { name: 'Settings' }).getByText('Allow location').click();
+
+  await expect(page.getByTestId('location-marker')).toBeVisible();
+});
+
 test('a drag along the profile moves the map marker before it ends', async ({
   page,
   openSample,

@@ -17,6 +17,7 @@ export const systemApps: SystemApps = {
   },
 
   async openSettings() {
+    moveAppToBackground();
     openOverlay({
       title: 'Settings',
       content: <button onClick={allowLocation}>Allow location</button>,
@@ -54,8 +55,15 @@ function openAppLink(url: string) {
   incomingItems.emit({ kind: 'link', url });
 }
 
+function moveAppToBackground() {
+  // react-native-web derives AppState from `document.visibilityState`.
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 function returnToApp() {
   closeOverlay();
+  Reflect.deleteProperty(document, 'visibilityState');
   // react-native-web reports this event as a change of AppState to `active`.
   document.dispatchEvent(new Event('visibilitychange'));
 }
