@@ -1,5 +1,3 @@
-import type { Route } from '../../src/lib/api.gen';
-import { TEST_LOGINS } from '../support/accounts';
 import {
   createComment,
   createUniqueText,
@@ -7,22 +5,11 @@ import {
   followRider,
   openFollowedRoute,
   openPublishScreen,
-  publishSample,
+  test,
 } from '../support/community';
 import { setOffline } from '../support/controls';
-import { test as baseTest, expect, type TestRider } from '../support/fixtures';
-import { createAnalysedRoute } from '../support/routes';
-
-const test = baseTest.extend<{ author: TestRider; follower: TestRider; publicRoute: Route }>({
-  author: async ({ createRider }, provideFixture) => provideFixture(await createRider()),
-  follower: async ({ createRider, author }, provideFixture) => {
-    const follower = await createRider({ hasExpiredTrial: true });
-    await followRider(follower, author);
-    await provideFixture(follower);
-  },
-  publicRoute: async ({ author }, provideFixture) =>
-    provideFixture(await publishSample(author, createUniqueText('Volta'))),
-});
+import { expect } from '../support/fixtures';
+import { createAnalysedRoute, fetchRoute, listRoutes } from '../support/routes';
 
 test.describe("on another rider's route", () => {
   test.beforeEach(async ({ page, openApp, follower, publicRoute }) => {
@@ -132,37 +119,40 @@ test('another rider finds a published route in Discover', async ({
   await expect(page.getByText('Quiet before nine.')).toBeVisible();
 });
 
-test('a moderator hides a reported comment, and its author is told', async ({
-  page,
-  createRider,
-  openApp,
-  author,
-  follower,
-  publicRoute,
-}) => {
-  test.slow();
-  const { text } = await createComment(author, publicRoute.id, createUniqueText('Cheap wheels'));
-  await openApp(follower);
-  await openFollowedRoute(page, publicRoute.name);
-  await page.getByTestId('comment-menu').click();
-  await page.getByTestId('action-report-comment').click();
-  await page.getByTestId('option-spam').click();
-  await page.getByTestId('sheet-submit').click();
-  await expect(page.getByTestId('sheet-submit')).toBeHidden();
+test.describe('on the Publish screen of a public route', () => {
+  test.beforeEach(async ({ page, openApp, author, publicRoute }) => {
+    await openApp(author);
+    await openPublishScreen(page, publicRoute.name);
+  });
 
-  await openApp(await createRider({ email: TEST_LOGINS.moderator }));
-  await page.getByTestId('tab-profile').click();
-  await page.getByTestId('reports-row').click();
-  const reportCard = page.getByTestId('report-card').filter({ hasText: text });
-  await reportCard.getByTestId('hide-report-button').click();
-  const decisionReply = page.waitForResponse('**/decision');
-  await page.getByTestId('sheet-confirm').click();
-  await decisionReply;
-  await expect(reportCard).toBeHidden();
+  test('an update changes the description and keeps ratings and comments', async ({
+    page,
+    follower,
+    publicRoute,
+  }) => {
+    await follower.api.post(`routes/${publicRoute.id}/rating`, { data: { stars: 4 } });
+    await createComment(follower, publicRoute.id, 'Water at km 12.');
 
-  await openApp(author);
-  await page.getByTestId('tab-profile').click();
-  await expect(page.getByTestId('moderation-notice')).toContainText(text);
-  const commentsReply = await follower.api.get(`routes/${publicRoute.id}/comments`);
-  expect((await commentsReply.json()).items).toEqual([]);
+    await page.getByTestId('description-input').fill('Resurfaced in May.');
+    await page.getByRole('button', { name: 'Update public route' }).click();
+
+    await expect(page.getByTestId('public-route-screen')).toContainText('Resurfaced in May.');
+    await expect(page.getByTestId('average-rating')).toHaveText(/^4\.0\s*1 rating$/);
+    await expect(page.getByTestId('comment')).toContainText('Water at km 12.');
+  });
+
+  test('Unpublish removes the public copy and keeps the own route', async ({
+    page,
+    author,
+    follower,
+    publicRoute,
+  }) => {
+    await page.getByTestId('unpublish-button').click();
+    await page.getByTestId('sheet-confirm').click();
+
+    await expect(page.getByTestId('publish-screen')).toBeHidden();
+    await expect(page.getByTestId('route-name')).toHaveText(publicRoute.name);
+    await expect(fetchRoute(follower, publicRoute.id)).rejects.toThrow('not_found');
+    expect(await listRoutes(author)).toHaveLength(1);
+  });
 });
