@@ -1,3 +1,4 @@
+import { navigationRef } from '../../src/navigation/navigationRef';
 import type { PreviewControls } from './controls.types';
 import { incomingItems, receiveFile } from './services/incomingItems';
 import { useSwitches } from './switches';
@@ -10,4 +11,5 @@ export const previewControls: PreviewControls = {
   shareFile: (name, content) => receiveFile(new File([content], name)),
   shareText: text => incomingItems.emit({ kind: 'text', text }),
   openLink: url => incomingItems.emit({ kind: 'link', url }),
+  openRouteScreen: (name, routeId) => navigationRef.navigate(name, { routeId }),
 };

@@ -13,6 +13,8 @@ export interface PreviewControls {
   shareFile(name: string, content: BlobPart): Promise<void>;
   shareText(text: string): void;
   openLink(url: string): void;
+  /** Skips Route Detail, which would first load the route and check the entitlement. */
+  openRouteScreen(name: 'Alternatives' | 'RideThrough', routeId: string): void;
 }
 
 declare global {

@@ -1,6 +1,8 @@
 import { TEST_LOGINS } from '../support/accounts';
+import { clickTestIds } from '../support/controls';
 import { expect } from '../support/fixtures';
-import { chooseRouteAction, openRouteDetail, test } from '../support/routeDetail';
+import { chooseRouteAction, openRouteDetail, openRouteScreen, test } from '../support/routeDetail';
+import { stubReply } from '../support/stubs';
 
 test.describe('sample routes', () => {
   test.beforeEach(async ({ createRider, openApp }) => {
@@ -84,4 +86,35 @@ test('alternatives', async ({ page, openSample, captureScreen }) => {
 
   await page.getByTestId('choose-hazard').click();
   await captureScreen('alternatives-hazards');
+});
+
+test('alternatives for a hazard that a re-analysis removes', async ({
+  page,
+  openSample,
+  captureScreen,
+}) => {
+  const { route } = await openSample('volta-coll-ordino.gpx');
+  await clickTestIds(page, 'panel-handle', 'hazard-row-closure');
+  const hazards = route.analysis?.hazards.filter(({ type }) => type !== 'closure');
+  await stubReply(page, `api/routes/${route.id}`, {
+    ...route,
+    analysis: { ...route.analysis, hazards },
+  });
+  await stubReply(
+    page,
+    'hazards/*/alternatives',
+    { code: 'analysis_stale', message: 'Stale' },
+    409,
+  );
+  await clickTestIds(page, 'find-detour');
+  await expect(page.getByTestId('hazard-gone')).toBeVisible();
+  await captureScreen('alternatives-hazard-gone');
+});
+
+test('locked alternatives', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await openApp(await createRider({ email: TEST_LOGINS.free }));
+  await openRouteScreen(page, rider, 'Alternatives');
+  await page.getByTestId('paywall-screen').getByTestId('back-button').click();
+  await expect(page.getByTestId('premium-lock')).toBeVisible();
+  await captureScreen('alternatives-locked');
 });

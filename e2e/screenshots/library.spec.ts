@@ -25,6 +25,7 @@ test('library and its sheets', async ({ page, createRider, openApp, captureScree
   await captureSheet('new-list', 'new-list-button');
   await captureSheet('edit-lists', 'edit-lists-button');
   await captureSheet('list-menu', 'edit-lists-button', 'list-menu');
+  await captureSheet('rename-list', 'edit-lists-button', 'list-menu', 'list-action-rename');
   await captureSheet('delete-list', 'edit-lists-button', 'list-menu', 'list-action-delete');
   await captureSheet('route-menu', 'route-card-menu');
   await captureSheet('move-route', 'route-card-menu', 'route-action-move');
@@ -149,4 +150,18 @@ test('loading and failure', async ({ page, openApp, captureScreen }) => {
   await page.reload();
   await expect(page.getByTestId('error-state')).toBeVisible();
   await captureScreen('error');
+});
+
+test('crash screen', async ({ page, createRider, openApp, captureScreen }) => {
+  await openApp(await createRider({ email: TEST_LOGINS.trial }));
+  // React throws when it renders an object as text.
+  await page.route(LIBRARY_URL, async request => {
+    const json = await (await request.fetch()).json();
+    json.items[0].name = {};
+    await request.fulfill({ json });
+  });
+  await page.reload();
+  await expect(page.getByTestId('crash-screen')).toBeVisible();
+  await captureScreen('crash');
+  await page.unrouteAll({ behavior: 'wait' });
 });

@@ -1,12 +1,15 @@
 import { TEST_LOGINS } from '../support/accounts';
 import { clickTestIds, setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { openRouteScreen } from '../support/routeDetail';
 
 interface RequestingScreen {
   /** The request that the screen waits for. */
   url: RegExp;
   /** The controls that lead from Library to the screen. */
-  testIds: string[];
+  testIds?: string[];
+  /** Opened directly, because the screen that leads to it would load its data. */
+  screenName?: 'RideThrough';
   email?: string;
   /** Offline, the screen shows the saved analysis instead of an error. */
   hasOfflineCopy?: boolean;
@@ -18,6 +21,7 @@ const SCREENS: Record<string, RequestingScreen> = {
   history: { url: /\/api\/analyses(\?|$)/, testIds: ['history-button'] },
   strava: { url: /\/strava\/connection/, testIds: ['import-button', 'source-strava'] },
   route: { url: ROUTE_URL, testIds: ['route-card'] },
+  'ride-through': { url: ROUTE_URL, screenName: 'RideThrough' },
   weather: {
     url: /\/weather\/starts/,
     testIds: ['route-card', 'panel-handle', 'weather-card'],
@@ -43,7 +47,7 @@ const SCREENS: Record<string, RequestingScreen> = {
 };
 
 for (const [name, screen] of Object.entries(SCREENS)) {
-  const { url, testIds, email = TEST_LOGINS.trial, hasOfflineCopy } = screen;
+  const { url, testIds = [], screenName, email = TEST_LOGINS.trial, hasOfflineCopy } = screen;
   test(`${name} while loading, failed and offline`, async ({
     page,
     createRider,
@@ -58,8 +62,8 @@ for (const [name, screen] of Object.entries(SCREENS)) {
     let failRequests!: () => void;
     const failure = new Promise<void>(resolve => (failRequests = resolve));
     await page.route(url, request => failure.then(() => request.fulfill({ status: 500 })));
-    await openApp(await createRider({ email }));
-    await clickTestIds(page, ...testIds);
+    const rider = await openApp(await createRider({ email }));
+    await (screenName ? openRouteScreen(page, rider, screenName) : clickTestIds(page, ...testIds));
     await captureState('loading', 'skeleton');
 
     failRequests();

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Route } from '../../src/lib/api.gen';
 import { MAP_TIMEOUT_MS } from './environment';
 import { test as baseTest, expect, type TestRider } from './fixtures';
-import { createAnalysedRoute } from './routes';
+import { createAnalysedRoute, listRoutes } from './routes';
 
 interface Fixtures {
   /** Opens Route Detail on a sample that a new rider has analysed. */
@@ -26,6 +26,19 @@ export async function openRouteDetail(page: Page, routeName: string) {
   await page.getByTestId('library-search').fill(routeName);
   await page.getByTestId('route-card').getByText(routeName, { exact: true }).click();
   await waitForMap(page, 'route-map');
+}
+
+/** Opens `screenName` on the rider's newest route, without passing through Route Detail. */
+export async function openRouteScreen(
+  page: Page,
+  rider: TestRider,
+  screenName: 'Alternatives' | 'RideThrough',
+) {
+  const [route] = await listRoutes(rider);
+  await page.evaluate(({ name, routeId }) => window.voralPreview.openRouteScreen(name, routeId), {
+    name: screenName,
+    routeId: route!.id,
+  });
 }
 
 export async function waitForMap(page: Page, testId: string) {
