@@ -1,4 +1,5 @@
 import type { Language, Units } from '../lib/api.gen';
+import { i18n } from '.';
 import { LOCALE_TAGS } from './languages';
 
 const METRES_PER_KILOMETRE = 1000;
@@ -56,6 +57,7 @@ interface NumberOptions extends SignOptions {
 type PartsGetter = (value: number, options?: SignOptions) => QuantityPart[];
 
 export function createQuantityFormatter(language: Language, unitSystem: Units) {
+  const t = i18n.getFixedT(language, 'common');
   const units = UNITS_BY_SYSTEM[unitSystem];
   const formatNumber = createNumberFormatter(language);
 
@@ -121,10 +123,10 @@ export function createQuantityFormatter(language: Language, unitSystem: Units) {
     formatDuration: createTextFormatter(getDurationParts),
     /** A temperature without its scale: `11°`. */
     formatDegrees: (temperatureC: number) => `${formatNumber(convertTemperature(temperatureC))}°`,
-    /** A position along the track: `km 4.2`. */
+    /** A position along the track: `km 4.2` or `mile 2.6`, as in the server's texts. */
     formatPosition: (distanceM: number) =>
       getLongDistanceParts(distanceM)
-        .map(({ value, unit }) => unit + NO_BREAK_SPACE + value)
+        .map(({ value }) => t(`positionUnit.${unitSystem}`) + NO_BREAK_SPACE + value)
         .join(''),
     /** `price` is in major units of the ISO 4217 `currency`. */
     formatPrice: (price: number, currency: string) =>
