@@ -53,14 +53,12 @@ export function RouteMap({
   const hazards = getHazards(route);
   const { width } = useWindowDimensions();
   // Until the map reports its viewport, pins are grouped as for a square map.
-  const [zoom, setZoom] = useState(() =>
-    Math.floor(resolveCamera(camera, { width, height: width }).zoom),
-  );
+  const [zoom, setZoom] = useState(() => resolveCamera(camera, { width, height: width }).zoom);
   const [detailWindow, setDetailWindow] = useState<DetailWindow | null>(null);
   const [shownCamera, overrideCamera] = useCameraOverride(camera);
 
   function setViewport(viewport: MapViewport) {
-    setZoom(Math.floor(viewport.zoom));
+    setZoom(viewport.zoom);
     setDetailWindow(currentWindow => selectDetailWindow(track, viewport, currentWindow));
   }
   useImperativeHandle(ref, () => ({ setViewport }));
@@ -75,13 +73,13 @@ export function RouteMap({
     () => [...trackPolylines, ...(polylines ?? [])],
     [trackPolylines, polylines],
   );
-  const endMarkers = useTrackEndMarkers(track);
   const hazardMarkers = useHazardMarkers(pinnedHazards ?? hazards, {
-    zoom,
+    zoom: Math.floor(zoom),
     selectedHazardId,
     onHazardPress,
     onGroupPress: overrideCamera,
   });
+  const endMarkers = useTrackEndMarkers(track, hazardMarkers, zoom);
 
   return (
     <BaseMap

@@ -11,11 +11,19 @@ export function CursorDot() {
   return <View style={[styles.disc, styles.cursor]} />;
 }
 
-export function TrackEndDot({ icon }: { icon: 'play' | 'flag-checkered' }) {
+interface TrackEndDotProps {
+  icon: 'play' | 'flag-checkered';
+  /** Adds the padding that clears a pin whose centre is at an edge of this view. */
+  isBesidePin?: boolean;
+}
+
+export function TrackEndDot({ icon, isBesidePin }: TrackEndDotProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.disc, styles.trackEnd]}>
-      <Icon name={icon} size={12} color="onFill" />
+    <View style={isBesidePin && styles.pinClearance}>
+      <View style={[styles.disc, styles.trackEnd]}>
+        <Icon name={icon} size={12} color="onFill" />
+      </View>
     </View>
   );
 }
@@ -60,6 +68,7 @@ const useStyles = createStyles(({ colors, hazardColors }) => ({
     backgroundColor: colors.background,
   },
   trackEnd: { width: 20, height: 20, backgroundColor: colors.brandSurface },
+  pinClearance: { padding: 13 },
   rider: { width: 34, height: 34 },
   riderFill: { backgroundColor: colors.primary },
   location: { width: 20, height: 20, borderWidth: 3 },

@@ -5,7 +5,8 @@ import { sortBySeverity } from '../../geometry/stretches';
 import { getCoordinateAt, getVertex, measureDistance, type Track } from '../../geometry/track';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Hazard } from '../../lib/api.gen';
-import type { MapCamera, MapMarker } from '../../services';
+import type { Coordinate, MapCamera, MapMarker } from '../../services';
+import { calculateMetresPerPoint } from '../../services/mapCamera';
 import { getNextHazard } from '../hazards/hazardGroups';
 import { HazardPin } from '../hazards/HazardPin';
 import { createClusterIndex, createSeparationCamera } from './clusterIndex';
@@ -15,8 +16,15 @@ import { MARKER_Z_INDEXES } from './zIndexes';
 const MAP_PIN_SIZE = 30;
 /** A route that ends this near its start is a loop, and one marker stands for both ends. */
 const LOOP_RADIUS_M = 100;
+/** A pin whose centre is this near a track end covers that end, with its disc or its count. */
+const PIN_OVERLAP_POINTS = 24;
 
-export function useTrackEndMarkers(track: Track): MapMarker[] {
+/** An end that one of `pins` covers at `zoom` is drawn beside that pin. */
+export function useTrackEndMarkers(
+  track: Track,
+  pins: readonly MapMarker[],
+  zoom: number,
+): MapMarker[] {
   const { t } = useTranslation('route');
   const start = getVertex(track, 0);
   const finish = getCoordinateAt(track, track.lengthM);
@@ -27,14 +35,29 @@ export function useTrackEndMarkers(track: Track): MapMarker[] {
           { id: 'finish', icon: 'flag-checkered', coordinate: finish },
           { id: 'start', icon: 'play', coordinate: start },
         ] as const);
-  return ends.map(({ id, icon, coordinate }) => ({
-    id,
-    coordinate,
-    content: <TrackEndDot icon={icon} />,
-    contentKey: icon,
-    zIndex: MARKER_Z_INDEXES.trackEnd,
-    accessibilityLabel: t(`map.${id}`),
-  }));
+  return ends.map(({ id, icon, coordinate }) => {
+    const overlapM = PIN_OVERLAP_POINTS * calculateMetresPerPoint({ center: coordinate, zoom });
+    const coveringPin = pins.find(pin => measureDistance(pin.coordinate, coordinate) < overlapM);
+    const isBesidePin = coveringPin !== undefined;
+    return {
+      id,
+      coordinate: coveringPin?.coordinate ?? coordinate,
+      anchor: coveringPin && selectEdgeAnchor(coveringPin.coordinate, coordinate),
+      content: <TrackEndDot icon={icon} isBesidePin={isBesidePin} />,
+      contentKey: `${icon}:${isBesidePin}`,
+      zIndex: MARKER_Z_INDEXES.trackEnd,
+      accessibilityLabel: t(`map.${id}`),
+    };
+  });
+}
+
+/** Returns the anchor that puts a marker at `pin` on the side that faces `trackEnd`. */
+function selectEdgeAnchor(pin: Coordinate, trackEnd: Coordinate) {
+  const eastDeg = trackEnd.lon - pin.lon;
+  const northDeg = trackEnd.lat - pin.lat;
+  return Math.abs(eastDeg) >= Math.abs(northDeg)
+    ? { x: eastDeg > 0 ? 0 : 1, y: 0.5 }
+    : { x: 0.5, y: northDeg > 0 ? 1 : 0 };
 }
 
 interface HazardMarkerOptions {

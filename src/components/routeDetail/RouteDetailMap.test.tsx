@@ -105,6 +105,17 @@ test('a press on a grouped pin zooms in until its hazards separate', async () =>
   expect(screen.getAllByTestId('map-pin-tunnel')).toHaveLength(2);
 });
 
+test.each([
+  ['beside a pin at the start', 0, { x: 1, y: 0.5 }],
+  ['at its centre when no pin covers it', 5000, undefined],
+])('the start marker is anchored %s', async (_description, startDistanceM, expected) => {
+  await openRoute({ analysis: buildAnalysis({ hazards: [buildHazard({ startDistanceM })] }) });
+
+  await settleCamera(12);
+
+  expect(getMapProps().markers.find(({ id }) => id === 'start').anchor).toEqual(expected);
+});
+
 describe('layers', () => {
   test.each(['weather', 'speedLimit', 'surface', 'roadType'])(
     'the legend of %s includes Unknown',
