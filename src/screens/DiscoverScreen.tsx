@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { QueryState, Screen } from '../components/common';
+import { QueryState, Screen, Skeleton } from '../components/common';
 import { DiscoverList } from '../components/discover/DiscoverList';
 import { DiscoverMap } from '../components/discover/DiscoverMap';
 import { FilterBar } from '../components/discover/FilterBar';
 import { useEmptyResult } from '../components/discover/useEmptyResult';
-import { RouteListSkeleton } from '../components/routes/RouteCard';
+import { RouteCardSkeleton, RouteListSkeleton } from '../components/routes/RouteCard';
 import { ViewModeSwitch, type ViewMode } from '../components/discover/ViewModeSwitch';
 import { useDiscoverCamera } from '../hooks/useDiscoverCamera';
 import { useDiscoveredRoutes } from '../hooks/useDiscoveredRoutes';
@@ -38,11 +38,7 @@ export function DiscoverScreen() {
       <FilterBar filters={filters} onChange={setFilters} />
       <QueryState
         query={{ ...initialCameraQuery, data: camera ?? undefined }}
-        skeleton={
-          <View style={styles.skeleton}>
-            <RouteListSkeleton />
-          </View>
-        }
+        skeleton={<DiscoverSkeleton viewMode={viewMode} />}
       >
         {() => (
           <View style={styles.content}>
@@ -72,6 +68,19 @@ export function DiscoverScreen() {
         )}
       </QueryState>
     </Screen>
+  );
+}
+
+function DiscoverSkeleton({ viewMode }: { viewMode: ViewMode }) {
+  const { height } = useWindowDimensions();
+  const styles = useStyles();
+  return (
+    <>
+      {viewMode === 'map' && <Skeleton height={height / 2} radius={0} />}
+      <View style={styles.skeleton}>
+        {viewMode === 'map' ? <RouteCardSkeleton /> : <RouteListSkeleton />}
+      </View>
+    </>
   );
 }
 

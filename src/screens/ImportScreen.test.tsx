@@ -55,7 +55,7 @@ test("uploads the file with the rider's name, bike type and list", async () => {
   await chooseFile();
   fireEvent.press(screen.getByRole('radio', { name: /Gravel/ }));
   await pressButton(/Coll d'Ordino/);
-  fireEvent.changeText(screen.getByLabelText('Route name'), 'Club ride');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Club ride');
   await pressButton('Save');
 
   await pressButton('Analyse route');

@@ -24,6 +24,8 @@ export function BlockMenu({ rider }: { rider: RiderReference }) {
       <ActionSheet
         isOpen={openSheet === 'actions'}
         onClose={closeSheet}
+        title={name}
+        titleVariant="routeTitle"
         actions={[
           {
             icon: 'account-cancel-outline',

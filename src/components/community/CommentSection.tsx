@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useComments, useDeleteComment, useUnsentComments } from '../../hooks/useComments';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useRiderName } from '../../hooks/useRiders';
 import { useUser } from '../../hooks/useUser';
 import type { Comment, Route } from '../../lib/api.gen';
 import { getErrorMessage } from '../../lib/errors';
@@ -123,6 +124,7 @@ function CommentSheets({
   const { comment, openSheet } = menu;
   const { t } = useTranslation(['community', 'common']);
   const isOwnComment = useUser().id === comment.author?.id;
+  const authorName = useRiderName(comment.author);
   const deletion = useDeleteComment(comment.routeId);
   const closeSheet = () => onChange({ comment, openSheet: null });
 
@@ -136,6 +138,8 @@ function CommentSheets({
       <ActionSheet
         isOpen={openSheet === 'actions'}
         onClose={closeSheet}
+        title={authorName}
+        titleVariant="routeTitle"
         actions={[
           isOwnComment && {
             icon: 'trash-can-outline',

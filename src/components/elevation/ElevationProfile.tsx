@@ -27,6 +27,8 @@ interface ElevationProfileProps extends ProfileInteraction {
   /** Drawn as a bar beneath the profile. */
   strip?: readonly ColoredStretch[];
   height?: number;
+  /** Aligns a profile without elevation with a chart above it that has axis labels. */
+  hasAxisMargin?: boolean;
   testID?: string;
 }
 
@@ -35,6 +37,7 @@ export function ElevationProfile({
   hazards = getHazards(route),
   strip,
   height = DEFAULT_HEIGHT,
+  hasAxisMargin,
   testID = 'elevation-profile',
   ...interaction
 }: ElevationProfileProps) {
@@ -48,8 +51,8 @@ export function ElevationProfile({
   const chartHeight = range ? height : HEIGHT_WITHOUT_ELEVATION;
   const totalHeight = chartHeight + (strip ? STRIP_ROW_HEIGHT : 0);
   const plot = useMemo(
-    () => createPlot(profile, width, chartHeight - DISTANCE_AXIS_HEIGHT),
-    [profile, width, chartHeight],
+    () => createPlot(profile, width, chartHeight - DISTANCE_AXIS_HEIGHT, { hasAxisMargin }),
+    [profile, width, chartHeight, hasAxisMargin],
   );
   const pins = useMemo(
     () => layOutPins(plot, profile, hazards, selectedHazardId),

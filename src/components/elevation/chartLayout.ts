@@ -15,6 +15,8 @@ import type { Hazard, Profile } from '../../lib/api.gen';
 export const CHART_PIN_SIZE = 22;
 const PIN_CLEARANCE = 12;
 const ELEVATION_AXIS_WIDTH = 38;
+/** Keeps a pin at the start clear of the elevation labels. */
+const MIN_PIN_INSET = 5;
 /** Leaves room for a pin on the highest summit and at the finish. */
 const PLOT_MARGIN_TOP = 28;
 const PLOT_MARGIN_SIDE = 10;
@@ -43,11 +45,17 @@ export interface ChartPin {
   hazards: Hazard[];
 }
 
-export function createPlot(profile: Profile, width: number, bottom: number): Plot {
+/** With `hasAxisMargin`, a profile without elevation also leaves room for axis labels. */
+export function createPlot(
+  profile: Profile,
+  width: number,
+  bottom: number,
+  { hasAxisMargin = false } = {},
+): Plot {
   const range = calculateElevationRange(profile);
   const spanM = range ? Math.max(range.maxM - range.minM, MIN_ELEVATION_SPAN_M) : 0;
   return {
-    left: range ? ELEVATION_AXIS_WIDTH : PLOT_MARGIN_SIDE,
+    left: range || hasAxisMargin ? ELEVATION_AXIS_WIDTH : PLOT_MARGIN_SIDE,
     right: width - PLOT_MARGIN_SIDE,
     top: PLOT_MARGIN_TOP,
     bottom,
@@ -118,7 +126,7 @@ export function layOutPins(
   selectedHazardId?: string,
 ): ChartPin[] {
   const locatePin = ({ startDistanceM }: Hazard) => ({
-    x: convertDistanceToX(plot, startDistanceM),
+    x: Math.max(convertDistanceToX(plot, startDistanceM), plot.left + MIN_PIN_INSET),
     y: convertElevationToY(plot, getElevationAt(profile, startDistanceM)) - PIN_CLEARANCE,
   });
   const pins: ChartPin[] = [];

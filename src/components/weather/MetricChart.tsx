@@ -43,8 +43,6 @@ export function MetricChart({ metric, sections, plot, width, selectedIndex }: Me
     .y(value => convertValueToY(value!))
     .curve(curveMonotoneX);
   const fractionDigits = Math.max(...ticks.map(tick => String(tick).split('.')[1]?.length ?? 0));
-  // Without an elevation axis there is no margin, so the labels go above their lines.
-  const labelOffsetY = (plot.domain ? 1 : -1) * (LABEL_FONT_SIZE / 3);
 
   function renderSection({ startDistanceM, endDistanceM, sample }: SampleSection, index: number) {
     const value = primary[index] ?? null;
@@ -88,7 +86,7 @@ export function MetricChart({ metric, sections, plot, width, selectedIndex }: Me
         return (
           <Fragment key={tick}>
             <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.border} />
-            <AxisLabel x={0} y={y + labelOffsetY}>
+            <AxisLabel x={0} y={y + LABEL_FONT_SIZE / 3}>
               {formatter.formatNumber(tick, { fractionDigits })}
             </AxisLabel>
           </Fragment>

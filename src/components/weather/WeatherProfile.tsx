@@ -39,7 +39,10 @@ export function WeatherProfile({ route, details, hazards }: WeatherProfileProps)
   const { describeSample, summarizeMetric } = useWeatherTexts();
   const [metric, setMetric] = useState<Metric>('temperature');
   const [width, setWidth] = useState(useWindowDimensions().width - 2 * spacing.screen);
-  const plot = useMemo(() => createPlot(route.profile, width, 0), [route.profile, width]);
+  const plot = useMemo(
+    () => createPlot(route.profile, width, 0, { hasAxisMargin: true }),
+    [route.profile, width],
+  );
   const sections = useMemo(() => listSampleSections(details.samples), [details.samples]);
   const { cursorM, selectedIndex } = useSectionCursor(sections);
   const { gesture } = useProfileGesture(plot, [], { cursorM });
@@ -90,6 +93,7 @@ export function WeatherProfile({ route, details, hazards }: WeatherProfileProps)
           route={route}
           hazards={hazards}
           height={PROFILE_HEIGHT}
+          hasAxisMargin
           strip={windSections.map(({ relation, ...stretch }) => ({
             ...stretch,
             color: windRelationColors[relation],
