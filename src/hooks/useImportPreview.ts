@@ -9,6 +9,7 @@ import { fetchStravaPreview, isStravaAccessError } from '../lib/strava';
 import { useServices, type LocalFile } from '../services';
 import { parseGpxName } from '../utils/gpxName';
 import { findSizeFault, type ImportCandidate } from '../utils/importCandidate';
+import { useStravaLinkInvalidation } from './useStrava';
 
 /** xmldom blocks the JavaScript thread for over a second per megabyte on Hermes. */
 const MAX_LOCAL_PARSE_BYTES = 256 * 1024;
@@ -42,6 +43,7 @@ export function useImportPreview(candidate: ImportCandidate, isSubmitting: boole
     staleTime: Infinity,
     refetchOnWindowFocus: false,
   });
+  useStravaLinkInvalidation(error);
   const isOffline = !data && (isPaused || error instanceof ConnectionError);
   const provisionalName = useLocalRouteName(isOffline ? file : null);
 

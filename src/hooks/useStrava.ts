@@ -27,7 +27,6 @@ export function useStravaConnection() {
 }
 
 export function useStravaRoutes(search: string, isLinked: boolean) {
-  const queryClient = useQueryClient();
   const query = useInfiniteQuery({
     ...cursorPagination,
     queryKey: queryKeys.strava.routes(search),
@@ -40,7 +39,14 @@ export function useStravaRoutes(search: string, isLinked: boolean) {
     gcTime: 0,
     refetchOnWindowFocus: false,
   });
-  const hasLostAccess = isStravaAccessError(query.error);
+  useStravaLinkInvalidation(query.error);
+  return query;
+}
+
+/** Refetches the link's state when `error` reports that Voral has lost its access to Strava. */
+export function useStravaLinkInvalidation(error: Error | null) {
+  const queryClient = useQueryClient();
+  const hasLostAccess = isStravaAccessError(error);
 
   useEffect(() => {
     if (hasLostAccess) {
@@ -48,8 +54,6 @@ export function useStravaRoutes(search: string, isLinked: boolean) {
       void queryClient.invalidateQueries({ queryKey: queryKeys.me });
     }
   }, [hasLostAccess, queryClient]);
-
-  return query;
 }
 
 export function useDisconnectStrava() {

@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { apiStub, getRequestBodies } from '../../jest/apiStub';
-import { buildPage, buildToken } from '../../jest/builders';
+import { buildPage, buildToken, buildUser } from '../../jest/builders';
 import { createFakeServices } from '../../jest/fakeServices';
 import { buildImportPreview, stubImport } from '../../jest/importSupport';
 import { pressButton } from '../../jest/interactions';
 import { advanceTime } from '../../jest/render';
 import { navigateTo, renderSignedInApp } from '../../jest/renderApp';
+import { useSessionStore } from '../stores/session';
 
 const CONSENT_URL = 'https://strava.test/oauth/authorize?state=s1';
 const CALLBACK_URL = 'voral://strava?code=c1&state=s1&scope=read';
@@ -37,8 +38,8 @@ beforeEach(() => {
   apiStub.onGet(`/strava/routes/${ROUTE.id}/preview`).reply(200, buildImportPreview());
 });
 
-async function openStrava() {
-  const { services } = await renderSignedInApp();
+async function openStrava(options = {}) {
+  const { services } = await renderSignedInApp(options);
   await navigateTo('StravaImport');
   await advanceTime();
   return services;
@@ -157,6 +158,18 @@ describe('routes', () => {
 
     expect(screen.getByText('It was deleted.')).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  test('refetches the link when a route is refused because the access was revoked', async () => {
+    const error = { code: 'strava_access_revoked', message: 'Connect again.' };
+    apiStub.onGet(`/strava/routes/${ROUTE.id}/preview`).reply(409, error);
+    await openStrava({ user: { stravaLinked: true } });
+    apiStub.onGet('/me').reply(200, buildUser({ stravaLinked: false }));
+
+    await pressButton(/Pistes de Pal/);
+    await advanceTime();
+
+    expect(useSessionStore.getState().user?.stravaLinked).toBe(false);
   });
 });
 
