@@ -1768,7 +1768,7 @@ components:
           {
             type: array,
             items: { $ref: '#/components/schemas/Source' },
-            description: 'Checked before but not now, so not compared.',
+            description: 'Checked by only one of the two analyses, so not compared.',
           }
     HistoryEntry:
       allOf:
