@@ -26,14 +26,14 @@ func BuildCourse(route library.RouteDetail, reader locale.Locale, warningDistanc
 	}
 	course := gpx.Course{
 		Name:        route.Name,
-		Description: describeAnalysis(*route.Analysis, reader),
+		Description: locale.SimplifyTypography(describeAnalysis(*route.Analysis, reader)),
 		Track:       fillElevations(route.Track, route.Profile),
 	}
 	for _, found := range route.Analysis.Result.Hazards {
 		waypoint := locateWarning(route.Track, found.Extent, warningDistanceM)
 		waypoint.Name = reader.Translate("waypoint."+string(found.Type), nil)
 		waypoint.ShortName = reader.Translate("course_point."+string(found.Type), nil)
-		waypoint.Description = hazardtext.FormatDetail(hazardtext.Reader{Locale: reader}, found)
+		waypoint.Description = locale.SimplifyTypography(hazardtext.FormatDetail(hazardtext.Reader{Locale: reader}, found))
 		course.Waypoints = append(course.Waypoints, waypoint)
 	}
 	return course, nil

@@ -86,6 +86,22 @@ func TestWaypointNamesFitDevicesInEveryLanguage(t *testing.T) {
 	}
 }
 
+func TestWaypointDescriptionHasASCIISpacesAndMinusSigns(t *testing.T) {
+	cold := hazard.Hazard{Type: hazard.Weather, Cause: hazard.CauseCold, Facts: hazard.Facts{TempC: new(-3.0)}}
+
+	actual := buildCourse(t, analysis.Result{Hazards: []hazard.Hazard{cold}}, locale.English, 0)
+
+	assert.Equal(t, "Cold, down to -3 °C", actual.Waypoints[0].Description)
+}
+
+func TestCourseDescriptionHasASCIISpaces(t *testing.T) {
+	coverage := hazard.Coverage{CheckedDistanceM: 1500, UncheckedDistanceM: 500}
+
+	actual := buildCourse(t, analysis.Result{Coverage: coverage}, locale.Spanish, 0)
+
+	assert.Contains(t, actual.Description, "solo en un 75 % de la ruta")
+}
+
 func TestDescriptionSaysWhatWasNotChecked(t *testing.T) {
 	const opening = "Analysed by Voral on 12 May 2027. "
 	const disclaimer = "There may be other hazards: these warnings don't replace your judgement or the traffic rules."

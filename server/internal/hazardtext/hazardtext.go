@@ -45,7 +45,7 @@ func FormatDetail(reader Reader, found hazard.Hazard) string {
 		clauses = append(clauses, reader.Translate(selectShoulderMessage(facts), nil))
 	}
 	if found.ValidUntil != nil {
-		values := locale.Values{"Date": reader.FormatDateWithYear(*found.ValidUntil), "Day": found.ValidUntil.Day()}
+		values := locale.Values{"Date": reader.FormatDateWithYear(*found.ValidUntil)}
 		clauses[len(clauses)-1] += " " + reader.Translate("hazard.until", values)
 	}
 	return joinClauses(clauses...)

@@ -69,7 +69,7 @@ func TestAnalyseRoute(t *testing.T) {
 
 		actual := client.WithHeader("Accept-Language", "ca").GetRoute(t, routeID)
 
-		assert.Equal(t, "CS-1, túnel de 984 ft", actual.Analysis.Hazards[0].Detail)
+		assert.Equal(t, "CS-1, 984\u00a0ft de túnel", actual.Analysis.Hazards[0].Detail)
 	})
 }
 
@@ -149,7 +149,7 @@ func TestAnalysisHistory(t *testing.T) {
 
 	t.Run("reports a hazard that became worse", func(t *testing.T) {
 		expected := []api.HazardChange{{
-			Kind: "worse", Type: "tunnel", Cause: "tunnel", StartDistanceM: 4000, Detail: "CS-1, 1.5 km tunnel",
+			Kind: "worse", Type: "tunnel", Cause: "tunnel", StartDistanceM: 4000, Detail: "CS-1, 1.5\u00a0km tunnel",
 			HazardID: &second.Analysis.Hazards[0].ID,
 		}}
 
@@ -157,6 +157,6 @@ func TestAnalysisHistory(t *testing.T) {
 	})
 
 	t.Run("names the worst hazard beside each score", func(t *testing.T) {
-		assert.Equal(t, "1.5 km tunnel at km 4", getHistory(t, client, "/analyses").Items[0].WorstFinding.Text)
+		assert.Equal(t, "1.5\u00a0km tunnel at km\u00a04", getHistory(t, client, "/analyses").Items[0].WorstFinding.Text)
 	})
 }

@@ -19,7 +19,18 @@ const (
 
 	// shortLengthLimit is the number of metres or feet from which a distance is given in kilometres or miles.
 	shortLengthLimit = 1000
+
+	noBreakSpace = "\u00a0"
+	minusSign    = "\u2212"
 )
+
+var typographyReplacer = strings.NewReplacer(noBreakSpace, " ", minusSign, "-")
+
+// SimplifyTypography replaces the no-break spaces and minus signs of a rendered text with their ASCII forms, for
+// devices whose fonts lack them.
+func SimplifyTypography(text string) string {
+	return typographyReplacer.Replace(text)
+}
 
 // FormatNumber rounds value to at most maxDecimals decimals and uses the language's separators.
 func (l Locale) FormatNumber(value float64, maxDecimals int) string {
@@ -29,16 +40,21 @@ func (l Locale) FormatNumber(value float64, maxDecimals int) string {
 		return "0" // Negative zero would print as "-0".
 	}
 	printer := message.NewPrinter(language.Make(string(l.Language)))
-	return printer.Sprint(number.Decimal(rounded, number.MaxFractionDigits(maxDecimals)))
+	return strings.Replace(printer.Sprint(number.Decimal(rounded, number.MaxFractionDigits(maxDecimals))), "-", minusSign, 1)
+}
+
+// formatQuantity keeps the number and its unit on one line.
+func (l Locale) formatQuantity(value float64, maxDecimals int, unit string) string {
+	return l.FormatNumber(value, maxDecimals) + noBreakSpace + unit
 }
 
 // FormatDistance returns a length such as "850 m", "2.9 km", "490 ft" or "1.8 mi".
 func (l Locale) FormatDistance(distanceM float64) string {
 	switch {
 	case l.Units == Imperial && math.Round(distanceM/metresPerFoot) >= shortLengthLimit:
-		return l.FormatNumber(distanceM/metresPerMile, 1) + " mi"
+		return l.formatQuantity(distanceM/metresPerMile, 1, "mi")
 	case math.Round(distanceM) >= shortLengthLimit:
-		return l.FormatNumber(distanceM/metresPerKilometre, 1) + " km"
+		return l.formatQuantity(distanceM/metresPerKilometre, 1, "km")
 	default:
 		return l.FormatElevation(distanceM)
 	}
@@ -55,33 +71,33 @@ func (l Locale) FormatPosition(distanceM float64) string {
 // FormatElevation returns a height such as "2,408 m" or "7,900 ft".
 func (l Locale) FormatElevation(elevationM float64) string {
 	if l.Units == Imperial {
-		return l.FormatNumber(elevationM/metresPerFoot, 0) + " ft"
+		return l.formatQuantity(elevationM/metresPerFoot, 0, "ft")
 	}
-	return l.FormatNumber(elevationM, 0) + " m"
+	return l.formatQuantity(elevationM, 0, "m")
 }
 
 // FormatSpeed returns a speed such as "80 km/h" or "50 mph".
 func (l Locale) FormatSpeed(speedKmh float64) string {
 	if l.Units == Imperial {
-		return l.FormatNumber(speedKmh*metresPerKilometre/metresPerMile, 0) + " mph"
+		return l.formatQuantity(speedKmh*metresPerKilometre/metresPerMile, 0, "mph")
 	}
-	return l.FormatNumber(speedKmh, 0) + " km/h"
+	return l.formatQuantity(speedKmh, 0, "km/h")
 }
 
-// FormatTemperature returns a temperature such as "-3 °C" or "27 °F".
+// FormatTemperature returns a temperature such as "−3 °C" or "27 °F".
 func (l Locale) FormatTemperature(temperatureC float64) string {
 	if l.Units == Imperial {
-		return l.FormatNumber(temperatureC*9/5+32, 0) + " °F"
+		return l.formatQuantity(temperatureC*9/5+32, 0, "°F")
 	}
-	return l.FormatNumber(temperatureC, 0) + " °C"
+	return l.formatQuantity(temperatureC, 0, "°C")
 }
 
 // FormatPrecipitation returns a rate such as "2.5 mm/h" or "0.1 in/h".
 func (l Locale) FormatPrecipitation(millimetresPerHour float64) string {
 	if l.Units == Imperial {
-		return l.FormatNumber(millimetresPerHour/millimetresPerInch, 2) + " in/h"
+		return l.formatQuantity(millimetresPerHour/millimetresPerInch, 2, "in/h")
 	}
-	return l.FormatNumber(millimetresPerHour, 1) + " mm/h"
+	return l.formatQuantity(millimetresPerHour, 1, "mm/h")
 }
 
 // FormatDate returns the day and month in date's own time zone, such as "1 April" or "1 d'abril".
