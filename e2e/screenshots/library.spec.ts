@@ -37,6 +37,24 @@ test('library and its sheets', async ({ page, createRider, openApp, captureScree
   await captureScreen('no-results');
 });
 
+test('toasts', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider();
+  await createAnalysedRoute(rider, 'la-rabassa.gpx');
+  await openApp(rider);
+  await clickTestIds(page, 'route-card-menu', 'route-action-rename');
+  await page.getByTestId('sheet-input').fill('La Rabassa per Juberri');
+  await clickTestIds(page, 'sheet-submit');
+  await expect(page.getByTestId('toast')).toBeVisible();
+  await captureScreen('toast');
+
+  await expect(page.getByTestId('toast')).toBeHidden();
+  await clickTestIds(page, 'route-card-menu', 'route-action-delete');
+  await setOffline(page, true);
+  await clickTestIds(page, 'sheet-confirm');
+  await expect(page.getByTestId('toast')).toBeVisible();
+  await captureScreen('toast-over-sheet');
+});
+
 test('history', async ({ page, createRider, openApp, captureScreen }) => {
   await openApp(await createRider({ email: TEST_LOGINS.trial }));
   await page.getByTestId('history-button').click();

@@ -1,15 +1,27 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 
-import { Text, Touchable } from '../components/common';
+import { Text, Touchable, useToastAnchor } from '../components/common';
 import { createStyles, spacing, useTheme } from '../styles';
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const paddingBottom = Math.max(insets.bottom, spacing.sm);
+  const anchorToasts = useToastAnchor();
+
+  function handleLayout(event: LayoutChangeEvent) {
+    reportHeight?.(event.nativeEvent.layout.height);
+    anchorToasts(event);
+  }
+
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom }]}>
+    <View role="tablist" onLayout={handleLayout} style={[styles.bar, { paddingBottom }]}>
       {state.routes.map((route, index) => {
         const options = descriptors[route.key]?.options;
         const isSelected = index === state.index;

@@ -53,6 +53,7 @@ export function DiscoverScreen() {
                 discoverCamera={discoverCamera}
                 query={query}
                 emptyResult={emptyResult}
+                isVisible={viewMode === 'map'}
               />
             </View>
             {viewMode === 'list' && (

@@ -10,6 +10,7 @@ import {
   PagedList,
   Screen,
   SearchField,
+  useToastClearance,
   type ButtonProps,
 } from '../components/common';
 import { CacheStatus } from '../components/library/CacheStatus';
@@ -32,7 +33,7 @@ import { selectVisibleImports } from '../offline/routeFilter';
 import { useWikilocLinksStore } from '../stores/wikilocLinks';
 import { sizes, spacing } from '../styles';
 
-const FLOATING_BUTTON_CLEARANCE = sizes.button + 2 * spacing.lg;
+const FLOATING_BUTTON_CLEARANCE = sizes.button + spacing.lg;
 
 export function LibraryScreen() {
   const { t } = useTranslation(['library', 'common']);
@@ -63,6 +64,7 @@ export function LibraryScreen() {
     onPress: () => navigation.navigate('Import', { listId: filter.listId }),
     testID: 'import-button',
   };
+  useToastClearance(isEmpty ? 0 : FLOATING_BUTTON_CLEARANCE);
 
   return (
     <Screen
@@ -133,7 +135,7 @@ export function LibraryScreen() {
             />
           )
         }
-        bottomPadding={isEmpty ? 0 : FLOATING_BUTTON_CLEARANCE}
+        bottomPadding={isEmpty ? 0 : FLOATING_BUTTON_CLEARANCE + spacing.lg}
         onRefresh={refreshLibrary}
         testID="library-list"
       />

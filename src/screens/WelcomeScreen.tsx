@@ -12,6 +12,7 @@ import {
   SegmentedControl,
   Text,
   useBottomPadding,
+  useToastAnchor,
 } from '../components/common';
 import { LANGUAGE_NAMES, LANGUAGES } from '../i18n/languages';
 import type { ScreenProps } from '../navigation/types';
@@ -26,12 +27,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const language = useSettingsStore(state => state.language);
   const hasExpiredSession = useSessionStore(state => state.user !== null);
   const paddingBottom = useBottomPadding();
+  const anchorToasts = useToastAnchor();
 
   return (
     <Screen layout="fullBleed" testID="welcome-screen">
       <ScrollView bounces={false} contentContainerStyle={styles.page}>
         <WelcomeArtwork />
-        <View style={[styles.content, { paddingBottom }]}>
+        <View onLayout={anchorToasts} style={[styles.content, { paddingBottom }]}>
           <Row>
             <Logo />
             <Text role="heading" variant="largeTitle" style={styles.wordmark}>

@@ -7,7 +7,13 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** Heights above the bottom of the window, or of the keyboard, that a toast must not cover. */
+  clearances: readonly { height: number }[];
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, clearances: [] }));
 
 /** Replaces the visible toast, if there is one. */
 export function showToast(toast: Toast) {
@@ -16,4 +22,14 @@ export function showToast(toast: Toast) {
 
 export function hideToast() {
   useToastStore.setState({ toast: null });
+}
+
+/** Returns the function that removes the clearance. */
+export function addToastClearance(height: number) {
+  const clearance = { height };
+  useToastStore.setState(({ clearances }) => ({ clearances: [...clearances, clearance] }));
+  return () =>
+    useToastStore.setState(({ clearances }) => ({
+      clearances: clearances.filter(other => other !== clearance),
+    }));
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '../../styles';
+import { useToastAnchor } from './useToastClearance';
 
 /** The padding that keeps content at the bottom of the window clear of the home indicator. */
 export function useBottomPadding(): number {
@@ -11,7 +12,13 @@ export function useBottomPadding(): number {
 
 export function ScreenFooter({ children }: PropsWithChildren) {
   const styles = useStyles();
-  return <View style={[styles.footer, { paddingBottom: useBottomPadding() }]}>{children}</View>;
+  const paddingBottom = useBottomPadding();
+  const anchorToasts = useToastAnchor();
+  return (
+    <View onLayout={anchorToasts} style={[styles.footer, { paddingBottom }]} testID="screen-footer">
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

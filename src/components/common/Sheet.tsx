@@ -28,8 +28,10 @@ import { createStyles, radii, spacing, useTheme } from '../../styles';
 import { useBottomPadding } from './ScreenFooter';
 import { useIsTopmostSheet } from './SheetHost';
 import { Text } from './Text';
+import { useToastClearance } from './useToastClearance';
 
 const SLIDE_ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
+const HANDLE_HEIGHT = 24;
 const LIGHT_BACKDROP_OPACITY = 0.4;
 /** Any less dims a dark map to the sheet's own colour. */
 const DARK_BACKDROP_OPACITY = 0.65;
@@ -102,6 +104,8 @@ function SheetOverlay({
     return true;
   });
   const isTopmost = useIsTopmostSheet(isOpen);
+  const [contentHeight, setContentHeight] = useState(0);
+  useToastClearance(isOpen ? HANDLE_HEIGHT + contentHeight : 0);
 
   useEffect(() => {
     backdropOpacity.set(withTiming(isOpen ? openOpacity : 0, SLIDE_ANIMATION));
@@ -147,11 +151,15 @@ function SheetOverlay({
         onClose={() => isOpen && onClose()}
       >
         <SheetContext value={sheetState}>
-          <RetainedSheetContent {...contentProps} />
+          <RetainedSheetContent {...contentProps} onHeightChange={setContentHeight} />
         </SheetContext>
       </BottomSheet>
     </View>
   );
+}
+
+interface SheetContentProps extends PropsWithChildren<Omit<SheetProps, 'onClose'>> {
+  onHeightChange: (height: number) => void;
 }
 
 function SheetContent({
@@ -159,8 +167,9 @@ function SheetContent({
   titleVariant = 'title',
   description,
   testID,
+  onHeightChange,
   children,
-}: PropsWithChildren<Omit<SheetProps, 'onClose'>>) {
+}: SheetContentProps) {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
   return (
@@ -168,6 +177,7 @@ function SheetContent({
       <View
         role="dialog"
         aria-label={title}
+        onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
         style={[styles.content, { paddingBottom }]}
         testID={testID}
       >
@@ -215,7 +225,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.raisedSurface,
   },
-  handle: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.md },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: spacing.sm },
   handleIndicator: {
     width: 36,
     height: 4,

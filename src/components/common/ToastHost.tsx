@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import { AccessibilityInfo, KeyboardAvoidingView, Pressable, View } from 'react-native';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, useToastStore, type Toast } from '../../stores/toast';
@@ -18,8 +18,10 @@ const TONE_ICONS = {
   error: { icon: 'alert-circle', iconColor: 'danger' },
 } as const;
 
-/** Shows toasts at the top, where no keyboard, sheet or footer covers them. */
+/** Shows toasts at the bottom, above the keyboard and whatever `useToastClearance` reserves. */
 export function ToastHost() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const toast = useToastStore(state => state.toast);
 
   useEffect(() => {
@@ -31,26 +33,38 @@ export function ToastHost() {
     }
   }, [toast]);
 
-  // Dark in both themes, to stand out from the screen.
-  return <ThemeContext value={darkTheme}>{toast && <ToastCard {...toast} />}</ThemeContext>;
+  // The view stays mounted without a toast, because it ignores a keyboard that opened before it.
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.host, { paddingTop: insets.top }]}>
+      {/* Dark in both themes, to stand out from the screen. */}
+      <ThemeContext value={darkTheme}>{toast && <ToastCard {...toast} />}</ThemeContext>
+      <ClearanceSpacer />
+    </KeyboardAvoidingView>
+  );
+}
+
+function ClearanceSpacer() {
+  const insets = useSafeAreaInsets();
+  const height = useToastStore(({ clearances }) =>
+    Math.max(insets.bottom, ...clearances.map(clearance => clearance.height)),
+  );
+  return <View style={[useStyles().spacer, { height }]} testID="toast-clearance" />;
 }
 
 function ToastCard({ message, tone = 'success', action }: Toast) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   return (
     <Animated.View
-      entering={FadeInUp.duration(FADE_DURATION_MS)}
-      exiting={FadeOutUp.duration(FADE_DURATION_MS)}
-      pointerEvents="box-none"
-      style={[styles.toast, { top: insets.top + spacing.xs }]}
+      entering={FadeInDown.duration(FADE_DURATION_MS)}
+      exiting={FadeOut.duration(FADE_DURATION_MS)}
+      style={styles.toast}
       testID="toast"
     >
-      <View pointerEvents="none" style={styles.message}>
+      <Pressable accessible={false} onPress={hideToast} style={styles.message}>
         <IconText role="alert" variant="body" color="text" {...TONE_ICONS[tone]}>
           {message}
         </IconText>
-      </View>
+      </Pressable>
       {action && (
         <Button
           variant="link"
@@ -67,10 +81,12 @@ function ToastCard({ message, tone = 'success', action }: Toast) {
 }
 
 const useStyles = createStyles(({ colors, shadow }) => ({
+  host: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  // Shrinks under a tall sheet, so that the toast stays in the window.
+  spacer: { flexShrink: 1, pointerEvents: 'none' },
   toast: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    marginHorizontal: spacing.screen,
+    marginBottom: spacing.sm,
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',

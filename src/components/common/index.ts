@@ -44,3 +44,4 @@ export { TextInput } from './TextInput';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
 export { useRefreshControl } from './useRefreshControl';
+export { useToastAnchor, useToastClearance } from './useToastClearance';

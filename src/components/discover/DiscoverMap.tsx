@@ -6,7 +6,7 @@ import type { DiscoverCamera } from '../../hooks/useDiscoverCamera';
 import type { DiscoveredRoutesQuery } from '../../hooks/useDiscoveredRoutes';
 import type { RouteSummary } from '../../lib/api.gen';
 import { createStyles, spacing } from '../../styles';
-import { Banner } from '../common';
+import { Banner, useToastAnchor } from '../common';
 import { PublicRouteCard } from '../community/PublicRouteCard';
 import { BaseMap } from '../map/BaseMap';
 import { LocateButton } from '../map/LocateButton';
@@ -21,13 +21,16 @@ interface DiscoverMapProps {
   discoverCamera: DiscoverCamera;
   query: DiscoveredRoutesQuery;
   emptyResult: EmptyResult;
+  /** False while the list covers the map. */
+  isVisible: boolean;
 }
 
-export function DiscoverMap({ discoverCamera, query, emptyResult }: DiscoverMapProps) {
+export function DiscoverMap({ discoverCamera, query, emptyResult, isVisible }: DiscoverMapProps) {
   const { camera, position, location, moveCamera, recordViewport } = discoverCamera;
   const { t } = useTranslation('community');
   const styles = useStyles();
   const [bottomInset, setBottomInset] = useState(0);
+  const anchorToasts = useToastAnchor(isVisible);
   const routes = query.data ?? NO_ROUTES;
   // The previous area's empty result says nothing about this one.
   const isEmpty = query.data?.length === 0 && !query.isPlaceholderData;
@@ -63,7 +66,7 @@ export function DiscoverMap({ discoverCamera, query, emptyResult }: DiscoverMapP
       <View style={[styles.overlay, styles.top]}>
         <SearchStatus query={query} />
       </View>
-      <View style={[styles.overlay, styles.bottom]}>
+      <View onLayout={anchorToasts} style={[styles.overlay, styles.bottom]}>
         <LocateButton location={location} style={styles.locateButton} />
         <View onLayout={growBottomInset} style={styles.cardSlot}>
           {selectedRoute && (
