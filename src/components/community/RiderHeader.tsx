@@ -25,7 +25,7 @@ export function RiderHeader({ rider: savedRider }: { rider: Rider }) {
         <LabelBlock
           title={name}
           titleVariant="title"
-          description={`${t('rider.level', { level: rider.level })} · ${formatNumber(rider.xp)} XP`}
+          description={`${t('rider.level', { level: rider.level })} · ${formatNumber(rider.xp)}\u00a0XP`}
         />
       </Row>
       {!rider.isBlocked && (
