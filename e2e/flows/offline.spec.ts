@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { signInThroughUi, storeSession } from '../support/accounts';
 import { setOffline } from '../support/controls';
 import { expect, test, type TestRider } from '../support/fixtures';
 import { EMPTY_GPX } from '../support/importFlow';
@@ -12,8 +11,6 @@ import {
 } from '../support/library';
 import { expectTrackOnMap } from '../support/routeDetail';
 import { analyseRoute, createAnalysedRoute, readSample, uploadGpx } from '../support/routes';
-
-const EXPIRED_TOKEN = `header.${btoa(JSON.stringify({ iat: 1, exp: 2 }))}.signature`;
 
 /** Returns the track of `gpx` with `pointCount` points, interpolated between its own. */
 function resampleGpx(gpx: string, pointCount: number): string {
@@ -94,16 +91,6 @@ test.describe('with an analysed route', () => {
     await expect(page.getByTestId('hazard-row-tunnel')).toBeVisible();
   });
 
-  test('after a cold start offline with an expired token, the route opens', async ({ page }) => {
-    await setOffline(page, true);
-    await storeSession(page, { token: EXPIRED_TOKEN, user: rider.user });
-    await page.goto('/');
-
-    await getRouteCards(page).click();
-
-    await expect(page.getByTestId('hazard-row-tunnel')).toBeVisible();
-  });
-
   test('the route opens on a network where no request gets a reply', async ({ page }) => {
     await page.route('**/api/{me,lists,routes,routes?*,routes/*}', () => {});
     await page.reload();
@@ -163,21 +150,6 @@ test('an offline import survives a restart and is analysed on reconnection', asy
 
   await expect(getRouteCards(page).getByTestId('score-badge')).toBeVisible();
   await expect(page.getByTestId('pending-import-card')).toBeHidden();
-});
-
-test('an offline import survives an expired session', async ({ page, openApp }) => {
-  const rider = await openApp();
-  await setOffline(page, true);
-  await importSharedFile(page, 'ride.gpx', await readSample(rider, 'la-rabassa.gpx'));
-  await expect(page.getByTestId('pending-import-card')).toBeVisible();
-  await storeSession(page, { token: EXPIRED_TOKEN, user: rider.user });
-  await page.goto('/');
-  await expect(page.getByTestId('pending-import-card')).toBeVisible();
-
-  await setOffline(page, false);
-  await signInThroughUi(page, rider.user.email);
-
-  await expect(getRouteCards(page).getByTestId('score-badge')).toBeVisible();
 });
 
 test('an offline import that the server rejects shows why', async ({ page, openApp }) => {

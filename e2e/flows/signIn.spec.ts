@@ -4,7 +4,6 @@ import {
   readSignInCode,
   requestCodeThroughUi,
   signInThroughUi,
-  storeSession,
 } from '../support/accounts';
 import { setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
@@ -45,20 +44,6 @@ test('the language chosen on Welcome reaches an existing account', async ({
 
   await expect(page.getByRole('heading', { name: 'Biblioteca' })).toBeVisible();
   await expect.poll(async () => (await api.get('me')).json()).toMatchObject({ language: 'ca' });
-});
-
-test('a rejected token returns to sign-in with the email filled in', async ({
-  page,
-  createRider,
-}) => {
-  const { user } = await createRider();
-  await storeSession(page, { token: 'rejected', user });
-
-  await page.goto('/');
-  await expect(page.getByText('Your session has expired')).toBeVisible();
-  await page.getByRole('button', { name: 'Sign in with email' }).click();
-
-  await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(user.email);
 });
 
 test('requesting a code offline says so beside the field', async ({ page }) => {

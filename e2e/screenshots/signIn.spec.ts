@@ -1,4 +1,10 @@
-import { createEmail, createWrongCode, readSignInCode, storeSession } from '../support/accounts';
+import {
+  backdateSession,
+  createEmail,
+  createWrongCode,
+  readSignInCode,
+  storeSession,
+} from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 
 test('sign-in steps', async ({ page, request, captureScreen }) => {
@@ -25,8 +31,7 @@ test('sign-in steps', async ({ page, request, captureScreen }) => {
 });
 
 test('expired session', async ({ page, createRider, captureScreen }) => {
-  const { user } = await createRider();
-  await storeSession(page, { token: 'rejected', user });
+  await storeSession(page, backdateSession(await createRider(), 31));
   await page.goto('/');
   await expect(page.getByTestId('session-expired')).toBeVisible();
   await captureScreen('session-expired');

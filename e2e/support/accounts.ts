@@ -1,8 +1,18 @@
-import { randomUUID } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 
 import { expect, type APIRequestContext, type Page } from '@playwright/test';
+import { jwtDecode } from 'jwt-decode';
 
 import type { Session } from '../../src/lib/api.gen';
+
+const SECONDS_PER_DAY = 24 * 60 * 60;
+/** Derived as the server does, by default from the value in server/dev/settings.go. */
+const TOKEN_KEY = createHmac(
+  'sha256',
+  process.env.SECRET_KEY || 'secret-key-of-the-dev-server-on-loopback',
+)
+  .update('session-token')
+  .digest();
 
 /** Seeded by the dev server and shared by all tests, so a test that changes data uses a new rider. */
 export const TEST_LOGINS = {
@@ -40,6 +50,16 @@ export async function createSession(request: APIRequestContext, email: string, l
     session = await response.json();
   }).toPass({ timeout: 20_000 });
   return session;
+}
+
+/** Returns the session that the dev server would have issued `ageDays` earlier. */
+export function backdateSession({ token, user }: Session, ageDays: number): Session {
+  const claims = jwtDecode<{ iat: number; exp: number }>(token);
+  const ageS = ageDays * SECONDS_PER_DAY;
+  const payload = JSON.stringify({ ...claims, iat: claims.iat - ageS, exp: claims.exp - ageS });
+  const signedText = `${token.split('.')[0]}.${Buffer.from(payload).toString('base64url')}`;
+  const signature = createHmac('sha256', TOKEN_KEY).update(signedText).digest('base64url');
+  return { token: `${signedText}.${signature}`, user };
 }
 
 /** Stores `session` as the app does. It applies at the next page load. */
