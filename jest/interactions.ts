@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { advanceTime } from './render';
 
@@ -17,4 +18,24 @@ export async function pressButton(...names: (string | RegExp)[]) {
     await advanceTime();
     await advanceTime();
   }
+}
+
+/** Returns the refresh control of the focused screen. */
+export function getRefreshControl() {
+  const control = screen
+    .UNSAFE_getAllByType(RefreshControl)
+    .find(element => !isHiddenFromAccessibility(element));
+  if (!control) {
+    throw new Error('the focused screen has no RefreshControl');
+  }
+  return control;
+}
+
+export async function pullToRefresh() {
+  // Not awaited, because a test may withhold the reply.
+  act(() => {
+    getRefreshControl().props.onRefresh();
+  });
+  await advanceTime();
+  await advanceTime();
 }

@@ -4,6 +4,7 @@ import dayjs from 'dayjs';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApiError, isTransientError } from '../lib/errors';
 import { invalidateCommunity, invalidateKeys } from '../lib/invalidation';
 import { queryKeys } from '../lib/queryKeys';
 import { deleteUser, fetchUserData, updateUser } from '../lib/user';
@@ -22,7 +23,14 @@ export function useProfileRefresh() {
       void queryClient.refetchQueries({ queryKey: queryKeys.me, stale: true });
     }, [queryClient]),
   );
-  return () => invalidateKeys(queryClient, PROFILE_QUERY_KEYS);
+  return async function refreshProfile() {
+    await invalidateKeys(queryClient, PROFILE_QUERY_KEYS);
+    const error = queryClient.getQueryState(queryKeys.me)?.error;
+    // A lost connection has its banner, and a rejected token returns to sign-in.
+    if (error instanceof ApiError && isTransientError(error)) {
+      showToast({ message: error.message, tone: 'error' });
+    }
+  };
 }
 
 export function useUpdateDisplayName() {

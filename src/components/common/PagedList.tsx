@@ -20,7 +20,7 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' |
   keyExtractor: (item: Item) => string;
   skeleton: ReactNode;
   emptyState: ReactNode;
-  /** Shown in every state. */
+  /** Shown in every state. Without one, a loaded list gets an offline banner. */
   header?: ReactElement;
   /** Follows the last item of the last page. */
   footer?: ReactNode;
@@ -46,13 +46,19 @@ export function PagedList<Item>({
     keyboardDismissMode: 'on-drag',
     keyboardShouldPersistTaps: 'handled',
   } as const;
+  const listHeader = (
+    <>
+      {header ?? (query.data && <OfflineBanner style={styles.banner} />)}
+      {query.isRefetchError && <RefreshFailure error={query.error} onRetry={onRefresh} />}
+    </>
+  );
 
   if (!query.data?.length) {
     // Another filter's empty result says nothing about this one.
     const data = query.isPlaceholderData ? undefined : query.data;
     return (
       <ScrollView {...scrollProps} contentContainerStyle={[styles.stateContent, padding]}>
-        {header}
+        {listHeader}
         <QueryState query={{ ...query, data }} skeleton={skeleton}>
           {() => emptyState}
         </QueryState>
@@ -70,12 +76,7 @@ export function PagedList<Item>({
       onEndReached={() => query.hasNextPage && loadNextPage(query)}
       onEndReachedThreshold={1}
       ItemSeparatorComponent={ItemSeparator}
-      ListHeaderComponent={
-        <>
-          {header}
-          {query.isRefetchError && <RefreshFailure error={query.error} onRetry={onRefresh} />}
-        </>
-      }
+      ListHeaderComponent={listHeader}
       ListFooterComponent={
         <View style={styles.footer}>
           {query.hasNextPage ? <NextPageState query={query} /> : footer}
@@ -115,7 +116,7 @@ interface FailureProps {
   onRetry: () => unknown;
 }
 
-/** Offline, the screen's own banner gives the reason. */
+/** Offline, the header's banner gives the reason. */
 function RefreshFailure(props: FailureProps) {
   return props.error instanceof ConnectionError ? null : (
     <>
@@ -140,6 +141,7 @@ function FailureBanner({ error, onRetry }: FailureProps) {
 
 const styles = StyleSheet.create({
   stateContent: { flexGrow: 1 },
+  banner: { marginBottom: spacing.md },
   separator: { height: spacing.md },
   footer: { paddingTop: spacing.lg },
 });
