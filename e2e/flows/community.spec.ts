@@ -10,6 +10,7 @@ import {
 import { setOffline } from '../support/controls';
 import { expect } from '../support/fixtures';
 import { createAnalysedRoute, fetchRoute, listRoutes } from '../support/routes';
+import { holdRequests } from '../support/stubs';
 
 test.describe("on another rider's route", () => {
   test.beforeEach(async ({ page, openApp, follower, publicRoute }) => {
@@ -155,4 +156,24 @@ test.describe('on the Publish screen of a public route', () => {
     await expect(fetchRoute(follower, publicRoute.id)).rejects.toThrow('not_found');
     expect(await listRoutes(author)).toHaveLength(1);
   });
+});
+
+test("a press on the author's name survives the loading of their profile", async ({
+  page,
+  openApp,
+  author,
+  follower,
+  publicRoute,
+}) => {
+  const releaseRequests = await holdRequests(page, `**/api/riders/${author.user.id}`);
+  await openApp(follower);
+  await openFollowedRoute(page, publicRoute.name);
+  await page.getByTestId('rider-link').hover();
+
+  await page.mouse.down();
+  releaseRequests();
+  await expect(page.getByTestId('follow-button')).toBeVisible();
+  await page.mouse.up();
+
+  await expect(page.getByTestId('rider-screen')).toBeVisible();
 });

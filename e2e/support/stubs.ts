@@ -4,3 +4,11 @@ import type { Page } from '@playwright/test';
 export function stubReply(page: Page, path: string, json: object, status = 200) {
   return page.route(`**/${path}`, route => route.fulfill({ status, json }));
 }
+
+/** Delays the requests to `url`. Resolves with the function that passes them on. */
+export async function holdRequests(page: Page, url: string | RegExp) {
+  let releaseRequests!: () => void;
+  const release = new Promise<void>(resolve => (releaseRequests = resolve));
+  await page.route(url, request => release.then(() => request.fallback()));
+  return releaseRequests;
+}

@@ -52,7 +52,7 @@ export function useRiderName(rider: RiderReference | undefined): string {
 }
 
 /** Returns `savedRider` with any pending change applied, so a failure rolls back by itself. */
-export function useFollow(savedRider: Rider) {
+export function useFollow(savedRider: Rider | undefined) {
   const queryClient = useQueryClient();
   const { mutate, isPending, variables } = useMutation({
     mutationFn: updateFollow,
@@ -69,9 +69,12 @@ export function useFollow(savedRider: Rider) {
   });
 
   // A recycled list row keeps the mutation of the rider that it showed before.
-  const isChanging = isPending && variables.id === savedRider.id;
+  const isChanging = savedRider && isPending && variables.id === savedRider.id;
   const rider = isChanging ? applyFollow(savedRider, variables.isFollowed) : savedRider;
-  return { rider, toggleFollow: () => mutate({ id: rider.id, isFollowed: !rider.isFollowed }) };
+  return {
+    rider,
+    toggleFollow: () => rider && mutate({ id: rider.id, isFollowed: !rider.isFollowed }),
+  };
 }
 
 export function useUpdateBlock() {

@@ -9,7 +9,15 @@ const LIBRARY_KEYS = [queryKeys.routes.lists, queryKeys.routeLists];
  * the library it also starts a sync of the offline cache, without waiting for the downloads.
  */
 export async function invalidateKeys(queryClient: QueryClient, staleKeys: readonly QueryKey[]) {
-  const refetches = staleKeys.map(queryKey => queryClient.invalidateQueries({ queryKey }));
+  const refetches = staleKeys.map(queryKey => {
+    // Invalidation alone lets a running first request finish, although it predates the change.
+    void queryClient.cancelQueries({
+      queryKey,
+      type: 'active',
+      predicate: ({ state }) => state.data === undefined,
+    });
+    return queryClient.invalidateQueries({ queryKey });
+  });
   if (LIBRARY_KEYS.some(libraryKey => staleKeys.some(key => partialMatchKey(libraryKey, key)))) {
     void queryClient.invalidateQueries({ queryKey: queryKeys.cacheSync });
   }

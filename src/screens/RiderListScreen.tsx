@@ -22,7 +22,7 @@ export function RiderListScreen({ navigation, route }: ScreenProps<'RiderList'>)
       <PagedList
         query={query}
         keyExtractor={rider => rider.id}
-        renderItem={({ item }) => <RiderRow rider={item} />}
+        renderItem={({ item }) => <RiderRow rider={item} profile={item} />}
         skeleton={<RiderListSkeleton />}
         emptyState={
           <EmptyState

@@ -6,6 +6,7 @@ import { buildPublicRoute, buildRider } from '../../jest/communityBuilders';
 import { pressTestId } from '../../jest/interactions';
 import { getCurrentRoute } from '../../jest/render';
 import { navigateTo, renderSignedInApp } from '../../jest/renderApp';
+import { deferReply } from '../../jest/replies';
 
 async function openRider(rider = buildRider(), routes = [buildPublicRoute()]) {
   apiStub.onGet(`/riders/${rider.id}`).reply(200, rider);
@@ -42,6 +43,21 @@ test('blocks a rider after a confirmation', async () => {
   await pressTestId('rider-menu', 'action-block', 'sheet-confirm');
 
   expect(getRequestBodies('post', '/blocks')).toEqual([{ riderId: 'rider-2' }]);
+});
+
+test('ignores routes that were requested before the block', async () => {
+  apiStub.onGet('/riders/rider-2').reply(200, buildRider());
+  apiStub.onPost('/blocks').reply(204);
+  const sendRoutes = deferReply(apiStub.onGet('/riders/rider-2/routes'));
+  await renderSignedInApp();
+  await navigateTo('Rider', { riderId: 'rider-2' });
+  apiStub.onGet('/riders/rider-2').reply(200, buildRider({ isBlocked: true }));
+  apiStub.onGet('/riders/rider-2/routes').reply(200, buildPage([]));
+
+  await pressTestId('rider-menu', 'action-block', 'sheet-confirm');
+  await sendRoutes([200, buildPage([buildPublicRoute()])]);
+
+  expect(screen.getByTestId('unblock-button')).toBeOnTheScreen();
 });
 
 test('offers Unblock instead of Follow for a blocked rider', async () => {

@@ -13,7 +13,7 @@ import { RiderCounts } from './RiderCounts';
 export function RiderHeader({ rider: savedRider }: { rider: Rider }) {
   const { t } = useTranslation('community');
   const { formatNumber } = useFormatter();
-  const { rider, toggleFollow } = useFollow(savedRider);
+  const { rider = savedRider, toggleFollow } = useFollow(savedRider);
   const name = useRiderName(rider);
   const isUser = useUser().id === rider.id;
 

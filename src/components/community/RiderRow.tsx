@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,69 +9,29 @@ import type { Rider, RiderReference } from '../../lib/api.gen';
 import { radii, spacing } from '../../styles';
 import { Avatar, LabelBlock, PillButton, Row, Skeleton, Touchable } from '../common';
 
+interface RiderRowProps {
+  rider: RiderReference;
+  /** Without it, the row has only the name. */
+  profile: Rider | undefined;
+}
+
 /** A link to a rider's profile, with Follow or Unblock unless the rider is the user. */
-export function RiderRow({ rider: savedRider }: { rider: Rider }) {
+export function RiderRow({ rider, profile: savedProfile }: RiderRowProps) {
   const { t } = useTranslation('community');
-  const { rider, toggleFollow } = useFollow(savedRider);
+  const navigation = useNavigation();
+  const { rider: profile, toggleFollow } = useFollow(savedProfile);
+  const name = useRiderName(rider);
   const blockUpdate = useUpdateBlock();
   const isUser = useUser().id === rider.id;
   const { isNarrow } = useWindowClass();
-  const followIcon = rider.isFollowed ? 'check' : 'plus';
-  const description = [
-    t('rider.level', { level: rider.level }),
-    t('rider.followerCount', { count: rider.followerCount }),
-  ].join(' · ');
+  const followIcon = profile?.isFollowed ? 'check' : 'plus';
+  const description =
+    profile &&
+    [
+      t('rider.level', { level: profile.level }),
+      t('rider.followerCount', { count: profile.followerCount }),
+    ].join(' · ');
 
-  return (
-    <RiderLink rider={rider} description={description}>
-      {rider.isBlocked && (
-        <PillButton
-          label={t('block.unblock')}
-          disabled={blockUpdate.isPending}
-          onPress={() => blockUpdate.mutate({ id: rider.id, isBlocked: false })}
-          testID="unblock-button"
-        />
-      )}
-      {!rider.isBlocked && !isUser && (
-        <PillButton
-          icon={isNarrow ? undefined : followIcon}
-          label={t(rider.isFollowed ? 'rider.following' : 'rider.follow')}
-          accessibilityHint={rider.displayName}
-          isHighlighted={!rider.isFollowed}
-          onPress={toggleFollow}
-          testID="follow-button"
-        />
-      )}
-    </RiderLink>
-  );
-}
-
-/** Shows the author's name at once, and the rest of the row when their profile has loaded. */
-export function AuthorRow({ author }: { author: RiderReference }) {
-  const rider = useRider(author.id).data;
-  return rider ? <RiderRow rider={rider} /> : <RiderLink rider={author} />;
-}
-
-export function RiderRowSkeleton() {
-  return (
-    <Row>
-      <Skeleton width={40} height={40} radius={radii.pill} />
-      <View style={styles.skeletonLines}>
-        <Skeleton width="45%" />
-        <Skeleton width="70%" height={12} />
-      </View>
-    </Row>
-  );
-}
-
-interface RiderLinkProps extends PropsWithChildren {
-  rider: RiderReference;
-  description?: string;
-}
-
-function RiderLink({ rider, description, children }: RiderLinkProps) {
-  const navigation = useNavigation();
-  const name = useRiderName(rider);
   return (
     <Row gap="sm" canWrap testID="rider-row">
       <Touchable
@@ -85,7 +44,41 @@ function RiderLink({ rider, description, children }: RiderLinkProps) {
           <LabelBlock title={name} description={description} />
         </Row>
       </Touchable>
-      {children}
+      {profile?.isBlocked && (
+        <PillButton
+          label={t('block.unblock')}
+          disabled={blockUpdate.isPending}
+          onPress={() => blockUpdate.mutate({ id: rider.id, isBlocked: false })}
+          testID="unblock-button"
+        />
+      )}
+      {profile && !profile.isBlocked && !isUser && (
+        <PillButton
+          icon={isNarrow ? undefined : followIcon}
+          label={t(profile.isFollowed ? 'rider.following' : 'rider.follow')}
+          accessibilityHint={rider.displayName}
+          isHighlighted={!profile.isFollowed}
+          onPress={toggleFollow}
+          testID="follow-button"
+        />
+      )}
+    </Row>
+  );
+}
+
+/** The row must not remount when the profile loads, since that would cancel a press on it. */
+export function AuthorRow({ author }: { author: RiderReference }) {
+  return <RiderRow rider={author} profile={useRider(author.id).data} />;
+}
+
+export function RiderRowSkeleton() {
+  return (
+    <Row>
+      <Skeleton width={40} height={40} radius={radii.pill} />
+      <View style={styles.skeletonLines}>
+        <Skeleton width="45%" />
+        <Skeleton width="70%" height={12} />
+      </View>
     </Row>
   );
 }
