@@ -1,12 +1,12 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStyles, radii, spacing } from '../../styles';
-import { SheetHandle, useBottomPadding } from '../common';
+import { SheetHandle, useBottomPadding, useToastAnchor } from '../common';
 
 const MAX_HEIGHT = 550;
 /** Leaves room for the map's controls. */
@@ -41,6 +41,16 @@ export function MapPanel({
   const offsetY = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useEffect(() => offsetY.set(withTiming(0)), [offsetY]);
+  const anchorToasts = useToastAnchor();
+
+  function handleLayout(event: LayoutChangeEvent) {
+    const { height } = event.nativeEvent.layout;
+    // A covered screen reports an empty layout.
+    if (height > 0) {
+      onHeightChange(height);
+      anchorToasts(event);
+    }
+  }
 
   const dragGesture = Gesture.Pan()
     .withTestId('panel-drag')
@@ -58,7 +68,7 @@ export function MapPanel({
   return (
     <Animated.View
       style={[styles.panel, { maxHeight, paddingBottom }, slideStyle]}
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeightChange(layout.height)}
+      onLayout={handleLayout}
       testID={testID}
     >
       <GestureDetector gesture={dragGesture}>
