@@ -15,6 +15,10 @@ function getPlaceholdersByKey(catalogues) {
   );
 }
 
+function findMatchingMessages(catalogues, pattern) {
+  return listMessages(catalogues).filter(({ text }) => pattern.test(text));
+}
+
 test.each(Object.entries({ es, ca }))(
   '%s has the keys and placeholders of en',
   (_language, catalogues) => {
@@ -37,6 +41,22 @@ describe.each(Object.entries({ es, ca, en }))('%s', (_language, catalogues) => {
   test('has both forms of every plural', () => {
     expect(listPluralKeys('_one')).toEqual(listPluralKeys('_other'));
   });
+
+  test('cannot wrap between a number and its unit', () => {
+    expect(findMatchingMessages(catalogues, /(\d|\}\}) (%|km|m|h|min|s|MB|XP)(?!\p{L})/u)).toEqual(
+      [],
+    );
+  });
+});
+
+// The spelling of these words depends on the value: "de 12 km" but "d'11 km".
+test('no Catalan value follows an elidable word', () => {
+  expect(findMatchingMessages(ca, /(?<!\p{L})((de|el|la|al|del|pel) |[dl]')«?\{\{/iu)).toEqual([]);
+});
+
+// The article of a time depends on the hour: "a las 2:00" but "a la 1:00".
+test('only a count follows a feminine plural article', () => {
+  expect(findMatchingMessages({ es, ca }, /(?<!\p{L})(las|les) \{\{(?!count\})/iu)).toEqual([]);
 });
 
 test.each([

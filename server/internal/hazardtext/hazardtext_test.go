@@ -44,7 +44,7 @@ func TestFormatDetail(t *testing.T) {
 		{imperial, newHazard(hazard.Unpaved, hazard.CauseSurface, hazard.Facts{Surface: "gravel"}), "1.8\u00a0mi of gravel"},
 		{spanish, newHazard(hazard.Unpaved, hazard.CauseSurface, hazard.Facts{Surface: "unpaved"}), "2,9\u00a0km sin asfaltar"},
 		{imperial, newHazard(hazard.Weather, hazard.CauseCold, hazard.Facts{TempC: new(-3.0)}), "Cold, down to 27\u00a0°F"},
-		{catalan, newClosure(11), "Carretera tallada fins al dia 11 de maig de 2027"},
+		{catalan, newClosure(11), "Carretera tallada fins al dia 11\u00a0de maig de 2027"},
 	} {
 		t.Run(testCase.expected, func(t *testing.T) {
 			assert.Equal(t, testCase.expected, FormatDetail(testCase.reader, testCase.found))

@@ -43,9 +43,9 @@ func TestFormat(t *testing.T) {
 		"temperature in Fahrenheit":         {"95\u00a0°F", imperial.FormatTemperature(35)},
 		"precipitation in millimetres":      {"2,5\u00a0mm/h", catalan.FormatPrecipitation(2.54)},
 		"precipitation in inches":           {"0.08\u00a0in/h", imperial.FormatPrecipitation(2)},
-		"Catalan date with an elision":      {"3 d'abril", catalan.FormatDate(april)},
-		"year without a group separator":    {"3 de abril de 2027", spanish.FormatDateWithYear(april)},
-		"date of the zero locale":           {"3 April", Locale{}.FormatDate(april)},
+		"Catalan date with an elision":      {"3\u00a0d'abril", catalan.FormatDate(april)},
+		"year without a group separator":    {"3\u00a0de abril de 2027", spanish.FormatDateWithYear(april)},
+		"date of the zero locale":           {"3\u00a0April", Locale{}.FormatDate(april)},
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, testCase.expected, testCase.actual)
