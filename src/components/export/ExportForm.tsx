@@ -53,10 +53,7 @@ export function ExportForm({ routeId, analysis, onOpenGuide, onShared }: ExportF
             label={t('warningDistance.label')}
             options={WARNING_DISTANCES_M.map(value => ({
               value,
-              label:
-                value === 0
-                  ? t('warningDistance.atHazard')
-                  : t('warningDistance.before', { distance: formatElevation(value) }),
+              label: value === 0 ? t('warningDistance.atHazard') : formatElevation(value),
             }))}
             value={warningDistanceM}
             onChange={setWarningDistance}

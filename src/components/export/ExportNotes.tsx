@@ -23,8 +23,8 @@ export function ExportNotes({ analysis }: { analysis: Analysis }) {
         <Banner
           icon="alert-circle-outline"
           tone="warning"
-          title={caveats.join(' · ')}
-          message={t('notes.unchecked')}
+          title={t('notes.unchecked')}
+          message={caveats.join('\n')}
           testID="export-unchecked"
         />
       )}

@@ -130,7 +130,7 @@ test.each([
 test('names the sources that were not checked', async () => {
   await renderSheet({ uncheckedSources: ['incidents', 'weather'] });
 
-  expect(screen.getByText('Roadworks not checked · Weather unavailable')).toBeOnTheScreen();
+  expect(screen.getByText('Roadworks not checked\nWeather unavailable')).toBeOnTheScreen();
 });
 
 test('gives the age of an analysis older than a day', async () => {
