@@ -61,6 +61,16 @@ async function pressControl(role, name) {
   await advanceTime();
 }
 
+/** Each step is a twentieth of the route: 500 m. */
+async function advanceCursor(stepCount) {
+  for (let step = 0; step < stepCount; step++) {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+  }
+  await advanceTime();
+}
+
 beforeEach(() => {
   apiStub.onGet(`${ROUTE_PATH}/weather`).reply(replyWithPreview);
   apiStub.onPost(`${ROUTE_PATH}/analyse`).reply(() => new Promise(() => {}));
@@ -219,6 +229,32 @@ describe('the forecast', () => {
 
     expect(screen.getByText('Sat 08:00 – 08:30')).toBeVisible();
     expect(screen.getByTestId('offline-banner')).toHaveTextContent(/read 3 hours ago/);
+  });
+});
+
+describe('the readout', () => {
+  test('gives the weekday of a pass time after midnight', async () => {
+    await renderWeather({ startAt: '2027-05-07T21:50:00Z' });
+
+    await advanceCursor(10);
+
+    expect(screen.getByTestId('weather-readout')).toHaveTextContent(/^Sat 00:05 · km 5.0/);
+  });
+
+  test('names the whole stretch that has no forecast', async () => {
+    const samples = [
+      buildWeatherSample(),
+      buildWeatherSample({ distanceM: 2000, values: undefined }),
+      buildWeatherSample({ distanceM: 10_000, values: undefined }),
+    ];
+    stubPreview({ weather: buildRouteWeather({ status: 'partial' }, { samples }) });
+    await renderWeather();
+
+    await advanceCursor(13);
+
+    expect(screen.getByTestId('weather-readout')).toHaveTextContent(
+      /^km 1.0 – km 10.0.*No forecast for this stretch$/,
+    );
   });
 });
 

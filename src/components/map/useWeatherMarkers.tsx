@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { View } from 'react-native';
 
 import { measureDistance, METRES_PER_DEGREE } from '../../geometry/track';
@@ -13,6 +14,9 @@ import { MARKER_Z_INDEXES } from './zIndexes';
 const MIN_SPACING_POINTS = 80;
 const PIN_CLEARANCE_POINTS = 48;
 const LABEL_CENTER_OFFSET_POINTS = 25;
+const FRAME_WIDTH_POINTS = 84;
+/** What a weekday adds to the width of a label. */
+const WEEKDAY_WIDTH_POINTS = 28;
 /** The label hangs below its position, clear of the track. */
 const LABEL_ANCHOR = { x: 0.5, y: 0 };
 
@@ -22,21 +26,27 @@ export function useWeatherMarkers(
   pins: readonly Coordinate[],
   zoom: number,
 ): MapMarker[] {
-  const { formatDegrees, formatSpeed, formatTime } = useFormatter();
+  const { formatDegrees, formatSpeed, formatPassTime } = useFormatter();
   const styles = useStyles();
   const forecasts = samples.flatMap(sample =>
     sample.values ? [{ ...sample, ...sample.values }] : [],
   );
+  const startAt = samples[0]?.passAt;
+  if (!startAt) {
+    return [];
+  }
+  const hasWeekdays = !dayjs(samples.at(-1)?.passAt).isSame(startAt, 'day');
+  const extraWidthPoints = hasWeekdays ? WEEKDAY_WIDTH_POINTS : 0;
 
-  return selectSpaced(forecasts, pins, zoom).map(forecast => {
-    const summary = `${formatTime(forecast.passAt)} · ${formatDegrees(forecast.tempC)}`;
+  return selectSpaced(forecasts, pins, zoom, extraWidthPoints).map(forecast => {
+    const summary = `${formatPassTime(forecast.passAt, startAt)} · ${formatDegrees(forecast.tempC)}`;
     const wind = formatSpeed(forecast.windKmh);
     return {
       id: `weather:${forecast.distanceM}`,
       coordinate: { lat: forecast.lat, lon: forecast.lon },
       anchor: LABEL_ANCHOR,
       content: (
-        <View style={styles.frame}>
+        <View style={[styles.frame, hasWeekdays && styles.wideFrame]}>
           <View style={styles.label}>
             <Text variant="caption" color="textMuted" allowFontScaling={false} style={styles.text}>
               {summary}
@@ -52,7 +62,7 @@ export function useWeatherMarkers(
           </View>
         </View>
       ),
-      contentKey: `${summary}:${wind}:${forecast.windFromDeg}`,
+      contentKey: `${summary}:${wind}:${forecast.windFromDeg}:${hasWeekdays}`,
       zIndex: MARKER_Z_INDEXES.weather,
       accessibilityLabel: `${summary} · ${wind}`,
       testID: 'weather-marker',
@@ -64,7 +74,10 @@ function selectSpaced<Item extends Coordinate>(
   items: readonly Item[],
   pins: readonly Coordinate[],
   zoom: number,
+  extraWidthPoints: number,
 ): Item[] {
+  const clearancePoints = PIN_CLEARANCE_POINTS + extraWidthPoints / 2;
+  const spacingPoints = MIN_SPACING_POINTS + extraWidthPoints;
   const selected: Item[] = [];
   for (const item of items) {
     const metresPerPoint = calculateMetresPerPoint({ center: item, zoom });
@@ -73,10 +86,8 @@ function selectSpaced<Item extends Coordinate>(
       lon: item.lon,
     };
     if (
-      pins.every(
-        pin => measureDistance(labelCenter, pin) >= PIN_CLEARANCE_POINTS * metresPerPoint,
-      ) &&
-      selected.every(other => measureDistance(item, other) >= MIN_SPACING_POINTS * metresPerPoint)
+      pins.every(pin => measureDistance(labelCenter, pin) >= clearancePoints * metresPerPoint) &&
+      selected.every(other => measureDistance(item, other) >= spacingPoints * metresPerPoint)
     ) {
       selected.push(item);
     }
@@ -85,7 +96,13 @@ function selectSpaced<Item extends Coordinate>(
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  frame: { width: 84, height: 42, alignItems: 'center', justifyContent: 'flex-end' },
+  frame: {
+    width: FRAME_WIDTH_POINTS,
+    height: 42,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  wideFrame: { width: FRAME_WIDTH_POINTS + WEEKDAY_WIDTH_POINTS },
   label: {
     alignItems: 'center',
     paddingHorizontal: 6,

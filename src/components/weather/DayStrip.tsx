@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import type { StartDay } from '../../lib/api.gen';
 import { createStyles, radii, sizes, spacing } from '../../styles';
 import { startRatingColors } from '../../styles/weatherColors';
@@ -25,6 +26,7 @@ export function DayStrip({ days, selectedDate, onSelect }: DayStripProps) {
   const { t } = useTranslation('weather');
   const { formatWeekday, formatLongDate } = useFormatter();
   const { getConditionName } = useWeatherTexts();
+  const { isShort } = useWindowClass();
   const styles = useStyles();
   return (
     <CenteredScroller
@@ -54,12 +56,14 @@ export function DayStrip({ days, selectedDate, onSelect }: DayStripProps) {
             testID="start-day"
           >
             <View style={[styles.tile, isSelected && styles.selectedTile]}>
-              <Text variant="caption" color={color}>
-                {capitalizeText(formatWeekday(day.date))}
-              </Text>
-              <Text variant="secondaryStrong" color={isSelected ? 'link' : 'text'}>
-                {dayjs(day.date).date()}
-              </Text>
+              <View style={isShort ? styles.inlineDate : styles.stackedDate}>
+                <Text variant="caption" color={color}>
+                  {capitalizeText(formatWeekday(day.date))}
+                </Text>
+                <Text variant="secondaryStrong" color={isSelected ? 'link' : 'text'}>
+                  {dayjs(day.date).date()}
+                </Text>
+              </View>
               <Icon name={getConditionIconName(getCondition(day.code))} size={22} color={color} />
               {isPoor && (
                 <Icon
@@ -90,6 +94,15 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     borderRadius: radii.input,
     borderColor: colors.border,
+  },
+  stackedDate: { alignItems: 'center', gap: 1 },
+  inlineDate: {
+    minWidth: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    gap: 3,
+    paddingHorizontal: spacing.xs,
   },
   badge: { position: 'absolute', right: 1, bottom: 2 },
   selectedTile: { borderColor: colors.track, backgroundColor: colors.selectedSurface },

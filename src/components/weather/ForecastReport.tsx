@@ -48,7 +48,12 @@ export const ForecastReport = memo(function ForecastReportView({
         />
       )}
       {details ? (
-        <WeatherProfile route={route} details={details} hazards={hazards} />
+        <WeatherProfile
+          route={route}
+          startAt={weather.startAt}
+          details={details}
+          hazards={hazards}
+        />
       ) : (
         <StartForecast sample={start} />
       )}

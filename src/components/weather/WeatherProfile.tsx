@@ -6,19 +6,19 @@ import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { findIndexAtOrBefore } from '../../geometry/interpolation';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import type { Hazard, Route, WeatherDetails } from '../../lib/api.gen';
 import { spacing } from '../../styles';
 import { windRelationColors } from '../../styles/weatherColors';
-import { Card, SegmentedControl, Text } from '../common';
+import { SegmentedControl } from '../common';
 import { createPlot } from '../elevation/chartLayout';
 import { ElevationProfile } from '../elevation/ElevationProfile';
 import { useProfileGesture } from '../elevation/useProfileGesture';
 import { Legend } from '../map/Legend';
 import { MetricChart } from './MetricChart';
 import { MetricLegend } from './MetricLegend';
-import { SampleSummary } from './SampleSummary';
+import { SectionReadout } from './SectionReadout';
 import { useWeatherTexts } from './useWeatherTexts';
 import { METRICS, type Metric } from './weatherMetrics';
 import { coarsenWindSections, listSampleSections, type SampleSection } from './weatherSections';
@@ -28,15 +28,17 @@ const PROFILE_HEIGHT = 92;
 
 interface WeatherProfileProps {
   route: Route;
+  startAt: string;
   details: WeatherDetails;
   hazards: readonly Hazard[];
 }
 
 /** A chart of one metric above the elevation profile, with the wind's relation beneath both. */
-export function WeatherProfile({ route, details, hazards }: WeatherProfileProps) {
+export function WeatherProfile({ route, startAt, details, hazards }: WeatherProfileProps) {
   const { t } = useTranslation('weather');
-  const { formatPercent, formatPosition, formatTime } = useFormatter();
-  const { describeSample, summarizeMetric } = useWeatherTexts();
+  const { formatPercent } = useFormatter();
+  const { summarizeMetric } = useWeatherTexts();
+  const { isShort } = useWindowClass();
   const [metric, setMetric] = useState<Metric>('temperature');
   const [width, setWidth] = useState(useWindowDimensions().width - 2 * spacing.screen);
   const plot = useMemo(
@@ -51,10 +53,18 @@ export function WeatherProfile({ route, details, hazards }: WeatherProfileProps)
     plot.lengthM,
     WIND_STRIP_BIN_COUNT,
   );
-  const selectedSample = selectedIndex === null ? undefined : details.samples[selectedIndex];
-  useAnnouncement(
-    selectedSample &&
-      `${formatPosition(selectedSample.distanceM)}, ${describeSample(selectedSample)}`,
+  const selectedSection = selectedIndex === null ? undefined : sections[selectedIndex];
+
+  // In a short window it follows the charts, which it would otherwise push out of view.
+  const metricControl = (
+    <SegmentedControl
+      label={t('metric.label')}
+      options={METRICS.map(value => ({ value, label: t(`metric.${value}.primary`) }))}
+      value={metric}
+      onChange={setMetric}
+      style={isShort ? styles.controlBelow : styles.controlAbove}
+      testID="weather-metric"
+    />
   );
 
   return (
@@ -63,14 +73,7 @@ export function WeatherProfile({ route, details, hazards }: WeatherProfileProps)
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       testID="weather-profile"
     >
-      <SegmentedControl
-        label={t('metric.label')}
-        options={METRICS.map(value => ({ value, label: t(`metric.${value}.primary`) }))}
-        value={metric}
-        onChange={setMetric}
-        style={styles.metrics}
-        testID="weather-metric"
-      />
+      {!isShort && metricControl}
       <MetricLegend metric={metric} hasGaps={details.samples.some(({ values }) => !values)} />
       <View>
         <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -108,14 +111,8 @@ export function WeatherProfile({ route, details, hazards }: WeatherProfileProps)
         }))}
         testID="wind-shares"
       />
-      {selectedSample && (
-        <Card style={styles.readout} testID="weather-readout">
-          <Text variant="secondaryStrong">
-            {formatTime(selectedSample.passAt)} · {formatPosition(selectedSample.distanceM)}
-          </Text>
-          <SampleSummary sample={selectedSample} />
-        </Card>
-      )}
+      {isShort && metricControl}
+      {selectedSection && <SectionReadout section={selectedSection} startAt={startAt} />}
     </View>
   );
 }
@@ -141,6 +138,6 @@ function useSectionCursor(sections: readonly SampleSection[]) {
 
 const styles = StyleSheet.create({
   profile: { gap: spacing.xs },
-  metrics: { marginBottom: spacing.xs },
-  readout: { gap: spacing.xs, marginTop: spacing.sm },
+  controlAbove: { marginBottom: spacing.xs },
+  controlBelow: { marginTop: spacing.xs },
 });

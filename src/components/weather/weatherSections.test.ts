@@ -29,6 +29,16 @@ test('a section reaches halfway to each neighbour', () => {
   ]);
 });
 
+test('consecutive samples without a forecast share one section', () => {
+  const samples = buildSamples(4, { 1: { values: undefined }, 2: { values: undefined } });
+
+  expect(listSampleSections(samples)).toMatchObject([
+    { startDistanceM: 0, endDistanceM: 500 },
+    { startDistanceM: 500, endDistanceM: 2500 },
+    { startDistanceM: 2500, endDistanceM: 3000 },
+  ]);
+});
+
 test.each([
   [499, 0],
   [501, 1000],

@@ -9,13 +9,20 @@ export interface SampleSection extends Stretch {
   sample: WeatherSample;
 }
 
-/** A sample stands for the section that reaches halfway to each neighbour. */
+/**
+ * A sample stands for the section that reaches halfway to each neighbour. Consecutive samples
+ * without a forecast share one section.
+ */
 export function listSampleSections(samples: readonly WeatherSample[]): SampleSection[] {
-  return samples.map((sample, index) => ({
+  const sections = samples.map((sample, index) => ({
     startDistanceM: (sample.distanceM + (samples[index - 1] ?? sample).distanceM) / 2,
     endDistanceM: (sample.distanceM + (samples[index + 1] ?? sample).distanceM) / 2,
     sample,
   }));
+  return mergeStretches(
+    sections,
+    (previous, next) => !previous.sample.values && !next.sample.values,
+  );
 }
 
 /** Returns the sample whose section contains `distanceM`, or undefined without samples. */
