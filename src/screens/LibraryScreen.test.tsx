@@ -40,6 +40,16 @@ test("shows the server's message when the library cannot be loaded", async () =>
   expect(screen.getByTestId('error-state')).toHaveTextContent(/Wait a moment/);
 });
 
+test('a matching card stays mounted when a search applies', async () => {
+  await renderLibrary({ routes: [ROUTE] });
+  const card = screen.getByTestId('route-card');
+
+  fireEvent.changeText(screen.getByTestId('library-search'), 'Rabassa');
+  await advanceTime(1000);
+
+  expect(card).toBeOnTheScreen();
+});
+
 test('a failed refresh keeps the routes and says why', async () => {
   await renderLibrary({ routes: [ROUTE] });
   apiStub.onGet('/routes').reply(503, { code: 'service_unavailable', message: 'Back soon.' });

@@ -90,8 +90,7 @@ export function LibraryScreen() {
         </View>
       )}
       <PagedList
-        // A new filter starts at the top.
-        key={JSON.stringify(filter)}
+        scrollResetKey={JSON.stringify(filter)}
         query={query}
         keyExtractor={route => route.id}
         renderItem={({ item: route }) => (

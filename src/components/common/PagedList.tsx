@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -25,6 +25,8 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' |
   /** Follows the last item of the last page. */
   footer?: ReactNode;
   bottomPadding?: number;
+  /** The list returns to its top when this changes. */
+  scrollResetKey?: string;
   /** What pulling down does. Defaults to refetching `query`. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -37,9 +39,13 @@ export function PagedList<Item>({
   header,
   footer,
   bottomPadding = spacing.lg,
+  scrollResetKey,
   onRefresh = query.refetch,
   ...listProps
 }: PagedListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
+
   const padding = { paddingHorizontal: spacing.screen, paddingBottom: bottomPadding };
   const scrollProps = {
     refreshControl: useRefreshControl(onRefresh),
@@ -68,6 +74,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       {...scrollProps}
       {...listProps}
       data={query.data}
