@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { Fragment, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles';
@@ -5,6 +7,7 @@ import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { StateDrawing } from './StateDrawing';
 import { Text } from './Text';
+import { ToastAvoidanceView } from './ToastAvoidanceView';
 
 interface EmptyStateProps {
   title: string;
@@ -16,6 +19,8 @@ interface EmptyStateProps {
 
 /** Centres itself in the free height of its parent. */
 export function EmptyState({ title, message, icon = 'bike', action, testID }: EmptyStateProps) {
+  // The crash screen is outside the navigator, whose focus ToastAvoidanceView needs.
+  const ActionContainer = useContext(NavigationContext) ? ToastAvoidanceView : Fragment;
   return (
     <View style={styles.state} testID={testID}>
       <StateDrawing icon={icon} />
@@ -29,7 +34,11 @@ export function EmptyState({ title, message, icon = 'bike', action, testID }: Em
           </Text>
         ) : null}
       </View>
-      {action && <Button style={styles.action} {...action} />}
+      {action && (
+        <ActionContainer>
+          <Button style={styles.action} {...action} />
+        </ActionContainer>
+      )}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { showToast } from '../../stores/toast';
 import { Screen } from './Screen';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { calculateClearance } from './ToastAvoidanceView';
 
 const screenWithFooter = <Screen footer={<Text>Save</Text>} />;
 
@@ -55,6 +56,14 @@ test("keeps toasts above Library's floating Import button", async () => {
   reportHeight('tab-library', 80);
 
   expect(screen.getByTestId('toast-clearance')).toHaveStyle({ height: 148 });
+});
+
+test.each([
+  ['in the middle of the screen', 300, 0],
+  ['under the toast', 480, 80],
+  ['scrolled out of view', 600, 0],
+])('calculates the clearance of a control %s', (_description, top, expected) => {
+  expect(calculateClearance({ top, height: 52 }, 560)).toBe(expected);
 });
 
 test('dismisses a toast on a press', async () => {
