@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { TextInput } from 'react-native';
 
 import { App } from '../../src/App';
+import { useIsDarkAppearance } from '../../src/styles/ThemeProvider';
 import { previewControls } from './controls';
 import './phone.css';
 import { previewServices } from './services';
@@ -15,6 +17,11 @@ window.voralPreview = previewControls;
 await Promise.all([...document.fonts].map(font => font.load()));
 
 export function Phone() {
+  const isDark = useIsDarkAppearance();
+  useEffect(() => {
+    document.documentElement.classList.toggle('dark-appearance', isDark);
+  }, [isDark]);
+
   return (
     <>
       <App services={previewServices} />

@@ -26,12 +26,16 @@ textarea {
   visibility: hidden;
 }
 
-/* Blending keeps the status bar and the home indicator legible on light and dark screens. */
+/* The status bar and the home indicator are drawn for a dark screen, and inverted for a light one. */
+:root:not(.dark-appearance) {
+  --system-bar-filter: invert(1);
+}
+
 .system-bars::before,
 .system-bars::after {
   position: fixed;
   z-index: 2;
-  mix-blend-mode: difference;
+  filter: var(--system-bar-filter, none);
   pointer-events: none;
 }
 

@@ -5,10 +5,14 @@ import { useSettingsStore } from '../stores/settings';
 import { darkTheme, lightTheme } from './theme';
 import { ThemeContext } from './useTheme';
 
-export function ThemeProvider({ children }: PropsWithChildren) {
+export function useIsDarkAppearance(): boolean {
   const appearance = useSettingsStore(state => state.appearance);
   const systemScheme = useColorScheme();
-  const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+  return (appearance === 'system' ? systemScheme : appearance) === 'dark';
+}
+
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const isDark = useIsDarkAppearance();
   return (
     <ThemeContext value={isDark ? darkTheme : lightTheme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
