@@ -34,6 +34,7 @@ export function AnalysisProgressScreen({
   const status = progressQuery.data?.status;
   useAnnouncement(status && t(`title.${status}`));
   const canStart = status === 'failed' || status === 'pending';
+  const isUnavailable = !status && (progressQuery.isError || progressQuery.isPaused);
   const canOpenDetail = useIsFocused() && status === 'analysed' && !isFetchingRoute;
 
   useEffect(() => {
@@ -60,7 +61,7 @@ export function AnalysisProgressScreen({
             {note}
             <Button
               label={t(status === 'failed' ? 'common:actions.retry' : 'analyse')}
-              icon="refresh"
+              icon={status === 'failed' ? 'refresh' : 'shield-search'}
               isLoading={isStarting}
               onPress={() => startAnalysis(route ?? { id: routeId }, request)}
               testID="retry-analysis-button"
@@ -71,10 +72,12 @@ export function AnalysisProgressScreen({
       contentStyle={styles.content}
       testID="analysis-progress-screen"
     >
-      <ProgressOutline
-        track={route && getTrack(route)}
-        fraction={progressQuery.data ? calculateProgressFraction(progressQuery.data) : 0}
-      />
+      {!isUnavailable && (
+        <ProgressOutline
+          track={route && getTrack(route)}
+          fraction={progressQuery.data ? calculateProgressFraction(progressQuery.data) : 0}
+        />
+      )}
       <QueryState query={progressQuery} skeleton={<ProgressSkeleton />}>
         {progress => (
           <>

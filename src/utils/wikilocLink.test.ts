@@ -1,4 +1,4 @@
-import { parseWikilocText } from './wikilocLink';
+import { formatTrailUrl, parseWikilocText } from './wikilocLink';
 
 test.each([
   'https://www.wikiloc.com/cycling-trails/coll-dordino-4815162',
@@ -78,4 +78,11 @@ test('no character inserted into a link makes it open another host', () => {
     .map(({ url }) => new URL(url).hostname.split('.').slice(-2).join('.'));
 
   expect(new Set(domains)).toEqual(new Set(['wikiloc.com']));
+});
+
+test.each([
+  ['https://loc.wiki/t/4815162?h=a1&wa=sc', 'loc.wiki/t/4815162'],
+  ['https://wikiloc.com/wikiloc/view.do?h=a1&id=48', 'wikiloc.com/wikiloc/view.do?id=48'],
+])('formats %s as %s', (url, expected) => {
+  expect(formatTrailUrl(url)).toBe(expected);
 });

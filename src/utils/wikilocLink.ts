@@ -31,6 +31,13 @@ export function parseWikilocText(text: string): WikilocLink {
   );
 }
 
+/** Shortens a trail's `url` for display: no scheme, and no parameter except the trail's id. */
+export function formatTrailUrl(url: string): string {
+  const address = url.replace(/^https:\/\/|\?.*$/g, '');
+  const trailId = ID_PARAMETER_PATTERN.exec(url)?.[1];
+  return trailId ? `${address}?id=${trailId}` : address;
+}
+
 // React Native's URL class is an approximation that misreads some hosts.
 function parseWord(word: string): WikilocLink {
   const address = word.replace(PREFIX_PATTERN, '').replace(TRAILING_PUNCTUATION_PATTERN, '');

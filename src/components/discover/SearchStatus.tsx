@@ -26,6 +26,7 @@ export function SearchStatus({ query }: { query: DiscoveredRoutesQuery }) {
         message={getErrorMessage(query.error)}
         action={{ label: t('common:actions.retry'), onPress: () => query.refetch() }}
         style={styles.banner}
+        testID="search-error"
       />
     );
   }

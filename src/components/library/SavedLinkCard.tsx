@@ -6,6 +6,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { showToast } from '../../stores/toast';
 import { removeWikilocLink, saveWikilocLink, type SavedLink } from '../../stores/wikilocLinks';
 import { spacing } from '../../styles';
+import { formatTrailUrl } from '../../utils/wikilocLink';
 import { Card, Divider, IconButton, IconTile, LabelBlock, PillButton, Row, Text } from '../common';
 
 export function SavedLinkCard({ link }: { link: SavedLink }) {
@@ -28,7 +29,7 @@ export function SavedLinkCard({ link }: { link: SavedLink }) {
         <View accessible style={styles.texts}>
           <Text variant="bodyStrong">{t('savedLink.title')}</Text>
           <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {link.url}
+            {formatTrailUrl(link.url)}
           </Text>
         </View>
         <IconButton
@@ -36,6 +37,7 @@ export function SavedLinkCard({ link }: { link: SavedLink }) {
           color="textMuted"
           label={t('savedLink.discard')}
           onPress={discardLink}
+          testID="saved-link-discard"
         />
       </Row>
       <Divider />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useWindowClass } from '../../hooks/useWindowClass';
 import type { ScoreSummary } from '../../lib/api.gen';
 import { spacing } from '../../styles';
 import { Row, Text } from '../common';
@@ -19,6 +20,7 @@ export function HazardSummary({ summary, caption }: HazardSummaryProps) {
   const types = HAZARD_TYPES.filter(type => summary.hazardTypes.includes(type));
   // Without a score, too little was checked to say that nothing was found.
   const emptyResult = summary.score === null ? t('risk.none') : t('noHazards');
+  const separator = useWindowClass().isNarrow ? '\n' : ' · ';
   return (
     <Row gap="xs" canWrap>
       {types.map(type => (
@@ -29,7 +31,7 @@ export function HazardSummary({ summary, caption }: HazardSummaryProps) {
         color="textMuted"
         style={[styles.caption, types.length > 0 && styles.captionAfterIcons]}
       >
-        {[summary.hazardCount === 0 && emptyResult, caption].filter(Boolean).join(' · ')}
+        {[summary.hazardCount === 0 && emptyResult, caption].filter(Boolean).join(separator)}
       </Text>
     </Row>
   );

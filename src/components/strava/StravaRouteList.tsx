@@ -31,9 +31,14 @@ export function StravaRouteList({
   onSearchChange,
   reconnectAction,
 }: StravaRouteListProps) {
-  const { t } = useTranslation('import');
+  const { t } = useTranslation(['import', 'common']);
   const bottomPadding = useBottomPadding();
   const emptyKind = search.trim() ? 'noMatches' : 'empty';
+  const clearAction: ButtonProps = {
+    label: t('common:actions.clearSearch'),
+    variant: 'secondary',
+    onPress: () => onSearchChange(''),
+  };
 
   const header = (
     <>
@@ -78,6 +83,7 @@ export function StravaRouteList({
             icon={emptyKind === 'empty' ? 'bike' : 'magnify'}
             title={t(`strava.list.${emptyKind}.title`)}
             message={t(`strava.list.${emptyKind}.message`)}
+            action={emptyKind === 'noMatches' ? clearAction : undefined}
           />
         }
         bottomPadding={bottomPadding}
