@@ -83,6 +83,15 @@ test('failed purchases', async ({ page, createRider, openApp, captureScreen }) =
   await setBillingOutcome(page, 'failure');
   await page.getByTestId('buy-button').click();
   await captureScreen('paywall-failure');
+
+  await setBillingOutcome(page, 'cancel');
+  await page.getByTestId('buy-button').click();
+  await captureScreen('paywall-cancelled');
+
+  await setBillingOutcome(page, 'success');
+  await page.getByTestId('buy-button').click();
+  await expect(page.getByTestId('toast')).toBeVisible();
+  await captureScreen('profile-subscribed');
 });
 
 test('a delayed purchase', async ({ page, openApp, captureScreen }) => {

@@ -1,11 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
-import type { Route } from '../../src/lib/api.gen';
+import type { Rider, Route } from '../../src/lib/api.gen';
 import { TEST_LOGINS } from '../support/accounts';
 import { openPublishScreen } from '../support/community';
 import { clickTestIds, closeSheet, scrollToCenter, setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { analyseRoute, createAnalysedRoute, uploadGpx } from '../support/routes';
+import { stubReply } from '../support/stubs';
 
 /** About 200 m in Ordino, so all of it lies in a privacy zone. */
 const SHORT_GPX = `<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1"><trk><trkseg>
@@ -52,6 +55,33 @@ test('Discover', async ({ page, openApp, captureScreen }) => {
   await expect(page.getByTestId('selected-route-card')).toBeVisible();
   await setOffline(page, true);
   await captureScreen('discover-offline');
+
+  await stubReply(page, 'api/discover*', {}, 500);
+  await setOffline(page, false);
+  await clickTestIds(page, 'filter-minScore', 'option-4');
+  await expect(page.getByTestId('search-error')).toBeVisible();
+  await captureScreen('discover-search-error');
+});
+
+test('Discover without a position', async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await page.evaluate(() => window.voralPreview.setLocationOutcome('noFix'));
+  await page.getByTestId('tab-discover').click();
+  await expect(page.getByTestId('selected-route-card')).toBeVisible();
+  await page.getByTestId('locate-button').click();
+  await expect(page.getByTestId('toast')).toBeVisible();
+  await captureScreen('discover-no-position');
+});
+
+test('a saved copy, and comments that fail to load', async ({ page, openApp, captureScreen }) => {
+  await stubReply(page, 'comments*', {}, 500);
+  await openApp();
+  await clickTestIds(page, 'tab-discover', 'selected-route-card', 'save-copy-button');
+  await expect(page.getByTestId('open-copy-button')).toBeVisible();
+  await captureScreen('route-copy-saved');
+
+  await scrollToCenter(page.getByTestId('error-state'));
+  await captureScreen('route-comments-error');
 });
 
 test('Public Route', async ({ page, createRider, openApp, captureScreen }) => {
@@ -63,11 +93,17 @@ test('Public Route', async ({ page, createRider, openApp, captureScreen }) => {
   await page.getByTestId('discover-list').getByText("Coll d'Ordino i Beixalís").click();
   await expect(page.getByTestId('follow-button')).toBeVisible();
   await captureScreen('route');
+  await clickTestIds(page, 'score-badge');
+  await captureScreen('route-score');
+  await closeSheet(page);
 
   await scrollToCenter(page.getByTestId('comment').nth(1));
   await captureScreen('route-comments');
   await clickTestIds(page, 'comment-menu');
   await captureScreen('route-comment-menu');
+  await clickTestIds(page, 'action-report-comment');
+  await captureScreen('route-report-comment');
+  await expect(page.getByTestId('sheet-backdrop')).toHaveCount(1);
   await closeSheet(page);
   await scrollToCenter(page.getByTestId(/^hazard-row/).last());
   await captureScreen('route-hazards');
@@ -86,6 +122,9 @@ test('Public Route', async ({ page, createRider, openApp, captureScreen }) => {
     page.getByTestId('rider-list-screen').getByTestId('rider-row').first(),
   ).toBeVisible();
   await captureScreen('rider-followers');
+  await setOffline(page, true);
+  await captureScreen('rider-followers-offline');
+  await setOffline(page, false);
   await goBack(page);
   await goBack(page);
 
@@ -175,4 +214,34 @@ test('a rider without routes or follows', async ({ page, openApp, captureScreen 
   await clickTestIds(page, 'following-count');
   await expect(page.getByTestId('no-riders')).toBeVisible();
   await captureScreen('rider-following-empty');
+});
+
+test('followers with long names and a failed next page', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
+  const { api, user } = await openApp();
+  const rider: Rider = await (await api.get(`riders/${user.id}`)).json();
+  const items = ['Maria Montserrat Puigdomènech i Vilanova', ''].map(displayName => ({
+    ...rider,
+    id: randomUUID(),
+    displayName,
+    level: 12,
+    xp: 12_480,
+    followerCount: 10_250,
+  }));
+  await stubReply(page, 'followers', { items, nextCursor: 'next' });
+  await stubReply(page, 'followers?cursor=next', {}, 500);
+  await clickTestIds(page, 'tab-profile', 'follower-count');
+  await expect(page.getByTestId('list-error')).toBeVisible();
+  await captureScreen('rider-followers-page-error');
+
+  for (const item of items) {
+    await stubReply(page, `riders/${item.id}`, item);
+    await stubReply(page, `riders/${item.id}/routes`, { items: [], nextCursor: null });
+  }
+  await clickTestIds(page, 'rider-link');
+  await expect(page.getByTestId('no-published-routes')).toBeVisible();
+  await captureScreen('rider-long-name');
 });

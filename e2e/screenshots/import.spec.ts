@@ -1,5 +1,5 @@
 import { TEST_LOGINS } from '../support/accounts';
-import { setOffline } from '../support/controls';
+import { clickTestIds, setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   chooseSample,
@@ -12,7 +12,7 @@ import {
   WIKILOC_SENTENCE,
 } from '../support/importFlow';
 import { createAnalysedRoute, listRoutes, readSample } from '../support/routes';
-import { stubReply } from '../support/stubs';
+import { holdRequests, stubReply } from '../support/stubs';
 
 test('file import', async ({ page, openApp, captureScreen }) => {
   const rider = await openApp();
@@ -34,6 +34,17 @@ test('file import', async ({ page, openApp, captureScreen }) => {
   await setOffline(page, true);
   await shareFile(page, 'arcalis.gpx', await readSample(rider, 'arcalis.gpx'));
   await captureScreen('offline');
+});
+
+test('a slow and failed preview', async ({ page, openApp, captureScreen }) => {
+  await stubReply(page, 'imports/preview', {}, 500);
+  const releaseRequests = await holdRequests(page, '**/imports/preview');
+  await chooseSample(page, await openApp());
+  await captureScreen('preview-loading');
+
+  releaseRequests();
+  await expect(page.getByTestId('import-failure')).toBeVisible();
+  await captureScreen('preview-error');
 });
 
 test('a free rider', async ({ page, createRider, openApp, captureScreen }) => {
@@ -84,10 +95,32 @@ test('analysis progress', async ({ page, openApp, captureScreen }) => {
   });
   await expect(page.getByTestId('step-weather').locator('svg')).toBeVisible();
   await captureScreen('progress-unchecked');
+
+  await setOffline(page, true);
+  await captureScreen('progress-offline');
+
+  await stubReply(page, 'progress', { status: 'pending' });
+  await setOffline(page, false);
+  await expect(page.getByTestId('retry-analysis-button')).toBeVisible();
+  await captureScreen('progress-pending');
+});
+
+test('a slow and failed progress request', async ({ page, openApp, captureScreen }) => {
+  await page.routeWebSocket('**/progress/socket', socket => socket.close());
+  await stubReply(page, 'progress', {}, 500);
+  const releaseRequests = await holdRequests(page, '**/progress');
+  await chooseSample(page, await openApp());
+  await page.getByTestId('import-submit-button').click();
+  await expect(page.getByTestId('analysis-progress-screen')).toBeVisible();
+  await captureScreen('progress-loading');
+
+  releaseRequests();
+  await expect(page.getByTestId('error-state')).toBeVisible();
+  await captureScreen('progress-error');
 });
 
 test('Wikiloc steps', async ({ page, openApp, captureScreen }) => {
-  await openApp();
+  const rider = await openApp();
   await openImport(page);
   await page.getByTestId('source-wikiloc').click();
   await captureScreen('wikiloc');
@@ -96,9 +129,45 @@ test('Wikiloc steps', async ({ page, openApp, captureScreen }) => {
   await captureScreen('wikiloc-not-trail');
 
   await page.evaluate(text => window.voralPreview.shareText(text), WIKILOC_SENTENCE);
+  await captureScreen('wikiloc-recognised');
+
   await page.getByTestId('wikiloc-open-button').click();
   await page.getByRole('button', { name: 'Done' }).click();
   await captureScreen('wikiloc-waiting');
+
+  const metadata =
+    '<metadata><link href="https://www.wikiloc.com/cycling-trails/ordino-1234"/></metadata>';
+  const gpx = await readSample(rider, SAMPLE_FILE_NAME);
+  await page.getByTestId('wikiloc-pick-button').click();
+  await pickFile(
+    page,
+    SAMPLE_FILE_NAME,
+    `<gpx creator="Wikiloc">${metadata}${gpx.slice(gpx.indexOf('<trk>'))}`,
+  );
+  await expect(page.getByTestId('import-submit-button')).toBeEnabled();
+  await captureScreen('wikiloc-other-trail');
+});
+
+test('a Wikiloc link offline', async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await expect(page.getByTestId('empty-library')).toBeVisible();
+  await setOffline(page, true);
+  await openImport(page);
+  await captureScreen('sources-offline');
+
+  await page.evaluate(text => window.voralPreview.shareText(text), WIKILOC_SENTENCE);
+  await captureScreen('wikiloc-offline');
+
+  await clickTestIds(page, 'wikiloc-open-button');
+  await expect(page.getByTestId('saved-link-card')).toBeVisible();
+  await captureScreen('wikiloc-saved');
+
+  await setOffline(page, false);
+  await captureScreen('wikiloc-saved-online');
+
+  await clickTestIds(page, 'saved-link-discard');
+  await expect(page.getByTestId('toast-action')).toBeVisible();
+  await captureScreen('wikiloc-discarded');
 });
 
 test('Strava consent', async ({ page, openApp, captureScreen }) => {
@@ -138,6 +207,13 @@ test('Strava routes', async ({ page, language, createRider, openApp, captureScre
   await openApp(rider);
   await openImport(page);
   await captureStrava('strava-routes', 'strava-route');
+
+  await stubReply(page, 'strava/routes?search=*', { items: [], nextCursor: null });
+  await page.getByTestId('source-strava').click();
+  await page.getByTestId('strava-search').fill('Tourmalet');
+  await expect(page.getByTestId('strava-route')).toHaveCount(0);
+  await captureScreen('strava-no-matches');
+  await clickTestIds(page, 'back-button');
 
   await stubReply(page, 'strava/connection', { ...connection, hasPrivateScope: false });
   await stubReply(page, 'strava/routes', { items: [], nextCursor: null });

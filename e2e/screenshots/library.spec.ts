@@ -1,5 +1,5 @@
 import { TEST_LOGINS } from '../support/accounts';
-import { clickTestIds, setOffline } from '../support/controls';
+import { clickTestIds, closeSheet, setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { EMPTY_GPX } from '../support/importFlow';
 import { getRouteCards, importSharedFile, restartOfflineOnceCached } from '../support/library';
@@ -53,6 +53,49 @@ test('toasts', async ({ page, createRider, openApp, captureScreen }) => {
   await clickTestIds(page, 'sheet-confirm');
   await expect(page.getByTestId('toast')).toBeVisible();
   await captureScreen('toast-over-sheet');
+});
+
+test('many lists with long names', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider();
+  await createAnalysedRoute(rider, 'la-rabassa.gpx');
+  for (let year = 2018; year <= 2027; year++) {
+    await rider.api.post('lists', { data: { name: `Marxes cicloturistes del Pirineu ${year}` } });
+  }
+  await openApp(rider);
+  await clickTestIds(page, 'edit-lists-button');
+  await captureScreen('many-lists');
+
+  await clickTestIds(page, 'list-menu', 'list-action-delete', 'sheet-confirm');
+  await expect(page.getByTestId('sheet-backdrop')).toHaveCount(1);
+  await captureScreen('toast-over-tall-sheet');
+
+  await closeSheet(page);
+  await clickTestIds(page, 'route-card-menu', 'route-action-move');
+  await captureScreen('many-lists-move');
+
+  await clickTestIds(page, 'move-to-new-list');
+  await page.getByTestId('sheet-input').fill('Marxes cicloturistes del Pirineu 2027');
+  await clickTestIds(page, 'sheet-submit');
+  await expect(page.getByTestId('field-error')).toBeVisible();
+  await captureScreen('list-name-taken');
+
+  await page
+    .getByTestId('sheet-backdrop')
+    .last()
+    .click({ position: { x: 10, y: 10 } });
+  await captureScreen('discard-text');
+});
+
+test('a failed refresh', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider();
+  await createAnalysedRoute(rider, 'la-rabassa.gpx');
+  await openApp(rider);
+  await restartOfflineOnceCached(page);
+  await expect(getRouteCards(page)).toBeVisible();
+  await page.route('**/api/routes?*', request => request.fulfill({ status: 500 }));
+  await setOffline(page, false);
+  await expect(page.getByTestId('list-error')).toBeVisible();
+  await captureScreen('refresh-error');
 });
 
 test('history', async ({ page, createRider, openApp, captureScreen }) => {
@@ -124,6 +167,10 @@ test('empty states and pending imports', async ({ page, openApp, captureScreen }
   await importSharedFile(page, 'ride.gpx', await readSample(rider, 'arcalis.gpx'));
   await expect(page.getByTestId('pending-import-card')).toHaveCount(2);
   await captureScreen('waiting');
+
+  await clickTestIds(page, 'tab-profile', 'sign-out-button');
+  await captureScreen('sign-out-unsent');
+  await clickTestIds(page, 'sheet-cancel', 'tab-library');
 
   await rider.api.post('lists', { data: { name: 'Pirineus' } });
   await setOffline(page, false);

@@ -2,6 +2,7 @@ import { TEST_LOGINS } from '../support/accounts';
 import { clickTestIds, setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { openRouteScreen } from '../support/routeDetail';
+import { holdRequests } from '../support/stubs';
 
 interface RequestingScreen {
   /** The request that the screen waits for. */
@@ -59,14 +60,13 @@ for (const [name, screen] of Object.entries(SCREENS)) {
       await captureScreen(`${name}-${state}`);
     }
 
-    let failRequests!: () => void;
-    const failure = new Promise<void>(resolve => (failRequests = resolve));
-    await page.route(url, request => failure.then(() => request.fulfill({ status: 500 })));
+    await page.route(url, request => request.fulfill({ status: 500 }));
+    const releaseRequests = await holdRequests(page, url);
     const rider = await openApp(await createRider({ email }));
     await (screenName ? openRouteScreen(page, rider, screenName) : clickTestIds(page, ...testIds));
     await captureState('loading', 'skeleton');
 
-    failRequests();
+    releaseRequests();
     await captureState('error', 'error-state');
 
     await page.unrouteAll({ behavior: 'ignoreErrors' });

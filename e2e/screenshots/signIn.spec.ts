@@ -3,8 +3,10 @@ import {
   createEmail,
   createWrongCode,
   readSignInCode,
+  requestCodeThroughUi,
   storeSession,
 } from '../support/accounts';
+import { clickTestIds } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 test('sign-in steps', async ({ page, request, captureScreen }) => {
@@ -35,4 +37,23 @@ test('expired session', async ({ page, createRider, captureScreen }) => {
   await page.goto('/');
   await expect(page.getByTestId('session-expired')).toBeVisible();
   await captureScreen('session-expired');
+});
+
+test('a new code', async ({ page, captureScreen }) => {
+  await page.clock.install();
+  await page.goto('/');
+  await requestCodeThroughUi(page, createEmail());
+  await page.clock.fastForward('00:31');
+  await captureScreen('code-resend');
+
+  await page.getByTestId('resend-code-button').click();
+  await expect(page.getByTestId('toast')).toBeVisible();
+  await captureScreen('code-resent');
+});
+
+test('deleted account', async ({ page, openApp, captureScreen }) => {
+  await openApp();
+  await clickTestIds(page, 'tab-profile', 'delete-account-button', 'sheet-confirm');
+  await expect(page.getByTestId('welcome-screen')).toBeVisible();
+  await captureScreen('account-deleted');
 });
