@@ -91,10 +91,11 @@ function MeasuredPreviewMap(props: MeasuredMapProps) {
       className="preview-map"
       role="group"
       aria-label={props.accessibilityLabel}
+      data-dark={isDark}
       data-interactive={isInteractive}
     >
       <div ref={containerRef} className="maplibregl-map" data-map-state="busy" />
-      {base !== 'blank' && <small style={{ bottom, left }}>© OpenStreetMap contributors</small>}
+      {base !== 'blank' && <small style={{ bottom, left }}>© OpenStreetMap</small>}
       {map && markers?.map(marker => <PreviewMarker key={marker.id} map={map} marker={marker} />)}
       {map && movingMarker && <PreviewMovingMarker map={map} marker={movingMarker} />}
     </div>

@@ -34,9 +34,18 @@
 
   small {
     position: absolute;
-    margin: 4px 8px;
-    color: #8a949b;
-    font: 9px Inter-Regular;
+    margin: 3px 8px;
+    padding: 0 5px;
+    border-radius: 6px;
+    /* Opaque, so that the text never mixes with a label under it. */
+    background: #ffffff;
+    color: #5b6670;
+    font: 8px/12px Inter-Regular;
     pointer-events: none;
+  }
+
+  &[data-dark='true'] small {
+    background: #1a1f23;
+    color: #a9b2ba;
   }
 }
