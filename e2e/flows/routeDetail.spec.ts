@@ -57,6 +57,23 @@ test('acceptance check 5: a tunnel has a pin at its location and on the profile'
     .toBeLessThan(3);
 });
 
+test('the first hazard is in view beside the worst finding, without scrolling', async ({
+  page,
+  openSample,
+}) => {
+  await openSample('volta-coll-ordino.gpx');
+
+  await expect(page.getByTestId('route-panel').getByText(/^Closed at/)).toBeInViewport();
+  const footerBox = await page
+    .getByTestId('route-detail-screen')
+    .getByTestId('screen-footer')
+    .boundingBox();
+  const hazardIcon = page
+    .getByTestId('hazard-row-closure')
+    .getByRole('img', { name: 'Road closure' });
+  await expect.poll(async () => (await getCenter(hazardIcon)).y).toBeLessThan(footerBox!.y);
+});
+
 test('a blocked location appears once it is allowed in Settings', async ({ page, openSample }) => {
   await openSample('ordino-beixalis.gpx');
   await page.evaluate(() => window.voralPreview.setLocationOutcome('blocked'));
@@ -129,14 +146,14 @@ test('Re-analyse returns to the route and compares it with the previous analysis
 
   await chooseRouteAction(page, 'action-reanalyse');
 
-  await expect(page.getByTestId('changes-card')).toBeVisible();
+  await expect(page.getByTestId('changes-row')).toBeVisible();
 });
 
 test('the panel has its default height after Re-analyse', async ({ page, openSample }) => {
   await openSample('la-rabassa.gpx');
 
   await chooseRouteAction(page, 'action-reanalyse');
-  await expect(page.getByTestId('changes-card')).toBeVisible();
+  await expect(page.getByTestId('changes-row')).toBeVisible();
   await waitForMap(page, 'route-map');
 
   await expect(page.getByTestId('weather-card')).toBeInViewport();

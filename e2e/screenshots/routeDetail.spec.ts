@@ -1,14 +1,23 @@
-import type { Route } from '../../src/lib/api.gen';
+import dayjs from 'dayjs';
+
 import { TEST_LOGINS } from '../support/accounts';
-import { closeSheet, setOffline } from '../support/controls';
-import { expect, test } from '../support/fixtures';
-import { chooseRouteAction, openRouteDetail } from '../support/routeDetail';
+import { clickTestIds, closeSheet, scrollToCenter, setOffline } from '../support/controls';
+import { expect } from '../support/fixtures';
+import {
+  chooseRouteAction,
+  openRouteDetail,
+  overrideAnalysis,
+  test,
+  transformRouteReplies,
+} from '../support/routeDetail';
 import { readSample, uploadGpx } from '../support/routes';
 
 test.describe('sample routes', () => {
   test.beforeEach(async ({ createRider, openApp }) => {
     await openApp(await createRider({ email: TEST_LOGINS.trial }));
   });
+
+  test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
 
   test('panel and sheets', async ({ page, captureScreen }) => {
     await openRouteDetail(page, "Coll d'Ordino i Beixalís");
@@ -32,8 +41,7 @@ test.describe('sample routes', () => {
     await openRouteDetail(page, "Volta al Coll d'Ordino");
     await captureScreen('worst-finding');
 
-    await page.getByTestId('panel-handle').click();
-    await page.getByTestId('changes-card').click();
+    await page.getByTestId('changes-row').click();
     await captureScreen('changes');
 
     await page.getByTestId('open-previous-analysis').click();
@@ -44,24 +52,65 @@ test.describe('sample routes', () => {
   for (const [state, routeName] of Object.entries({
     partial: "D'Ordino a la Seu d'Urgell",
     'no-score': 'Volta als Àngels',
-    old: 'La Rabassa i la Gallina',
+    'no-hazards': 'La Rabassa',
   })) {
     test(`${state} analysis`, async ({ page, captureScreen }) => {
       await openRouteDetail(page, routeName);
       await captureScreen(state);
+
+      await clickTestIds(page, 'panel-handle');
+      await captureScreen(`${state}-expanded`);
+
+      await clickTestIds(page, 'header-score');
+      await captureScreen(`${state}-score`);
     });
   }
 
+  test('old analysis', async ({ page, captureScreen }) => {
+    await openRouteDetail(page, 'La Rabassa i la Gallina');
+    await captureScreen('old');
+  });
+
+  test('outdated pace', async ({ page, captureScreen }) => {
+    await overrideAnalysis(page, { isPaceOutdated: true });
+    await openRouteDetail(page, 'Boscos de Pal i Coll de la Botella');
+    await expect(page.getByTestId('banner-paceChanged')).toBeVisible();
+    await captureScreen('pace-changed');
+  });
+
+  test('newer analysis', async ({ page, captureScreen }) => {
+    await overrideAnalysis(page, {
+      id: 'older',
+      createdAt: dayjs().subtract(12, 'hour').toISOString(),
+    });
+    await openRouteDetail(page, "Port d'Envalira");
+    await expect(page.getByTestId('newer-analysis')).toBeVisible();
+    await captureScreen('newer');
+  });
+
+  test('many hazards', async ({ page, captureScreen }) => {
+    await transformRouteReplies(page, ({ analysis, ...route }) => {
+      const hazards = analysis?.hazards.flatMap(hazard => [
+        hazard,
+        { ...hazard, id: `${hazard.id}-copy` },
+      ]);
+      return { ...route, analysis: { ...analysis, hazards } };
+    });
+    await openRouteDetail(page, "Port d'Envalira");
+    await clickTestIds(page, 'panel-handle');
+    await captureScreen('many-hazards');
+    await scrollToCenter(page.getByTestId('show-more-findings').first());
+    await captureScreen('many-hazards-collapsed');
+  });
+
   for (const status of ['analysing', 'failed']) {
     test(`${status}, without elevation`, async ({ page, captureScreen }) => {
-      await page.route('**/api/routes/*', async request => {
-        const route: Route = await (await request.fetch()).json();
+      await transformRouteReplies(page, route => {
         route.profile.elevationsM.fill(null);
-        await request.fulfill({ json: { ...route, status, gainM: null } });
+        return { ...route, status, gainM: null };
       });
       await openRouteDetail(page, "Port d'Envalira");
       await captureScreen(`${status}-without-elevation`);
-      await page.unrouteAll({ behavior: 'ignoreErrors' });
     });
   }
 
@@ -72,7 +121,20 @@ test.describe('sample routes', () => {
 
     await page.getByTestId('route-menu').click();
     await captureScreen('offline-menu');
+    await closeSheet(page);
+
+    await clickTestIds(page, 'layers-button');
+    await captureScreen('offline-layers');
+    await closeSheet(page);
+
+    await clickTestIds(page, 'panel-handle', 'hazard-row-roadworks');
+    await captureScreen('offline-point');
   });
+});
+
+test('first analysis', async ({ openSample, captureScreen }) => {
+  await openSample('volta-coll-ordino.gpx');
+  await captureScreen('first-analysis');
 });
 
 test('from pending to deleted', async ({ page, createRider, openApp, captureScreen }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Route } from '../../src/lib/api.gen';
+import type { Analysis, Route } from '../../src/lib/api.gen';
 import { MAP_TIMEOUT_MS } from './environment';
 import { test as baseTest, expect, type TestRider } from './fixtures';
 import { createAnalysedRoute, listRoutes } from './routes';
@@ -24,6 +24,8 @@ export const test = baseTest.extend<Fixtures>({
 /** Starts on Library, and resolves once the route's map is drawn. */
 export async function openRouteDetail(page: Page, routeName: string) {
   await page.getByTestId('library-search').fill(routeName);
+  // The card moves when the search's result arrives.
+  await expect(page.getByTestId('route-card').filter({ hasNotText: routeName })).toHaveCount(0);
   await page.getByTestId('route-card').getByText(routeName, { exact: true }).click();
   await waitForMap(page, 'route-map');
 }
@@ -56,4 +58,19 @@ export async function expectTrackOnMap(page: Page) {
   await expect(page.getByTestId('route-map').locator('[data-has-polylines="true"]')).toBeVisible({
     timeout: MAP_TIMEOUT_MS,
   });
+}
+
+/** Changes every route that the server returns, for a state that it can't be put in. */
+export function transformRouteReplies(page: Page, transformRoute: (route: Route) => object) {
+  return page.route('**/api/routes/*', async request => {
+    const response = await request.fetch();
+    await request.fulfill({ json: transformRoute(await response.json()) });
+  });
+}
+
+export function overrideAnalysis(page: Page, overrides: Partial<Analysis>) {
+  return transformRouteReplies(page, route => ({
+    ...route,
+    analysis: route.analysis && { ...route.analysis, ...overrides },
+  }));
 }

@@ -127,7 +127,7 @@ describe('the changes since the previous analysis', () => {
       changes: buildChanges({ items, notRecheckedSources: ['weather'] }),
     });
 
-    expect(screen.getByTestId('changes-card')).toHaveTextContent(
+    expect(screen.getByTestId('changes-row')).toHaveTextContent(
       /2 new hazards · 1 hazard gone.*Weather not rechecked/,
     );
   });
@@ -135,13 +135,13 @@ describe('the changes since the previous analysis', () => {
   test('name a source that only the current analysis checked', async () => {
     await openAnalysis({ changes: buildChanges({ notRecheckedSources: ['weather'] }) });
 
-    expect(screen.getByTestId('changes-card')).toHaveTextContent(/Weather not compared/);
+    expect(screen.getByTestId('changes-row')).toHaveTextContent(/Weather not compared/);
   });
 
   test('give a changed score when no compared hazard differs', async () => {
     await openAnalysis({ score: 3, changes: buildChanges({ previousScore: 5 }) });
 
-    expect(screen.getByTestId('changes-card')).toHaveTextContent(/The score went from 5 to 3/);
+    expect(screen.getByTestId('changes-row')).toHaveTextContent(/The score went from 5 to 3/);
   });
 });
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getTrack } from '../../geometry/track';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -14,14 +14,16 @@ import { IconButton, type ButtonProps } from '../common';
 import { ExportSheet } from '../export/ExportSheet';
 import { ScoreBadge } from '../routes/ScoreBadge';
 import { ScoreNotes } from '../routes/ScoreNotes';
+import { ChangesRow } from './ChangesRow';
 import { NewerAnalysisCard } from './NewerAnalysisCard';
+import { calculateDefaultPanelHeight } from './panelHeight';
 import { PointSheet } from './PointSheet';
 import { AnalysisBanner, PastAnalysisBanner } from './RouteBanners';
 import { RouteDetailMap } from './RouteDetailMap';
 import { RouteFooter } from './RouteFooter';
 import { RouteHeading } from './RouteHeading';
 import { RouteMenu } from './RouteMenu';
-import { RoutePanel, useDefaultPanelHeight, type RoutePanelHandle } from './RoutePanel';
+import { RoutePanel, type RoutePanelHandle } from './RoutePanel';
 import { RouteReport } from './RouteReport';
 import { ScoreSheet } from './ScoreSheet';
 import { useRouteCamera } from './useRouteCamera';
@@ -43,7 +45,8 @@ export function RouteDetailView({ route, pastAnalysisId }: RouteDetailViewProps)
   const selection = useRouteSelection(getTrack(route), routeCamera);
   const panelRef = useRef<RoutePanelHandle>(null);
   const [openSheet, setOpenSheet] = useState<'menu' | 'score' | 'export' | null>(null);
-  const [panelHeight, setPanelHeight] = useState(useDefaultPanelHeight());
+  const windowHeight = useWindowDimensions().height;
+  const [panelHeight, setPanelHeight] = useState(calculateDefaultPanelHeight(windowHeight));
   const [pointSheetHeight, setPointSheetHeight] = useState(panelHeight);
 
   const { id: routeId, analysis } = route;
@@ -91,6 +94,13 @@ export function RouteDetailView({ route, pastAnalysisId }: RouteDetailViewProps)
         notes={
           <>
             {analysis && <ScoreNotes summary={analysis} style={styles.notes} />}
+            {analysis?.changes && (
+              <ChangesRow
+                analysis={analysis}
+                changes={analysis.changes}
+                onHazardPress={selection.selectHazard}
+              />
+            )}
             {!isPast && <NewerAnalysisCard route={route} />}
           </>
         }

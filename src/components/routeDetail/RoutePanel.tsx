@@ -20,12 +20,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackPress } from '../../hooks/useBackPress';
 import { createStyles, radii, spacing } from '../../styles';
 import { IconButton, Row, ScreenFooter, SheetHandle, Text } from '../common';
+import { calculateDefaultPanelHeight } from './panelHeight';
 
 const LOWERED_INDEX = 0;
 const DEFAULT_INDEX = 1;
 const EXPANDED_INDEX = 2;
-/** The share of the window that the panel and its footer take when the screen opens. */
-const DEFAULT_HEIGHT_RATIO = 0.61;
 const HEADER_HEIGHT = 56;
 const HEADER_ENTRY = FadeIn.duration(180);
 /** Sideways drags stay with the profile. */
@@ -66,7 +65,7 @@ export function RoutePanel({
   const { t } = useTranslation('route');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const defaultHeight = useDefaultPanelHeight();
+  const windowHeight = useWindowDimensions().height;
   const sheetRef = useRef<BottomSheet>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const [index, setIndex] = useState(DEFAULT_INDEX);
@@ -75,6 +74,7 @@ export function RoutePanel({
   const [footerHeight, measureFooter] = useMeasuredHeight(0);
   const isExpanded = index === EXPANDED_INDEX;
 
+  const defaultHeight = calculateDefaultPanelHeight(windowHeight, summaryHeight - headingHeight);
   // Snap points must ascend, also when large text makes the summary tall.
   const loweredHeight = Math.min(summaryHeight + footerHeight, defaultHeight - 1);
   const snapPoints = useMemo(
@@ -132,6 +132,7 @@ export function RoutePanel({
                 aria-label={t('panel.expand')}
                 hitSlop={{ bottom: spacing.xl }}
                 onPress={() => sheetRef.current?.snapToIndex(Math.min(index + 1, EXPANDED_INDEX))}
+                style={styles.handle}
                 testID="panel-handle"
               >
                 <SheetHandle />
@@ -174,10 +175,6 @@ export function RoutePanel({
   );
 }
 
-export function useDefaultPanelHeight(): number {
-  return Math.round(useWindowDimensions().height * DEFAULT_HEIGHT_RATIO);
-}
-
 /** Ignores the empty layout that a covered screen reports. */
 function useMeasuredHeight(initialHeight: number) {
   const [height, setHeight] = useState(initialHeight);
@@ -199,6 +196,7 @@ const useStyles = createStyles(({ colors, shadow }) => ({
     boxShadow: shadow,
   },
   summary: { paddingHorizontal: spacing.screen },
+  handle: { marginBottom: -spacing.sm },
   heading: { paddingBottom: spacing.sm },
   content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
   header: { position: 'absolute', top: 0, right: 0, left: 0, backgroundColor: colors.background },

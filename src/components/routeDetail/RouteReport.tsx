@@ -9,7 +9,6 @@ import { ElevationProfile } from '../elevation/ElevationProfile';
 import { HazardList } from '../hazards/HazardList';
 import { NoticeList } from '../hazards/NoticeList';
 import { WeatherCard } from '../weather/WeatherCard';
-import { ChangesCard } from './ChangesCard';
 import { CheckedSources } from './CheckedSources';
 import { RoadShares } from './RoadShares';
 import { CoverageBanner } from './RouteBanners';
@@ -39,13 +38,6 @@ export function RouteReport({ route, selection, statusBanner }: RouteReportProps
       {analysis && (
         <>
           <WeatherCard route={route} />
-          {analysis.changes && (
-            <ChangesCard
-              analysis={analysis}
-              changes={analysis.changes}
-              onHazardPress={selection.selectHazard}
-            />
-          )}
           <HazardList
             analysis={analysis}
             selectedHazardId={selection.hazardId}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Route } from '../../lib/api.gen';
-import { Row, StatFigure } from '../common';
+import { Row, Skeleton, StatFigure } from '../common';
 
 export function RouteStats({ route }: { route: Pick<Route, 'distanceM' | 'gainM' | 'durationS'> }) {
   const { t } = useTranslation();
@@ -24,6 +24,16 @@ export function RouteStats({ route }: { route: Pick<Route, 'distanceM' | 'gainM'
         value={getDurationParts(route.durationS)}
         testID="route-duration"
       />
+    </Row>
+  );
+}
+
+export function RouteStatsSkeleton() {
+  return (
+    <Row gap="xl">
+      <Skeleton width="25%" height={36} />
+      <Skeleton width="25%" height={36} />
+      <Skeleton width="25%" height={36} />
     </Row>
   );
 }

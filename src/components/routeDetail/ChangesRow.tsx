@@ -1,10 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Analysis, AnalysisChanges, ChangeKind, Hazard } from '../../lib/api.gen';
-import { Button, Card, Icon, IconText, LabelBlock, Row, Sheet, Text } from '../common';
+import { spacing } from '../../styles';
+import { Button, Icon, IconText, LabelBlock, Sheet, Text, Touchable } from '../common';
 import { FindingGroup } from '../hazards/FindingGroup';
 import { FindingRow } from '../hazards/FindingRow';
 import { HazardIcon } from '../hazards/HazardIcon';
@@ -12,14 +14,14 @@ import { useComparisonCaveats } from './useComparisonCaveats';
 
 const CHANGE_KINDS = ['new', 'worse', 'gone'] as const satisfies ChangeKind[];
 
-interface ChangesCardProps {
+interface ChangesRowProps {
   analysis: Analysis;
   changes: AnalysisChanges;
   onHazardPress: (hazard: Hazard) => void;
 }
 
 /** Sums up what is new, worse or gone since the previous analysis, and opens the details. */
-export function ChangesCard({ analysis, changes, onHazardPress }: ChangesCardProps) {
+export function ChangesRow({ analysis, changes, onHazardPress }: ChangesRowProps) {
   const { t } = useTranslation('route');
   const { formatPosition, formatDayTime } = useFormatter();
   const navigation = useNavigation();
@@ -55,16 +57,16 @@ export function ChangesCard({ analysis, changes, onHazardPress }: ChangesCardPro
 
   return (
     <>
-      <Card onPress={() => setIsOpen(true)} testID="changes-card">
-        <Row>
-          <Icon name="history" size={30} color={isWorse ? 'warning' : 'link'} />
-          <LabelBlock
-            title={counts.join(' · ') || scoreText || t('changes.none')}
-            description={[t('changes.title'), ...caveats].join(' · ')}
-          />
-          <Icon name="chevron-right" color="textMuted" />
-        </Row>
-      </Card>
+      <Touchable onPress={() => setIsOpen(true)} style={styles.row} testID="changes-row">
+        <Icon name="history" size={18} color={isWorse ? 'warning' : 'link'} />
+        <LabelBlock
+          title={counts.join(' · ') || scoreText || t('changes.none')}
+          titleVariant="secondaryStrong"
+          titleColor={isWorse ? 'warning' : 'text'}
+          description={[t('changes.title'), ...caveats].join(' · ')}
+        />
+        <Icon name="chevron-right" color="textMuted" />
+      </Touchable>
       <Sheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
@@ -109,3 +111,15 @@ export function ChangesCard({ analysis, changes, onHazardPress }: ChangesCardPro
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    // The padding enlarges the touch target without adding to the gap above it.
+    marginTop: -spacing.xs,
+    marginBottom: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+});
