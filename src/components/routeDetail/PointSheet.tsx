@@ -7,6 +7,7 @@ import { getTrack } from '../../geometry/track';
 import { useBackPress } from '../../hooks/useBackPress';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useWindowClass } from '../../hooks/useWindowClass';
 import type { Hazard, Route } from '../../lib/api.gen';
 import { Button, Chip, ChipRow } from '../common';
 import { ElevationProfile } from '../elevation/ElevationProfile';
@@ -37,6 +38,7 @@ export function PointSheet({
 }: PointSheetProps) {
   const { t } = useTranslation(['explore', 'common']);
   const isOnline = useIsOnline();
+  const { isShort } = useWindowClass();
   useBackPress(true, selection.closeSheet);
 
   const { hazards, notices, road } = describePoint(route, point.distanceM);
@@ -47,6 +49,9 @@ export function PointSheet({
   );
   const isWeather = mainHazard?.type === 'weather';
   const detourLabel = t(isWeather ? 'point.findBetterStart' : 'point.findDetour');
+  const mainHazardCard = mainHazard && <HazardCard hazard={mainHazard} />;
+  // On a short window the figures would push the pressed hazard out of view.
+  const isHazardFirst = isShort && point.hazardId !== undefined;
 
   return (
     <MapPanel
@@ -70,6 +75,7 @@ export function PointSheet({
       onClose={selection.closeSheet}
       testID="point-sheet"
     >
+      {isHazardFirst && mainHazardCard}
       <PassChoice route={route} distanceM={point.distanceM} onSelect={selection.selectDistance} />
       <PointFigures
         key={point.distanceM}
@@ -77,7 +83,7 @@ export function PointSheet({
         cursorM={selection.cursorM}
         initialDistanceM={point.distanceM}
       />
-      {mainHazard && <HazardCard hazard={mainHazard} />}
+      {!isHazardFirst && mainHazardCard}
       {hazards
         .filter(hazard => hazard !== mainHazard)
         .map(hazard => (

@@ -40,8 +40,16 @@ describe('the point sheet', () => {
     await pressMap(buildCoordinate(7000, 100));
 
     expect(screen.getByTestId('point-sheet')).toHaveTextContent(
-      /Distance7\.0 kmAltitude1,220 mGradient−4%Passing time12:19Road typeSecondary roadSurfaceAsphaltSpeed limit60 km\/h.*Dangerous road for 2\.0 km/,
+      /Distance7\.0 kmAltitude1,220 mGradient−4%Road typeSecondary roadSurfaceAsphaltSpeed limit60 km\/hPassing time12:19.*Dangerous road for 2\.0 km/,
     );
+  });
+
+  test('gives the weekday of a pass time after midnight', async () => {
+    await openRoute({ analysis: buildAnalysis({ weatherFor: '2027-05-06T23:50:00+02:00' }) });
+
+    await pressMap(buildCoordinate(7000, 100));
+
+    expect(screen.getByTestId('point-time')).toHaveTextContent('Passing timeFri 00:09');
   });
 
   test('closes on a press far from the track', async () => {
