@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { pressTestId } from '../../jest/interactions';
 import { advanceTime, renderComponent } from '../../jest/render';
-import { buildRoute } from '../../jest/routeBuilders';
+import { buildAnalysis, buildRoute, buildSegment } from '../../jest/routeBuilders';
 import { getMapProps, openRouteScreen } from '../../jest/routeScreens';
 import { RideThroughView } from '../components/rideThrough/RideThroughView';
 import { projectOntoTrack } from '../geometry/passes';
@@ -24,6 +24,14 @@ async function measureAdvance() {
   const startM = getDistanceM();
   await advanceTime(2000);
   return Math.round((getDistanceM() - startM) / 100) * 100;
+}
+
+async function scrubToFinish() {
+  fireGestureHandler(getByGestureTestId('profile-pan'), [
+    { x: 100 },
+    { state: State.END, x: 5000 },
+  ]);
+  await advanceTime(200);
 }
 
 test.each([
@@ -57,17 +65,44 @@ test('a skip leads to the announcement of the next hazard', async () => {
   );
 });
 
+test('a pass time after midnight has its weekday', async () => {
+  const analysis = buildAnalysis({ weatherFor: '2027-05-06T23:58:00+02:00' });
+  await openRouteScreen('RideThrough', buildRoute({ analysis }));
+
+  await pressTestId('ride-toggle', 'ride-skip');
+  await advanceTime(200);
+
+  expect(screen.getByTestId('ride-time')).toHaveTextContent('Fri 00:03Passing time');
+});
+
 test('a scrub to the finish ends the ride and offers it again', async () => {
   await openRide();
 
-  fireGestureHandler(getByGestureTestId('profile-pan'), [
-    { x: 100 },
-    { state: State.END, x: 5000 },
-  ]);
-  await advanceTime(200);
+  await scrubToFinish();
 
   expect(screen.getByText('End of the route')).toBeOnTheScreen();
   expect(screen.getByLabelText('Play again')).toBeOnTheScreen();
+});
+
+test('a scrub to the finish ends a paused ride', async () => {
+  await openRide();
+  await pressTestId('ride-toggle');
+
+  await scrubToFinish();
+
+  expect(screen.getByText('End of the route')).toBeOnTheScreen();
+});
+
+test('an unchecked section of a scored route is not announced as free of hazards', async () => {
+  const segments = [
+    buildSegment({ endDistanceM: 1000, osmWayId: null }),
+    buildSegment({ startDistanceM: 1000 }),
+  ];
+  const analysis = buildAnalysis({ score: 5, hazards: [], segments });
+
+  await openRouteScreen('RideThrough', buildRoute({ analysis }));
+
+  expect(screen.getByTestId('ride-announcement')).not.toHaveTextContent(/No hazards found ahead/);
 });
 
 test('a route without an analysis is announced as unchecked', async () => {

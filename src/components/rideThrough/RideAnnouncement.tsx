@@ -48,8 +48,8 @@ export function RideAnnouncement({ route, playback }: { route: Route; playback: 
   const speakTitle = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(title));
   useEffect(() => speakTitle(), [hazard?.id]);
 
-  // Without a score, too little was checked to say that nothing is left.
-  const emptyResult = analysis?.score ? t('ride.noMoreHazards') : undefined;
+  // Without a score or on an unchecked section, too little is known to say that nothing is left.
+  const emptyResult = analysis?.score && road ? t('ride.noMoreHazards') : undefined;
 
   return (
     <Card isFloating style={styles.card} testID="ride-announcement">

@@ -109,23 +109,29 @@ function RideFigures({ route, playback }: RideProps) {
   const formatter = useFormatter();
   const distanceM = useSampledCursor(playback.cursorM, 0);
   const { elevationM, passAt, elapsedS } = describePoint(route, distanceM);
+  const startAt = route.analysis?.weatherFor;
   return (
-    <Row gap="sm">
+    <Row gap="sm" canWrap style={styles.figures}>
       <StatFigure
         label={t('ride.ofTotal', { distance: formatter.formatDistance(route.distanceM) })}
         value={formatter.getDistanceParts(distanceM)}
-        style={styles.fill}
+        style={styles.figure}
         testID="ride-distance"
       />
       <StatFigure
         label={t('point.altitude')}
         value={elevationM === null ? null : formatter.getElevationParts(elevationM)}
-        style={styles.fill}
+        style={styles.figure}
       />
       <StatFigure
         label={t(passAt ? 'point.passTime' : 'point.ridingTime')}
-        value={passAt ? formatter.formatTime(passAt) : formatter.getDurationParts(elapsedS)}
-        style={styles.fill}
+        value={
+          passAt && startAt
+            ? formatter.formatPassTime(passAt, startAt)
+            : formatter.getDurationParts(elapsedS)
+        }
+        style={styles.figure}
+        testID="ride-time"
       />
     </Row>
   );
@@ -148,7 +154,7 @@ function RideControls({ route, playback }: RideProps) {
         options={SPEED_FACTORS.map(value => ({ value, label: `×${value}` }))}
         value={playback.speedFactor}
         onChange={playback.setSpeedFactor}
-        style={styles.fill}
+        style={styles.speedControl}
         testID="ride-speed"
       />
       <IconButton
@@ -163,5 +169,8 @@ function RideControls({ route, playback }: RideProps) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  figures: { justifyContent: 'space-between' },
+  // Wider than the usual value, so that the columns stay still while the values change.
+  figure: { flexGrow: 0, minWidth: '28%' },
+  speedControl: { flex: 1 },
 });

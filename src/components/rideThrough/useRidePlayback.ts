@@ -15,6 +15,8 @@ export type SpeedFactor = (typeof SPEED_FACTORS)[number];
 
 /** At ×1 a kilometre takes 20 s; at ×16 a 40 km ride takes 50 s. */
 const BASE_SPEED_M_PER_MS = 0.05;
+/** The profile's distances are rounded, so it may end just before the track does. */
+const FINISH_TOLERANCE_M = 5;
 
 export type RidePlayback = ReturnType<typeof useRidePlayback>;
 
@@ -61,7 +63,11 @@ export function useRidePlayback(lengthM: number) {
     seekTo(distanceM: number) {
       cursorM.set(distanceM);
       setIsScrubbing(false);
-      setStatus(current => (current === 'finished' ? 'paused' : current));
+      if (distanceM >= lengthM - FINISH_TOLERANCE_M) {
+        setStatus('finished');
+      } else {
+        setStatus(current => (current === 'finished' ? 'paused' : current));
+      }
     },
   };
 }
