@@ -93,6 +93,39 @@ test('searches again for another hazard', async () => {
   expect(screen.getByText('Hazard 2 of 2 · 1 detour found')).toBeOnTheScreen();
 });
 
+describe('the hazard chooser', () => {
+  test('gives the weekday of a pass time after midnight', async () => {
+    const hazards = [
+      buildHazard(),
+      buildHazard({ id: 'late', passAt: '2027-05-07T00:15:00+02:00' }),
+    ];
+    await openAlternatives(
+      200,
+      buildPage([]),
+      buildRoute({ analysis: buildAnalysis({ hazards }) }),
+    );
+
+    await pressTestId('choose-hazard');
+
+    expect(screen.getByText(/Fri 00:15/)).toBeOnTheScreen();
+  });
+
+  test('lists every hazard of a long list', async () => {
+    const hazards = Array.from({ length: 8 }, (_value, index) =>
+      buildHazard({ id: `hazard-${index + 1}` }),
+    );
+    await openAlternatives(
+      200,
+      buildPage([]),
+      buildRoute({ analysis: buildAnalysis({ hazards }) }),
+    );
+
+    await pressTestId('choose-hazard');
+
+    expect(screen.getAllByTestId('hazard-row-tunnel')).toHaveLength(8);
+  });
+});
+
 test('Apply leaves the screen', async () => {
   apiStub.onPost('/alternatives/alternative-1/apply').reply(202, buildReanalysedRoute([]));
   await openDetours(buildAlternative());

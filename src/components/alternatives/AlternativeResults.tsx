@@ -54,7 +54,6 @@ export function AlternativeResults({
               ? t('alternatives.startWithoutHazards')
               : t('alternatives.startWithHazards', { count: hazardCount })
           }
-          isSelected
           onPress={() => navigation.navigate('Weather', { routeId: analysis.routeId, startAt })}
           testID="better-start"
         />

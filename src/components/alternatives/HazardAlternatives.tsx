@@ -84,7 +84,7 @@ export function HazardAlternatives({
       <MapPanel
         header={
           <HazardSwitcher
-            hazards={analysis.hazards}
+            analysis={analysis}
             hazard={hazard}
             status={describeStatus()}
             onChange={onHazardChange}

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
-import type { Hazard } from '../../lib/api.gen';
+import type { Analysis, Hazard } from '../../lib/api.gen';
 import { Icon, LabelBlock, Row, Sheet, Touchable } from '../common';
 import { FindingGroup } from '../hazards/FindingGroup';
 import { HazardIcon } from '../hazards/HazardIcon';
 import { HazardRow } from '../hazards/HazardRow';
 
 interface HazardSwitcherProps {
-  hazards: readonly Hazard[];
+  analysis: Analysis;
   hazard: Hazard;
   /** How the search for this hazard stands. */
   status: string | null;
@@ -17,10 +17,11 @@ interface HazardSwitcherProps {
 }
 
 /** Names the hazard to avoid. A press lists the route's other hazards. */
-export function HazardSwitcher({ hazards, hazard, status, onChange }: HazardSwitcherProps) {
+export function HazardSwitcher({ analysis, hazard, status, onChange }: HazardSwitcherProps) {
   const { t } = useTranslation(['explore', 'score']);
   const { formatPosition } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
+  const { hazards, weatherFor } = analysis;
   const hasChoice = hazards.length > 1;
   const ordinal =
     hasChoice &&
@@ -62,10 +63,12 @@ export function HazardSwitcher({ hazards, hazard, status, onChange }: HazardSwit
         testID="hazard-choice-sheet"
       >
         <FindingGroup
+          isCollapsible={false}
           rows={hazards.map(option => (
             <HazardRow
               key={option.id}
               hazard={option}
+              startAt={weatherFor}
               hasAdvice={false}
               isSelected={option === hazard}
               onPress={selectHazard}

@@ -10,15 +10,16 @@ interface FindingGroupProps {
   title?: string;
   /** Each with a key. */
   rows: readonly ReactElement[];
+  isCollapsible?: boolean;
   testID?: string;
 }
 
 /** Rows with dividers. A long group shows its first rows until the rider asks for the rest. */
-export function FindingGroup({ title, rows, testID }: FindingGroupProps) {
+export function FindingGroup({ title, rows, isCollapsible = true, testID }: FindingGroupProps) {
   const { t } = useTranslation('route');
   const [isExpanded, setIsExpanded] = useState(false);
   // The button is as tall as one row, so it never replaces only one.
-  const isCollapsed = !isExpanded && rows.length > COLLAPSED_ROW_COUNT + 1;
+  const isCollapsed = isCollapsible && !isExpanded && rows.length > COLLAPSED_ROW_COUNT + 1;
   return (
     <View testID={testID}>
       {title ? (
@@ -39,6 +40,7 @@ export function FindingGroup({ title, rows, testID }: FindingGroupProps) {
           label={t('hazards.showMore', { count: rows.length - COLLAPSED_ROW_COUNT })}
           onPress={() => setIsExpanded(true)}
           style={styles.button}
+          testID="show-more-findings"
         />
       )}
     </View>

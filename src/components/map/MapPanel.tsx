@@ -72,7 +72,10 @@ export function MapPanel({
       testID={testID}
     >
       <GestureDetector gesture={dragGesture}>
-        <View collapsable={false} style={[styles.section, !onClose && styles.plainHeader]}>
+        <View
+          collapsable={false}
+          style={[styles.section, !onClose && (header ? styles.plainHeader : styles.emptyHeader)]}
+        >
           {onClose && <SheetHandle />}
           {header}
         </View>
@@ -102,5 +105,6 @@ const useStyles = createStyles(({ colors, shadow }) => ({
   },
   section: { paddingHorizontal: spacing.screen },
   plainHeader: { paddingTop: spacing.lg },
+  emptyHeader: { paddingTop: spacing.xs },
   content: { gap: spacing.md, paddingVertical: spacing.xs },
 }));
