@@ -65,7 +65,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
       </Text>
       <FeatureList highlightedFeature={route.params?.feature} />
       {!isSubscribed && (
-        <QueryState query={productsQuery} skeleton={<PlanPickerSkeleton />}>
+        <QueryState query={productsQuery} skeleton={<PlanPickerSkeleton />} isCompact>
           {products => <PlanPicker products={products} value={plan} onChange={setPlan} />}
         </QueryState>
       )}

@@ -112,7 +112,7 @@ describe('speeds', () => {
     await openProfile({ entitlement: 'free', roadSpeedKmh: 30 });
 
     expect(screen.getByTestId('road-speed-row')).toHaveTextContent(
-      /Your 30 km\/h is kept for Premium25 km\/h/,
+      /25 km\/hYour 30 km\/h is kept for Premium/,
     );
   });
 

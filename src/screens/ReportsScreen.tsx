@@ -6,12 +6,15 @@ import {
   EmptyState,
   PagedList,
   Screen,
+  Skeleton,
   useBottomPadding,
 } from '../components/common';
 import { ReportCard } from '../components/community/ReportCard';
-import { RouteListSkeleton } from '../components/routes/RouteCard';
 import { useDecideReport, useReports } from '../hooks/useReports';
 import type { Report } from '../lib/api.gen';
+import { radii } from '../styles';
+
+const SKELETON_CARD_HEIGHT = 300;
 
 export function ReportsScreen() {
   const { t } = useTranslation(['community', 'common']);
@@ -37,7 +40,7 @@ export function ReportsScreen() {
             onDismiss={() => decideReport({ id: item.id, decision: 'dismiss' })}
           />
         )}
-        skeleton={<RouteListSkeleton />}
+        skeleton={<ReportListSkeleton />}
         emptyState={
           <EmptyState
             icon="flag-outline"
@@ -58,5 +61,14 @@ export function ReportsScreen() {
         isDestructive
       />
     </Screen>
+  );
+}
+
+function ReportListSkeleton() {
+  return (
+    <>
+      <Skeleton height={SKELETON_CARD_HEIGHT} radius={radii.card} />
+      <Skeleton height={SKELETON_CARD_HEIGHT} radius={radii.card} />
+    </>
   );
 }

@@ -77,6 +77,16 @@ test('follows a rider from the list of followers', async () => {
   expect(getRequestBodies('post', '/follows')).toEqual([{ followeeId: 'rider-3' }]);
 });
 
+test("groups the digits of a listed rider's follower count", async () => {
+  const follower = buildRider({ id: 'rider-3', followerCount: 10_250 });
+  apiStub.onGet('/riders/rider-2/followers').reply(200, buildPage([follower]));
+  await openRider();
+
+  await pressTestId('follower-count');
+
+  expect(screen.getByText('Level 2 · 10,250 followers')).toBeOnTheScreen();
+});
+
 test('removes an unblocked rider from the blocked list', async () => {
   apiStub.onGet('/blocks').reply(200, buildPage([buildRider({ isBlocked: true })]));
   apiStub.onDelete('/blocks/rider-2').reply(204);

@@ -1,15 +1,15 @@
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 
 import { createStyles } from '../../styles';
 import { Button, type ButtonProps } from './Button';
-import { Card } from './Card';
+import { Card, type CardProps } from './Card';
 import { Icon, type IconName } from './Icon';
 import { LabelBlock } from './LabelBlock';
 import { Row } from './Row';
 
 const ICON_COLORS = { neutral: 'textMuted', accent: 'link', warning: 'warning' } as const;
 
-export interface BannerProps extends Pick<ViewProps, 'style' | 'testID'> {
+export interface BannerProps extends Pick<CardProps, 'isFloating' | 'style' | 'testID'> {
   icon: IconName;
   title?: string;
   message?: string;
@@ -25,11 +25,11 @@ export function Banner({
   tone = 'neutral',
   action,
   style,
-  testID,
+  ...cardProps
 }: BannerProps) {
   const styles = useStyles();
   return (
-    <Card style={[tone !== 'neutral' && styles[tone], style]} testID={testID}>
+    <Card style={[tone !== 'neutral' && styles[tone], style]} {...cardProps}>
       <Row style={action && styles.topAligned}>
         <Icon name={icon} size={22} color={ICON_COLORS[tone]} />
         <View style={styles.content}>

@@ -1,11 +1,10 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles';
 import { Card, type CardProps } from './Card';
 import { Divider } from './Divider';
 import { Icon, type IconName } from './Icon';
-import { LabelBlock } from './LabelBlock';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -34,17 +33,23 @@ export function ListRow({
   const content = (
     <Row style={styles.row} testID={props.onPress ? undefined : props.testID}>
       {icon && <Icon name={icon} size={22} color={stateColor || 'link'} />}
-      <LabelBlock
-        title={title}
-        description={description}
-        titleVariant="body"
-        titleColor={stateColor || 'text'}
-      />
-      {value ? (
-        <Text variant="secondary" color="textMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      <View style={styles.label}>
+        <Row>
+          <Text color={stateColor || 'text'} style={styles.label}>
+            {title}
+          </Text>
+          {value ? (
+            <Text variant="secondary" color="textMuted" align="right" style={styles.value}>
+              {value}
+            </Text>
+          ) : null}
+        </Row>
+        {description ? (
+          <Text variant="secondary" color="textMuted">
+            {description}
+          </Text>
+        ) : null}
+      </View>
       {accessory === undefined ? chevron : accessory}
     </Row>
   );
@@ -77,6 +82,7 @@ const styles = StyleSheet.create({
   // A disabled row is muted, not faded, so that the reason in its description stays legible.
   target: { opacity: 1 },
   row: { minHeight: 48, paddingVertical: 10 },
+  label: { flex: 1 },
   value: { maxWidth: '45%' },
   group: { paddingHorizontal: spacing.lg },
 });

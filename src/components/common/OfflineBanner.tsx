@@ -4,7 +4,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { Banner, type BannerProps } from './Banner';
 
 /** Renders nothing while online. */
-export function OfflineBanner(props: Pick<BannerProps, 'message' | 'style'>) {
+export function OfflineBanner(props: Pick<BannerProps, 'message' | 'isFloating' | 'style'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return isOnline ? null : (

@@ -17,11 +17,13 @@ interface QueryStateProps<Data> {
   };
   /** Shapes in the form of the content. */
   skeleton: ReactNode;
+  /** Shows an error as a banner, for a query that fills only a section of its screen. */
+  isCompact?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's data, even when stale, or else its loading, offline, locked or error state. */
-export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>) {
+export function QueryState<Data>({ query, skeleton, isCompact, children }: QueryStateProps<Data>) {
   const probe = useServerProbe();
   if (query.data !== undefined) {
     return children(query.data);
@@ -42,5 +44,12 @@ export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<
     query.refetch();
   }
 
-  return <ErrorState error={error} onRetry={retryQuery} isRetrying={probe.isPending} />;
+  return (
+    <ErrorState
+      error={error}
+      onRetry={retryQuery}
+      isRetrying={probe.isPending}
+      isCompact={isCompact}
+    />
+  );
 }

@@ -30,7 +30,7 @@ test('ignores the footer of a covered screen', async () => {
 
   await navigateTo('Paywall', {});
 
-  expect(screen.getByTestId('toast-clearance')).toHaveStyle({ height: 0 });
+  expect(screen.getByTestId('toast-clearance')).toHaveStyle({ height: 8 });
 });
 
 test('keeps toasts above the content and the handle of an open sheet', async () => {

@@ -46,7 +46,7 @@ export function ToastHost() {
 function ClearanceSpacer() {
   const insets = useSafeAreaInsets();
   const height = useToastStore(({ clearances }) =>
-    Math.max(insets.bottom, ...clearances.map(clearance => clearance.height)),
+    Math.max(spacing.sm, insets.bottom, ...clearances.map(clearance => clearance.height)),
   );
   return <View style={[useStyles().spacer, { height }]} testID="toast-clearance" />;
 }

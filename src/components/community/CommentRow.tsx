@@ -28,6 +28,8 @@ export function CommentRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = useRiderName(author);
+  // No-break spaces make the caption wrap as a whole.
+  const captionSuffix = caption && ` · ${caption.replaceAll(' ', '\u00a0')}`;
 
   return (
     <View testID={testID}>
@@ -40,7 +42,11 @@ export function CommentRow({
           <Avatar rider={author} size={AVATAR_SIZE} />
           <Text variant="bodyStrong" color={author ? 'text' : 'textMuted'} style={styles.name}>
             {name}
-            {caption ? <Text variant="caption" color="textMuted">{` · ${caption}`}</Text> : null}
+            {captionSuffix ? (
+              <Text variant="caption" color="textMuted">
+                {captionSuffix}
+              </Text>
+            ) : null}
           </Text>
         </Touchable>
         {onOpenMenu && (

@@ -59,7 +59,7 @@ export function CommentSection({ route }: { route: Route }) {
           )}
         </CommentRow>
       ))}
-      <QueryState query={query} skeleton={<RiderRowSkeleton />}>
+      <QueryState query={query} skeleton={<RiderRowSkeleton />} isCompact>
         {comments =>
           comments.map(comment => (
             <CommentRow

@@ -97,6 +97,7 @@ export function PublishForm({ route }: { route: Route }) {
       )}
       <QueryState
         query={previewQuery}
+        isCompact
         skeleton={<Skeleton height={PREVIEW_MAP_HEIGHT} radius={radii.card} />}
       >
         {shownPreview => <PrivacyPreview route={route} preview={shownPreview} />}

@@ -74,7 +74,7 @@ function StarPicker({ value, onChange }: { value: number | null; onChange(stars:
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   average: { alignSelf: 'center' },
-  ownRouteNote: { flexBasis: 150 },
+  ownRouteNote: { flexGrow: 1, flexBasis: 150 },
   // Aligns the stars, rather than their touch targets, with the card's padding.
   stars: { flexDirection: 'row', marginHorizontal: -spacing.sm, marginBottom: -spacing.sm },
   star: { width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },

@@ -77,7 +77,7 @@ export function DiscoverMap({ discoverCamera, query, emptyResult, isVisible }: D
               testID="selected-route-card"
             />
           )}
-          {isEmpty && <Banner {...emptyResult} testID="empty-map" />}
+          {isEmpty && <Banner {...emptyResult} isFloating testID="empty-map" />}
         </View>
       </View>
     </View>

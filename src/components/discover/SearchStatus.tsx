@@ -12,7 +12,7 @@ export function SearchStatus({ query }: { query: DiscoveredRoutesQuery }) {
   const isOnline = useIsOnline();
 
   if (!isOnline) {
-    return <OfflineBanner message={t('discover.offline')} style={styles.banner} />;
+    return <OfflineBanner message={t('discover.offline')} isFloating style={styles.banner} />;
   }
   if (query.isLoading || query.isPlaceholderData || query.isFetchingNextPage) {
     return <Pill icon="magnify" label={t('discover.searching')} />;
@@ -25,6 +25,7 @@ export function SearchStatus({ query }: { query: DiscoveredRoutesQuery }) {
         title={t('common:errors.title')}
         message={getErrorMessage(query.error)}
         action={{ label: t('common:actions.retry'), onPress: () => query.refetch() }}
+        isFloating
         style={styles.banner}
         testID="search-error"
       />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RouteList } from '../../lib/api.gen';
 import { Chip, ChipRow, PillButton } from '../common';
@@ -15,6 +16,7 @@ interface ListChipsProps {
 }
 
 export function ListChips({ lists, routeCount, selectedListId, onSelect }: ListChipsProps) {
+  const { formatNumber } = useFormatter();
   const { t } = useTranslation('library');
   const isOnline = useIsOnline();
   const [isCreatingList, setIsCreatingList] = useState(false);
@@ -22,7 +24,7 @@ export function ListChips({ lists, routeCount, selectedListId, onSelect }: ListC
     <>
       <ChipRow>
         <Chip
-          label={routeCount ? `${t('lists.all')} · ${routeCount}` : t('lists.all')}
+          label={routeCount ? `${t('lists.all')} · ${formatNumber(routeCount)}` : t('lists.all')}
           isSelected={!selectedListId}
           onPress={() => onSelect(undefined)}
           testID="all-routes-chip"
