@@ -141,6 +141,16 @@ describe('choosing a start', () => {
     ]);
   });
 
+  test('cannot confirm a start when the starts failed to load', async () => {
+    apiStub
+      .onGet(`${ROUTE_PATH}/weather/starts`, { params: { timeZone: 'Europe/Andorra' } })
+      .reply(500);
+
+    await renderWeather();
+
+    expect(screen.getByRole('button', { name: 'Use this start' })).toBeDisabled();
+  });
+
   test('clears the planned start by analysing a past one', async () => {
     await renderWeather({ route: { plannedStartAt: SATURDAY_START_AT } });
 

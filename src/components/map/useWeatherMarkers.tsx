@@ -15,8 +15,8 @@ const MIN_SPACING_POINTS = 80;
 const PIN_CLEARANCE_POINTS = 48;
 const LABEL_CENTER_OFFSET_POINTS = 25;
 const FRAME_WIDTH_POINTS = 84;
-/** What a weekday adds to the width of a label. */
-const WEEKDAY_WIDTH_POINTS = 28;
+/** How many times wider a label is with a weekday. */
+const WEEKDAY_WIDTH_FACTOR = 4 / 3;
 /** The label hangs below its position, clear of the track. */
 const LABEL_ANCHOR = { x: 0.5, y: 0 };
 
@@ -36,9 +36,9 @@ export function useWeatherMarkers(
     return [];
   }
   const hasWeekdays = !dayjs(samples.at(-1)?.passAt).isSame(startAt, 'day');
-  const extraWidthPoints = hasWeekdays ? WEEKDAY_WIDTH_POINTS : 0;
+  const widthFactor = hasWeekdays ? WEEKDAY_WIDTH_FACTOR : 1;
 
-  return selectSpaced(forecasts, pins, zoom, extraWidthPoints).map(forecast => {
+  return selectSpaced(forecasts, pins, zoom, widthFactor).map(forecast => {
     const summary = `${formatPassTime(forecast.passAt, startAt)} · ${formatDegrees(forecast.tempC)}`;
     const wind = formatSpeed(forecast.windKmh);
     return {
@@ -70,14 +70,13 @@ export function useWeatherMarkers(
   });
 }
 
+/** `widthFactor` multiplies the spacing that is required from east to west. */
 function selectSpaced<Item extends Coordinate>(
   items: readonly Item[],
   pins: readonly Coordinate[],
   zoom: number,
-  extraWidthPoints: number,
+  widthFactor: number,
 ): Item[] {
-  const clearancePoints = PIN_CLEARANCE_POINTS + extraWidthPoints / 2;
-  const spacingPoints = MIN_SPACING_POINTS + extraWidthPoints;
   const selected: Item[] = [];
   for (const item of items) {
     const metresPerPoint = calculateMetresPerPoint({ center: item, zoom });
@@ -85,9 +84,12 @@ function selectSpaced<Item extends Coordinate>(
       lat: item.lat - (LABEL_CENTER_OFFSET_POINTS * metresPerPoint) / METRES_PER_DEGREE,
       lon: item.lon,
     };
+    const measureGapPoints = (from: Coordinate, to: Coordinate) =>
+      measureDistance(from, { lat: to.lat, lon: from.lon + (to.lon - from.lon) / widthFactor }) /
+      metresPerPoint;
     if (
-      pins.every(pin => measureDistance(labelCenter, pin) >= clearancePoints * metresPerPoint) &&
-      selected.every(other => measureDistance(item, other) >= spacingPoints * metresPerPoint)
+      pins.every(pin => measureGapPoints(labelCenter, pin) >= PIN_CLEARANCE_POINTS) &&
+      selected.every(other => measureGapPoints(item, other) >= MIN_SPACING_POINTS)
     ) {
       selected.push(item);
     }
@@ -102,7 +104,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  wideFrame: { width: FRAME_WIDTH_POINTS + WEEKDAY_WIDTH_POINTS },
+  wideFrame: { width: FRAME_WIDTH_POINTS * WEEKDAY_WIDTH_FACTOR },
   label: {
     alignItems: 'center',
     paddingHorizontal: 6,

@@ -26,7 +26,7 @@ export function StartPlanner({ route, ...selection }: StartSelection & { route: 
       {days => (
         <>
           <StartPicker days={listUpcomingDays(days)} {...selection} />
-          <QueryState query={previewQuery} skeleton={<ForecastSkeleton />}>
+          <QueryState query={previewQuery} skeleton={<ForecastSkeleton />} isCompact>
             {forecast => (
               <PendingFade isPending={previewQuery.isPlaceholderData}>
                 <ForecastReport route={route} forecast={forecast} />
