@@ -10,10 +10,15 @@ const (
 	stopSinuosity = 3.0
 	// A corner is kept when cutting it would shorten the track by this many times the noise.
 	cornerPerNoise = 1.5
+	// This many fixes on either side of a leap show the direction of travel.
+	turnNeighbourCount = 12
 
 	// A step lacks fixes when it is this many times the median of the lostFixNeighbourCount steps on either side.
 	lostFixStepRatio      = 3.0
 	lostFixNeighbourCount = 6
+	// Among steady fixes, one missing fix shows: a lower ratio suffices when the step exceeds the others by this margin.
+	steadyLostFixStepRatio = 1.8
+	steadyLostFixMargin    = 1.4
 	// At walking pace, noise alone gives a shorter step that ratio.
 	minLostFixStepM = 12.0
 )
@@ -22,8 +27,9 @@ const (
 type observation struct {
 	point     track.Point
 	distanceM float64
-	// movement leads here from the previous observation.
-	movement roadgraph.Vector
+	// movement leads here from the previous observation, over stepCount steps of the track.
+	movement  roadgraph.Vector
+	stepCount int32
 	// followsLostFixes is true when a recording lacks fixes just before the point.
 	followsLostFixes bool
 }
@@ -38,6 +44,7 @@ func (m model) selectObservations(points []track.Point, distancesM []float64) []
 			point:            points[index],
 			distanceM:        distancesM[index],
 			movement:         roadgraph.MeasureDisplacement(points[keptIndex], points[index]),
+			stepCount:        int32(index - keptIndex),
 			followsLostFixes: m.followsLostFixes(distancesM[:len(points)], index),
 		})
 		keptIndex = index
@@ -66,7 +73,8 @@ func (m model) followsLostFixes(distancesM []float64, index int) bool {
 	for startIndex, endM := range windowM[1:] {
 		stepsM = append(stepsM, endM-windowM[startIndex])
 	}
-	return stepM > findQuantile(stepsM, 0.5)*lostFixStepRatio
+	medianM := findQuantile(stepsM, 0.5)
+	return stepM > medianM*lostFixStepRatio || stepM > medianM*steadyLostFixStepRatio && stepM > findQuantile(stepsM, 0.9)*steadyLostFixMargin
 }
 
 func (m model) hasMoved(points []track.Point, distancesM []float64, fromIndex, toIndex int) bool {
@@ -95,7 +103,17 @@ func (m model) findCorner(points []track.Point, distancesM []float64, fromIndex,
 func (m model) isSpike(points []track.Point, distancesM []float64, index int) bool {
 	leapM := min(distancesM[index]-distancesM[index-1], distancesM[index+1]-distancesM[index])
 	// A planner's U-turn returns to the very same point, which a receiver never does.
-	return leapM > m.leapStepM && points[index-1] != points[index+1] && measureChordM(points[index-1], points[index+1]) < m.radiusM
+	return leapM > m.leapStepM && points[index-1] != points[index+1] && measureChordM(points[index-1], points[index+1]) < m.radiusM &&
+		!m.isTurningPoint(points, index)
+}
+
+// isTurningPoint reports whether the track approaches the inner point at index before it, and recedes after it. The
+// point may then be the only fix beyond a tunnel.
+func (m model) isTurningPoint(points []track.Point, index int) bool {
+	recedes := func(nearIndex, farIndex int) bool {
+		return measureChordM(points[index], points[farIndex])-measureChordM(points[index], points[nearIndex]) > m.spacingM
+	}
+	return recedes(index-1, max(index-turnNeighbourCount, 0)) && recedes(index+1, min(index+turnNeighbourCount, len(points)-1))
 }
 
 func measureChordM(from, to track.Point) float64 {

@@ -40,7 +40,7 @@ const (
 	maxOutageSinuosity   = 1.25
 	maxSameRoadSinuosity = 2.0
 	// lostSignalCost is the cost of an outage, or of lost fixes, that no tunnel explains.
-	lostSignalCost = 4.0
+	lostSignalCost = 7.0
 	// The search then prefers a tunnel that is longer than the open road by up to this share.
 	lostSignalSearchCost = 0.25
 
@@ -67,10 +67,12 @@ type step struct {
 	// openAirCost is the cost of a path with less than minTunnelShare of the step in a tunnel.
 	openAirCost float64
 	isOutage    bool
+	// interval is the step's length by road.
+	interval samplingInterval
 }
 
 // describeStep describes the step that ends at observations[index].
-func (m model) describeStep(observations []observation, index int) step {
+func (m model) describeStep(observations []observation, index int, interval samplingInterval) step {
 	previous, current, next := observations[index-1], observations[index], observations[min(index+1, len(observations)-1)]
 	lengthM := current.movement.LengthM()
 	// The chord across a hairpin is much shorter than the road, so the neighbouring steps also set the scale.
@@ -98,6 +100,10 @@ func (m model) describeStep(observations []observation, index int) step {
 	if described.isOutage || current.followsLostFixes {
 		described.openAirCost = lostSignalCost
 	}
+	// The last step of a resampled track is the remainder.
+	if index < len(observations)-1 {
+		described.interval = samplingInterval{interval.lengthM * float64(current.stepCount), interval.toleranceM}
+	}
 	return described
 }
 
@@ -120,6 +126,12 @@ func (s *step) calculatePathCost(arrival roadgraph.Arc, path roadgraph.Path, cho
 	if tunnelM <= s.lengthM*minTunnelShare {
 		cost += s.openAirCost
 	}
+	return cost + s.calculateRidingCost(arrival, path)
+}
+
+// calculateRidingCost returns the cost of the roads and turns of path after arrival.
+func (s *step) calculateRidingCost(arrival roadgraph.Arc, path roadgraph.Path) float64 {
+	var cost float64
 	for _, span := range path {
 		arc := span.Arc()
 		cost += span.LengthM()*getRidingCostPerM(arc) + s.calculateTurnCost(arrival, arc)

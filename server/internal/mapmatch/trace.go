@@ -7,20 +7,26 @@ const (
 	approachRadiusShare = 0.5
 )
 
-// tracePieces follows the parents of the state at lastIndex back to the start.
-func (d *decoder) tracePieces(observations []observation, lastIndex int) []Piece {
-	sequence, spanCount := make([]*state, len(observations)), int32(0)
+// traceStates fills sequence with the state at lastIndex and, before it, its parents.
+func (d *decoder) traceStates(sequence []*state, lastIndex int) {
 	for index := len(sequence) - 1; index >= 0; index-- {
 		sequence[index] = &d.states[lastIndex]
-		spanCount += sequence[index].pathEndIndex - sequence[index].pathStartIndex
 		lastIndex = int(sequence[index].parentIndex)
 	}
+}
+
+// tracePieces lays the paths between the states of sequence on the track.
+func (d *decoder) tracePieces(sequence []*state, observations []observation) []Piece {
 	d.model.disconnectApproaches(sequence, observations)
+	spanCount := 0
+	for _, current := range sequence {
+		spanCount += len(d.getPath(current))
+	}
 	pieces := make([]Piece, 0, spanCount)
 	startDistanceM := observations[0].distanceM
 	for index := 1; index < len(sequence); index++ {
 		current, endDistanceM := sequence[index], observations[index].distanceM
-		switch path := d.spans[current.pathStartIndex:current.pathEndIndex]; {
+		switch path := d.getPath(current); {
 		case len(path) > 0:
 			pieces = appendPieces(pieces, path, startDistanceM, endDistanceM)
 		case len(pieces) > 0 && (current.isConnected || !pieces[len(pieces)-1].IsMatched()):

@@ -23,9 +23,10 @@ const (
 
 // decoder runs the Viterbi algorithm. It reuses its buffers from one segment to the next.
 type decoder struct {
-	graph  *roadgraph.Graph
-	model  model
-	search *roadgraph.Search
+	graph        *roadgraph.Graph
+	model        model
+	search       *roadgraph.Search
+	lengthSearch *roadgraph.LengthSearch
 	// step is the step being decoded, from which search takes its costs.
 	step step
 	// states holds the surviving states of each observation in turn.
@@ -42,7 +43,7 @@ type decoder struct {
 }
 
 func newDecoder(graph *roadgraph.Graph, model model) *decoder {
-	decoder := &decoder{graph: graph, model: model}
+	decoder := &decoder{graph: graph, model: model, lengthSearch: roadgraph.NewLengthSearch(graph)}
 	decoder.search = roadgraph.NewSearch(graph, decoder.step.getSearchCost)
 	decoder.search.GetTurnCost = decoder.step.getSearchTurnCost
 	return decoder
@@ -58,9 +59,18 @@ func (d *decoder) decodePieces(observations []observation) []Piece {
 		d.setCost(&d.candidates[index], d.candidates[index].getEndCost()+d.candidates[index].emissionCost)
 	}
 	d.keepSurvivors()
-	firstIndex := 0
-	for index := 1; index < len(observations); index++ {
-		d.step, d.leastCost = d.model.describeStep(observations, index), math.Inf(1)
+	firstIndex := d.decodeSteps(0, observations, 0, len(observations)-1, samplingInterval{})
+	sequence := make([]*state, len(observations))
+	d.traceStates(sequence, d.findCheapestState(firstIndex, (*state).getEndCost))
+	d.correctUnevenSteps(sequence, observations)
+	return d.tracePieces(sequence, observations)
+}
+
+// decodeSteps advances from the states of observations[fromIndex], which are d.states[firstIndex:], to those of
+// observations[toIndex], and returns the index at which these start.
+func (d *decoder) decodeSteps(firstIndex int, observations []observation, fromIndex, toIndex int, interval samplingInterval) int {
+	for index := fromIndex + 1; index <= toIndex; index++ {
+		d.step, d.leastCost = d.model.describeStep(observations, index, interval), math.Inf(1)
 		d.findCandidates(d.states[firstIndex:])
 		d.relaxJumps(firstIndex)
 		for sourceIndex := firstIndex; sourceIndex < len(d.states); sourceIndex++ {
@@ -69,7 +79,7 @@ func (d *decoder) decodePieces(observations []observation) []Piece {
 		firstIndex = len(d.states)
 		d.keepSurvivors()
 	}
-	return d.tracePieces(observations, d.findCheapestState(firstIndex, (*state).getEndCost))
+	return firstIndex
 }
 
 func (d *decoder) setCost(candidate *state, cost float64) {
@@ -129,6 +139,11 @@ func (d *decoder) connectStates(sourceIndex int, target *state) {
 	}
 }
 
+// getPath returns the road that leads to target from its parent.
+func (d *decoder) getPath(target *state) roadgraph.Path {
+	return d.spans[target.pathStartIndex:target.pathEndIndex]
+}
+
 // calculateCostVia returns the cost of target when reached from source, and leaves the road in d.path. It gives up as
 // soon as the cost reaches maxCost.
 func (d *decoder) calculateCostVia(source, target *state, maxCost float64) float64 {
@@ -141,7 +156,7 @@ func (d *decoder) calculateCostVia(source, target *state, maxCost float64) float
 	if cost >= maxCost || !d.findPath(source, target, chordM+(maxCost-cost)*d.step.detourM) {
 		return math.Inf(1)
 	}
-	return cost + d.step.calculatePathCost(source.arrival, d.path, chordM)
+	return cost + d.applyInterval(source, target, d.step.calculatePathCost(source.arrival, d.path, chordM))
 }
 
 // findPath sets d.path to the road from source to target. Reset d.isSearchStarted for each new source.

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"voral/server/internal/hazard"
 	"voral/server/internal/roadgraph"
 	"voral/server/internal/roadtest"
 	"voral/server/internal/track"
@@ -49,6 +50,25 @@ func TestMeanWayAccuracyOnGeneratedRides(t *testing.T) {
 	assert.GreaterOrEqual(t, sparse/float64(seedCount), 0.997, "sparse")
 }
 
+func countTunnels(result Result) int {
+	return len(slices.DeleteFunc(listHazardTypes(result), func(found hazard.Type) bool { return found != hazard.Tunnel }))
+}
+
+func TestSparseAndNoisyTracksOfGeneratedRideHaveItsTunnels(t *testing.T) {
+	graph, receiver := roadtest.LoadBundledGraph(t), roadtest.Receiver{IntervalM: 7, NoiseM: 6, CorrelationM: 100}
+	totalCount := 0
+	for seed := range seedCount {
+		random := roadtest.NewRandom(seed)
+		path := roadtest.GeneratePath(random, graph, roadtest.BundledBound, 2*rideLengthM)
+		expected := countTunnels(checkSegments(graph, path.ListPoints()))
+		totalCount += expected
+
+		assert.Equal(t, expected, countTunnels(checkSegments(graph, roadtest.ResamplePoints(100, path.ListPoints()...))), "sparse, seed %d", seed)
+		assert.Equal(t, expected, countTunnels(checkSegments(graph, receiver.RecordPath(random, path))), "noisy, seed %d", seed)
+	}
+	require.Positive(t, totalCount)
+}
+
 func TestTrackWithDenseAndSparsePartsIsFullyChecked(t *testing.T) {
 	graph := roadtest.LoadBundledGraph(t)
 	for seed := range seedCount {
@@ -59,7 +79,7 @@ func TestTrackWithDenseAndSparsePartsIsFullyChecked(t *testing.T) {
 	}
 }
 
-// cutAtFirstRevisit ends path before it turns back: no track shows how far a ride went between two samples.
+// cutAtFirstRevisit ends path before it turns back: no track shows which side road a ride visited between two samples.
 func cutAtFirstRevisit(path roadgraph.Path) roadgraph.Path {
 	isVisited := map[roadgraph.Vertex]bool{}
 	for index, span := range path {

@@ -148,3 +148,24 @@ func TestStraightStepAlongCyclewayAvoidsLongerServiceRoadWithTunnel(t *testing.T
 
 	assert.Equal(t, []int64{1, 4}, listWayIDs(result))
 }
+
+func TestRecordedOutAndBackWithOneFixBeyondTunnelGivesTwoHazards(t *testing.T) {
+	fixes := slices.Concat(recordSouthOfStreet(7, 0, 995), []track.Point{at(2205, -3)}, recordSouthOfStreet(7, 990, 0))
+
+	assert.Equal(t, []hazard.Type{hazard.Tunnel, hazard.Tunnel}, listHazardTypes(checkSegments(buildTunnelGraph(), fixes)))
+}
+
+func TestOneMissingFixAmongSteadyFixesRevealsShortTunnel(t *testing.T) {
+	fixes := slices.Concat(recordSouthOfStreet(8, 3, 499), recordSouthOfStreet(8, 515, 3000))
+
+	assert.Equal(t, []int64{1, 2, 1}, listWayIDs(checkSegments(buildSideTunnelGraph(514), fixes)))
+}
+
+func TestDoubleStepAmongIrregularFixesIsNoTunnel(t *testing.T) {
+	var fixes []track.Point
+	for eastM := 3.0; eastM < 2900; eastM += 40 {
+		fixes = append(fixes, at(eastM, -3), at(eastM+8, -3), at(eastM+16, -3), at(eastM+32, -3))
+	}
+
+	assert.Empty(t, checkSegments(buildSideTunnelGraph(514), fixes).Hazards)
+}
