@@ -1,10 +1,15 @@
 import type { Page } from '@playwright/test';
+import dayjs from 'dayjs';
 
-import { setOffline } from '../support/controls';
+import type { StartDay } from '../../src/lib/api.gen';
+import { clickTestIds, scrollToCenter, setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { SAMPLE_FILE_NAME } from '../support/importFlow';
 import { analyseRoute, createAnalysedRoute, readSample, uploadGpx } from '../support/routes';
+import { holdRequests, stubReply } from '../support/stubs';
 import { openWeather, selectStart } from '../support/weather';
+
+const FORECAST_URL = /\/weather\?/;
 
 function scrollToTop(page: Page, testId: string) {
   return page
@@ -12,6 +17,12 @@ function scrollToTop(page: Page, testId: string) {
     .getByTestId(testId)
     .first()
     .evaluate(element => element.scrollIntoView());
+}
+
+async function selectPosition(page: Page, widthFraction: number) {
+  const profile = page.getByTestId('weather-profile').getByTestId('elevation-profile');
+  const { width, height } = (await profile.boundingBox())!;
+  await profile.click({ position: { x: width * widthFraction, y: height / 2 } });
 }
 
 test('planning a start', async ({ page, createRider, openApp, captureScreen }) => {
@@ -33,7 +44,7 @@ test('planning a start', async ({ page, createRider, openApp, captureScreen }) =
 
   await selectStart(page, { dayIndex: 3, hour: 12 });
   await page.getByTestId('weather-metric-wind').click();
-  await page.getByTestId('weather-profile').getByTestId('elevation-profile').click();
+  await selectPosition(page, 0.5);
   await scrollToTop(page, 'forecast-heading');
   await captureScreen('04-wind');
   await scrollToTop(page, 'weather-timeline');
@@ -53,6 +64,7 @@ test('planning a start', async ({ page, createRider, openApp, captureScreen }) =
     .click();
   await expect(page.getByTestId('forecast-unavailable')).toBeVisible();
   await captureScreen('08-end-of-window');
+  await selectPosition(page, 0.8);
   await scrollToTop(page, 'weather-profile');
   await captureScreen('09-partial');
 
@@ -69,7 +81,7 @@ test('a free rider', async ({ page, createRider, openApp, captureScreen }) => {
   await captureScreen('11-free');
 });
 
-test('missing elevation and forecast', async ({ page, createRider, openApp, captureScreen }) => {
+test('missing elevation', async ({ page, createRider, openApp, captureScreen }) => {
   const rider = await createRider();
   const sample = await readSample(rider, 'els-angels.gpx');
   const { id } = await uploadGpx(rider, sample.replace(/<ele>.*?<\/ele>/g, ''));
@@ -78,15 +90,83 @@ test('missing elevation and forecast', async ({ page, createRider, openApp, capt
   await openWeather(page);
   await scrollToTop(page, 'forecast-heading');
   await captureScreen('12-no-elevation');
+});
 
-  await page.route(/\/weather\?/, async request => {
-    const { weather } = await (await request.fetch()).json();
-    const start = { ...weather.start, values: undefined };
-    const unchecked = { ...weather, status: 'unchecked', start, details: undefined };
-    await request.fulfill({ json: { weather: unchecked, hazards: [], notices: [] } });
-  });
-  await selectStart(page, { dayIndex: 4, hour: 9 });
-  await scrollToTop(page, 'forecast-heading');
+test('no forecast for any start', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider();
+  const { id, analysis } = await createAnalysedRoute(rider, SAMPLE_FILE_NAME);
+  const response = await rider.api.get(`routes/${id}/weather/starts?timeZone=Europe/Andorra`);
+  const days = (await response.json()).days.map(({ date, starts }: StartDay) => ({
+    date,
+    code: null,
+    starts: starts.map(start => ({ ...start, rating: 'unavailable', discomfort: null })),
+  }));
+  const weather = {
+    ...analysis?.weather,
+    status: 'unchecked',
+    start: { ...analysis?.weather?.start, values: undefined },
+    details: undefined,
+    attribution: undefined,
+  };
+  await stubReply(page, 'weather/starts?*', { days });
+  await stubReply(page, 'weather?*', { weather, hazards: [], notices: [] });
+  await openApp(rider);
+  await openWeather(page);
   await captureScreen('13-unavailable');
-  await page.unrouteAll({ behavior: 'wait' });
+});
+
+test('a long ride past midnight', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider();
+  await createAnalysedRoute(rider, 'rabassa-gallina.gpx');
+  await openApp(rider);
+  await openWeather(page);
+  await selectStart(page, { dayIndex: 3, hour: 23 });
+  await selectPosition(page, 0.8);
+  await scrollToTop(page, 'weather-profile');
+  await captureScreen('14-night');
+  await scrollToCenter(page.getByTestId('timeline-row').last());
+  await captureScreen('15-night-timeline');
+
+  await clickTestIds(page, 'use-start-button');
+  await expect(page.getByTestId('weather-card')).toContainText('23:00');
+  await clickTestIds(page, 'layers-button', 'layer-weather');
+  await captureScreen('16-night-map');
+});
+
+test('another start, loading and failed', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider();
+  await createAnalysedRoute(rider, SAMPLE_FILE_NAME);
+  await openApp(rider);
+  await openWeather(page);
+  await page.route(FORECAST_URL, request => request.fulfill({ status: 500 }));
+  const releaseRequests = await holdRequests(page, FORECAST_URL);
+  await page.getByTestId('start-day').nth(3).click();
+  await captureScreen('17-start-loading');
+
+  releaseRequests();
+  await expect(page.getByTestId('error-state')).toBeVisible();
+  await captureScreen('18-start-failed');
+});
+
+test('an analysed start that has passed', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider({ hasExpiredTrial: true });
+  await createAnalysedRoute(rider, SAMPLE_FILE_NAME);
+  await page.clock.setSystemTime(dayjs().add(2, 'day').toDate());
+  await openApp(rider);
+  await openWeather(page);
+  await captureScreen('19-outdated');
+});
+
+test('no weather, as in a saved copy', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider({ hasExpiredTrial: true });
+  const route = await createAnalysedRoute(rider, SAMPLE_FILE_NAME);
+  const analysis = { ...route.analysis, weather: undefined, uncheckedSources: ['weather'] };
+  await stubReply(page, `api/routes/${route.id}`, { ...route, analysis });
+  await openApp(rider);
+  await clickTestIds(page, 'route-card', 'panel-handle');
+  await captureScreen('20-not-analysed-card');
+
+  await clickTestIds(page, 'weather-card');
+  await expect(page.getByTestId('weather-analyse-button')).toBeVisible();
+  await captureScreen('21-not-analysed');
 });
