@@ -6,7 +6,6 @@ import relativeTime from 'dayjs/plugin/relativeTime';
 import type { Language } from '../lib/api.gen';
 import { i18n } from '.';
 import { LOCALE_TAGS } from './languages';
-import { NO_BREAK_SPACE } from './quantities';
 
 dayjs.extend(relativeTime);
 
@@ -27,8 +26,7 @@ export function createDateFormatter(language: Language) {
   const formatWeekday = createFormat({ weekday: 'short' });
 
   const formatTime = (date: DateInput) => dayjs(date).format('HH:mm');
-  const formatWeekdayTime = (date: DateInput) =>
-    formatWeekday(date) + NO_BREAK_SPACE + formatTime(date);
+  const formatWeekdayTime = (date: DateInput) => `${formatWeekday(date)} ${formatTime(date)}`;
 
   const formatDate = (date: DateInput) =>
     dayjs().isSame(date, 'year') ? formatDayAndMonth(date) : formatDateWithYear(date);

@@ -11,5 +11,5 @@ test('labels a pass time after midnight with its weekday', () => {
   const { result } = renderHook(() => useWeatherMarkers(samples, [], ZOOM));
 
   const actual = result.current.map(({ accessibilityLabel }) => accessibilityLabel.split(' · ')[0]);
-  expect(actual).toEqual(['23:40', '23:55', 'Sat\u00A000:10']);
+  expect(actual).toEqual(['23:40', '23:55', 'Sat 00:10']);
 });
