@@ -14,6 +14,8 @@ const (
 	tolerancePerDeviation = 6.0
 	minToleranceM         = 0.2
 	maxToleranceShare     = 0.03
+	// Over a longer step, too many roads have the interval's length by coincidence.
+	maxIntervalM = 350.0
 
 	// unevenStepCost is the cost of a step of another length. It is below uTurnCost, so that a step gains an
 	// out-and-back only where the track shows a turn.
@@ -69,6 +71,9 @@ func (d *decoder) estimateInterval(sequence []*state, observations []observation
 		valuesM[index] = math.Abs(lengthM - interval.lengthM)
 	}
 	interval.toleranceM = max(findQuantile(valuesM, 0.5)*tolerancePerDeviation, minToleranceM)
+	if interval.lengthM > maxIntervalM || interval.toleranceM > interval.lengthM*maxToleranceShare {
+		return samplingInterval{}, false
+	}
 	unevenCount, cutBendCount := 0, 0
 	for index := 1; index < len(sequence)-1; index++ {
 		if observations[index].stepCount > 1 || !interval.matchesLength(d.getPath(sequence[index]).LengthM()) {
@@ -77,10 +82,9 @@ func (d *decoder) estimateInterval(sequence []*state, observations []observation
 			cutBendCount++
 		}
 	}
-	isEven = interval.toleranceM <= interval.lengthM*maxToleranceShare && float64(unevenCount) <= float64(len(valuesM))*(1-minEvenShare)
 	// A planner that keeps the map's nodes and adds evenly spaced points between them cuts no bend. Its short steps are
 	// mere remainders.
-	return interval, isEven && unevenCount <= cutBendCount
+	return interval, unevenCount <= cutBendCount && float64(unevenCount) <= float64(len(valuesM))*(1-minEvenShare)
 }
 
 // applyInterval returns the cost of d.step, given that its cheapest road d.path costs pathCost. When the step's length
