@@ -71,7 +71,7 @@ func TestPreviewImport(t *testing.T) {
 
 func TestUploadRejectsFileWithCauseAndCreatesNoRoute(t *testing.T) {
 	client := apitest.Start(t).SignInFreeUser(t)
-	const tooLarge = "It's over 10 MB. Export a simplified track or split it into stages."
+	const tooLarge = "It's over 10\u00a0MB. Export a simplified track or split it into stages."
 	for name, testCase := range map[string]struct {
 		content        string
 		expectedStatus int
