@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStyles } from '../../styles';
+import { createStyles, spacing } from '../../styles';
 import { Button, type ButtonProps } from './Button';
 import { Card, type CardProps } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -34,7 +34,7 @@ export function Banner({
         <Icon name={icon} size={22} color={ICON_COLORS[tone]} />
         <View style={styles.content}>
           <LabelBlock title={title} description={message} />
-          {action && <Button variant="link" style={styles.action} {...action} />}
+          {action && <Button variant="link" labelAlign="left" style={styles.action} {...action} />}
         </View>
       </Row>
     </Card>
@@ -49,6 +49,7 @@ const useStyles = createStyles(({ colors }) => ({
   action: {
     alignSelf: 'flex-start',
     justifyContent: 'flex-start',
+    paddingVertical: spacing.sm,
     marginTop: -4,
     marginBottom: -10,
   },

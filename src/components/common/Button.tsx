@@ -21,6 +21,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   isLoading?: boolean;
   /** Adds a shadow, for a button over a list or a map. */
   isFloating?: boolean;
+  /** Aligns a label that wraps. Defaults to `left` for a link with an icon, else `center`. */
+  labelAlign?: 'left' | 'center';
 }
 
 export function Button({
@@ -29,6 +31,7 @@ export function Button({
   icon,
   isLoading = false,
   isFloating = false,
+  labelAlign,
   disabled,
   style,
   ...props
@@ -53,7 +56,11 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
       {!isLoading && icon && <Icon name={icon} size={20} color={color} />}
-      <Text {...labelStyle} align={isLink && icon ? 'left' : 'center'} style={styles.label}>
+      <Text
+        {...labelStyle}
+        align={labelAlign ?? (isLink && icon ? 'left' : 'center')}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFollow, useRider, useRiderName, useUpdateBlock } from '../../hooks/useRiders';
 import { useUser } from '../../hooks/useUser';
@@ -8,6 +8,9 @@ import { useWindowClass } from '../../hooks/useWindowClass';
 import type { Rider, RiderReference } from '../../lib/api.gen';
 import { radii, spacing } from '../../styles';
 import { Avatar, LabelBlock, PillButton, Row, Skeleton, Touchable } from '../common';
+
+/** At the default text size. With less room for the link, the button moves to a second line. */
+const MIN_LINK_WIDTH = 150;
 
 interface RiderRowProps {
   rider: RiderReference;
@@ -24,6 +27,7 @@ export function RiderRow({ rider, profile: savedProfile }: RiderRowProps) {
   const blockUpdate = useUpdateBlock();
   const isUser = useUser().id === rider.id;
   const { isNarrow } = useWindowClass();
+  const { fontScale } = useWindowDimensions();
   const followIcon = profile?.isFollowed ? 'check' : 'plus';
   const description =
     profile &&
@@ -36,7 +40,7 @@ export function RiderRow({ rider, profile: savedProfile }: RiderRowProps) {
     <Row gap="sm" canWrap testID="rider-row">
       <Touchable
         onPress={() => navigation.navigate('Rider', { riderId: rider.id })}
-        style={styles.link}
+        style={[styles.link, { flexBasis: MIN_LINK_WIDTH * fontScale }]}
         testID="rider-link"
       >
         <Row>
@@ -84,6 +88,6 @@ export function RiderRowSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  link: { flexGrow: 1, flexBasis: 150, justifyContent: 'center' },
+  link: { flexGrow: 1, justifyContent: 'center' },
   skeletonLines: { flex: 1, gap: spacing.sm },
 });
