@@ -5,6 +5,7 @@ import { spacing } from '../../styles';
 import { Card, type CardProps } from './Card';
 import { Divider } from './Divider';
 import { Icon, type IconName } from './Icon';
+import { LabelBlock } from './LabelBlock';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -44,11 +45,7 @@ export function ListRow({
             </Text>
           ) : null}
         </Row>
-        {description ? (
-          <Text variant="secondary" color="textMuted">
-            {description}
-          </Text>
-        ) : null}
+        <LabelBlock description={description} />
       </View>
       {accessory === undefined ? chevron : accessory}
     </Row>
