@@ -22,9 +22,11 @@ test.describe("on another rider's route", () => {
     page,
     follower,
   }) => {
+    const firstReply = page.waitForResponse('**/rating');
     await page.getByRole('radio', { name: '4 stars' }).click();
     await expect(page.getByTestId('average-rating')).toHaveText(/^4\.0\s*1 rating$/);
-    await expect.poll(() => fetchXp(follower)).toBe(2);
+    await firstReply;
+    expect(await fetchXp(follower)).toBe(2);
 
     const secondReply = page.waitForResponse('**/rating');
     await page.getByRole('radio', { name: '5 stars' }).click();

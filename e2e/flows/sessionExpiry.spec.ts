@@ -61,6 +61,7 @@ test('an import made offline with an expired token is sent after sign-in', async
   const rider = await openApp();
   await setOffline(page, true);
   await restartWithTokenAge(page, rider, EXPIRED_AGE_DAYS);
+  await expect(page.getByTestId('library-screen')).toBeVisible();
   await importSharedFile(page, 'ride.gpx', await readSample(rider, 'la-rabassa.gpx'));
   await expect(page.getByTestId('pending-import-card')).toBeVisible();
 
