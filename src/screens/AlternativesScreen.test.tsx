@@ -78,6 +78,12 @@ test('draws the chosen detour above the others', async () => {
   expect(topmost.id).toBe('second');
 });
 
+test('frames the whole section that the chosen detour replaces', async () => {
+  await openDetours(buildAlternative({ endDistanceM: 5000 }));
+
+  expect(getMapProps().camera.bounds.north).toBeGreaterThan(buildCoordinate(5000).lat);
+});
+
 test('says so when there is no detour', async () => {
   await openDetours();
 

@@ -79,8 +79,8 @@ export function DetourMap({
   );
   const selectedCoordinates = detours.find(({ id }) => id === selected?.id)?.coordinates;
   const camera = useMemo(
-    () => createStretchCamera(track, hazard, selectedCoordinates),
-    [track, hazard, selectedCoordinates],
+    () => createStretchCamera(track, selected ?? hazard, selectedCoordinates),
+    [track, selected, hazard, selectedCoordinates],
   );
 
   return (
