@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -42,6 +42,7 @@ export function MapPanel({
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useEffect(() => offsetY.set(withTiming(0)), [offsetY]);
   const anchorToasts = useToastAnchor();
+  const [isOverflowing, setIsOverflowing] = useState(false);
 
   function handleLayout(event: LayoutChangeEvent) {
     const { height } = event.nativeEvent.layout;
@@ -49,6 +50,8 @@ export function MapPanel({
     if (height > 0) {
       onHeightChange(height);
       anchorToasts(event);
+      // Layout rounds heights to whole pixels.
+      setIsOverflowing(height > maxHeight - 1);
     }
   }
 
@@ -67,7 +70,7 @@ export function MapPanel({
 
   return (
     <Animated.View
-      style={[styles.panel, { maxHeight, paddingBottom }, slideStyle]}
+      style={[styles.panel, { maxHeight }, slideStyle]}
       onLayout={handleLayout}
       testID={testID}
     >
@@ -82,11 +85,17 @@ export function MapPanel({
       </GestureDetector>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.section, styles.content]}
+        style={styles.scrollView}
+        contentContainerStyle={[styles.section, styles.content, !footer && { paddingBottom }]}
       >
         {children}
       </ScrollView>
-      {footer ? <View style={styles.section}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.section, { paddingBottom }]}>
+          <View style={[styles.footerGap, isOverflowing && styles.divider]} />
+          {footer}
+        </View>
+      ) : null}
     </Animated.View>
   );
 }
@@ -97,7 +106,6 @@ const useStyles = createStyles(({ colors, shadow }) => ({
     right: 0,
     bottom: 0,
     left: 0,
-    gap: spacing.sm,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.raisedSurface,
@@ -106,5 +114,9 @@ const useStyles = createStyles(({ colors, shadow }) => ({
   section: { paddingHorizontal: spacing.screen },
   plainHeader: { paddingTop: spacing.lg },
   emptyHeader: { paddingTop: spacing.xs },
+  scrollView: { marginTop: spacing.sm },
   content: { gap: spacing.md, paddingVertical: spacing.xs },
+  // Its height includes the divider, which therefore never changes the panel's height.
+  footerGap: { height: spacing.sm, marginHorizontal: -spacing.screen },
+  divider: { borderTopWidth: 1, borderTopColor: colors.border },
 }));
