@@ -7,6 +7,7 @@ import { navigateTo, renderSignedInApp } from '../../jest/renderApp';
 import { buildAnalysis, buildHazard, buildRoute, buildSegment } from '../../jest/routeBuilders';
 import { getMapProps, openRouteScreen } from '../../jest/routeScreens';
 import { buildRouteWeather } from '../../jest/weatherBuilders';
+import { setUnits } from '../stores/settings';
 
 const openRoute = (route = {}, options = {}) =>
   openRouteScreen('RouteDetail', buildRoute(route), options);
@@ -85,6 +86,16 @@ describe('an analysed route', () => {
     expect(screen.getByTestId('score-sheet')).toHaveTextContent(
       /Total severity 1 × weight 1\.5.*5 − 1\.50 = 3\.50/,
     );
+  });
+
+  test("gives the score's interval in the rider's units", async () => {
+    const scoreBreakdown = { terms: [], weightedSum: 0, checkedDistanceM: 20_000, penalty: 0 };
+    await openAnalysis({ score: 5, scoreBreakdown });
+    await act(async () => setUnits('imperial'));
+
+    await pressTestId('route-score');
+
+    expect(screen.getByTestId('score-penalty')).toHaveTextContent(/Points per 6\.2 mi/);
   });
 
   test('says what was checked and credits the sources', async () => {

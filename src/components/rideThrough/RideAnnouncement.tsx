@@ -29,6 +29,7 @@ export function RideAnnouncement({ route, playback }: { route: Route; playback: 
   const announcement = selectAnnouncement(getHazards(route), distanceM);
   const { road, notices } = describePoint(route, distanceM);
   const hazard = announcement?.hazard;
+  const isFinished = playback.status === 'finished';
 
   function createTitle(): string {
     if (announcement) {
@@ -37,7 +38,7 @@ export function RideAnnouncement({ route, playback }: { route: Route; playback: 
         distance: formatRemaining(announcement.remainingM),
       });
     }
-    return playback.status === 'finished'
+    return isFinished
       ? t('ride.finished')
       : t('ride.finishAhead', {
           distance: formatRemaining(route.distanceM - distanceM),
@@ -49,7 +50,7 @@ export function RideAnnouncement({ route, playback }: { route: Route; playback: 
   useEffect(() => speakTitle(), [hazard?.id]);
 
   // Without a score or on an unchecked section, too little is known to say that nothing is left.
-  const emptyResult = analysis?.score && road ? t('ride.noMoreHazards') : undefined;
+  const emptyResult = analysis?.score && road && !isFinished ? t('ride.noMoreHazards') : undefined;
 
   return (
     <Card isFloating style={styles.card} testID="ride-announcement">

@@ -48,6 +48,7 @@ export function PointSheet({
     point.distanceM,
   );
   const isWeather = mainHazard?.type === 'weather';
+  const detourIcon = isWeather ? 'clock-outline' : 'directions-fork';
   const detourLabel = t(isWeather ? 'point.findBetterStart' : 'point.findDetour');
   const mainHazardCard = mainHazard && <HazardCard hazard={mainHazard} />;
   // On a short window the figures would push the pressed hazard out of view.
@@ -63,7 +64,7 @@ export function PointSheet({
         onFindDetour && (
           <Button
             variant="secondary"
-            icon={isWeather ? 'clock-outline' : 'directions-fork'}
+            icon={isOnline ? detourIcon : 'cloud-off-outline'}
             label={isOnline ? detourLabel : t('common:offline.title')}
             disabled={!isOnline}
             onPress={() => onFindDetour(mainHazard)}

@@ -9,6 +9,8 @@ import { ScoreBadge } from '../routes/ScoreBadge';
 import { ScoreNotes } from '../routes/ScoreNotes';
 import { useCoverageMessage } from './useCoverageMessage';
 
+const PENALTY_INTERVAL_M = 10_000;
+
 interface ScoreSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   analysis: Analysis;
 }
@@ -25,7 +27,11 @@ export function ScoreSheet({ analysis, ...sheetProps }: ScoreSheetProps) {
       {...sheetProps}
     >
       {score !== null && scoreBreakdown && <ScoreCalculation score={score} {...scoreBreakdown} />}
-      {coverageMessage && <Text color="textMuted">{coverageMessage}</Text>}
+      {coverageMessage && (
+        <Text variant={score === null ? 'body' : 'secondary'} color="textMuted">
+          {coverageMessage}
+        </Text>
+      )}
       <ScoreNotes summary={analysis} />
       <IconText icon="information-outline">{t('common:disclaimer')}</IconText>
     </Sheet>
@@ -40,9 +46,9 @@ function ScoreCalculation({
   penalty,
 }: ScoreBreakdown & { score: number }) {
   const { t } = useTranslation(['route', 'score']);
-  const { formatNumber, formatDistance } = useFormatter();
-  const formatPoints = (points: number) =>
-    formatNumber(points, { fractionDigits: Number.isInteger(points) ? 0 : 1 });
+  const { formatNumber, formatDistance, units } = useFormatter();
+  const formatShortNumber = (value: number) =>
+    formatNumber(value, { fractionDigits: Number.isInteger(value) ? 0 : 1 });
   // Shown as 2.50, a penalty of 2.503 would seem to have been rounded the wrong way.
   const isJustAboveHalf = penalty % 1 > 0.5 && penalty.toFixed(2).endsWith('.50');
   const formatPrecisely = (value: number) =>
@@ -55,18 +61,24 @@ function ScoreCalculation({
           <HazardIcon type={type} />
           <LabelBlock
             title={`${t(`score:hazardGroup.${type}`)} · ${hazardCount}`}
-            description={t('score.term', { severity: severitySum, weight: formatPoints(weight) })}
+            description={t('score.term', {
+              severity: severitySum,
+              weight: formatShortNumber(weight),
+            })}
           />
-          <Text variant="bodyStrong">{formatPoints(points)}</Text>
+          <Text variant="bodyStrong">{formatShortNumber(points)}</Text>
         </Row>
       ))}
       {terms.length > 0 && <Divider />}
       <Row accessible testID="score-penalty">
         <LabelBlock
-          title={t('score.penalty')}
+          title={t('score.penalty', {
+            distance: formatShortNumber(PENALTY_INTERVAL_M / units.distance.size),
+            unit: units.distance.symbol,
+          })}
           description={t('score.penaltySource', {
             count: weightedSum,
-            points: formatPoints(weightedSum),
+            points: formatShortNumber(weightedSum),
             distance: formatDistance(checkedDistanceM),
           })}
         />
