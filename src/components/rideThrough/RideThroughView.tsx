@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { describePoint } from '../../geometry/pointDetails';
@@ -41,11 +41,25 @@ interface RideProps {
 export function RideThroughView({ route }: { route: Route }) {
   const playback = useRidePlayback(getTrack(route).lengthM);
   const [panelHeight, setPanelHeight] = useState(0);
+  const [announcementHeight, setAnnouncementHeight] = useState<number>(sizes.button);
+
+  // Keeps the greatest height, so that the map does not shift with each announcement.
+  function measureAnnouncement({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setAnnouncementHeight(height => Math.max(height, layout.height));
+  }
+
   return (
     <>
-      <FollowingMap route={route} playback={playback} bottomInset={panelHeight} />
+      <FollowingMap
+        route={route}
+        playback={playback}
+        topInset={announcementHeight}
+        bottomInset={panelHeight}
+      />
       <MapTopBar leading={<BackButton kind="close" variant="floating" />}>
-        <RideAnnouncement route={route} playback={playback} />
+        <View onLayout={measureAnnouncement}>
+          <RideAnnouncement route={route} playback={playback} />
+        </View>
       </MapTopBar>
       <MapPanel
         header={<RideFigures route={route} playback={playback} />}
@@ -65,7 +79,13 @@ export function RideThroughView({ route }: { route: Route }) {
   );
 }
 
-function FollowingMap({ route, playback, bottomInset }: RideProps & { bottomInset: number }) {
+interface FollowingMapProps extends RideProps {
+  /** Below the status bar. */
+  topInset: number;
+  bottomInset: number;
+}
+
+function FollowingMap({ route, playback, topInset, bottomInset }: FollowingMapProps) {
   const { cursorM, speedFactor } = playback;
   const track = getTrack(route);
   const zoom = FOLLOW_ZOOMS[speedFactor];
@@ -96,7 +116,7 @@ function FollowingMap({ route, playback, bottomInset }: RideProps & { bottomInse
         contentKey: 'rider',
         testID: 'rider-marker',
       }}
-      insets={{ top: insets.top + sizes.button, bottom: bottomInset }}
+      insets={{ top: insets.top + topInset, bottom: bottomInset }}
       isInteractive={false}
       style={StyleSheet.absoluteFill}
       testID="ride-map"
