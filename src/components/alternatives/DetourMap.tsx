@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { listHazardStretches } from '../../geometry/stretches';
-import { getTrack } from '../../geometry/track';
+import { getTrack, listCoordinates } from '../../geometry/track';
 import type { Alternative, Hazard, Route } from '../../lib/api.gen';
 import { spacing, useTheme } from '../../styles';
 import { decodePolyline } from '../../utils/polyline';
@@ -78,10 +78,14 @@ export function DetourMap({
     [hazard, hazards, lineColors, selected, colors],
   );
   const selectedCoordinates = detours.find(({ id }) => id === selected?.id)?.coordinates;
-  const camera = useMemo(
-    () => createStretchCamera(track, selected ?? hazard, selectedCoordinates),
-    [track, selected, hazard, selectedCoordinates],
-  );
+  const camera = useMemo(() => {
+    const replacedCoordinates = selected ? listCoordinates(track, selected) : [];
+    return createStretchCamera(
+      track,
+      hazard,
+      replacedCoordinates.concat(selectedCoordinates ?? []),
+    );
+  }, [track, selected, hazard, selectedCoordinates]);
 
   return (
     <RouteMap
