@@ -196,7 +196,8 @@ const useStyles = createStyles(({ colors, shadow }) => ({
     boxShadow: shadow,
   },
   summary: { paddingHorizontal: spacing.screen },
-  handle: { marginBottom: -spacing.sm },
+  // Its touch target lies over the title, and clear of the score.
+  handle: { zIndex: 1, alignSelf: 'center', width: '50%', marginBottom: -spacing.sm },
   heading: { paddingBottom: spacing.sm },
   content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
   header: { position: 'absolute', top: 0, right: 0, left: 0, backgroundColor: colors.background },
