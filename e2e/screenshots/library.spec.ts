@@ -69,6 +69,7 @@ test('many lists with long names', async ({ page, createRider, openApp, captureS
   await expect(page.getByTestId('sheet-backdrop')).toHaveCount(1);
   await captureScreen('toast-over-tall-sheet');
 
+  await expect(page.getByTestId('toast')).toBeHidden();
   await closeSheet(page);
   await clickTestIds(page, 'route-card-menu', 'route-action-move');
   await captureScreen('many-lists-move');

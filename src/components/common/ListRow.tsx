@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
   target: { opacity: 1 },
   row: { minHeight: 48, paddingVertical: 10 },
   label: { flex: 1 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '60%' },
   group: { paddingHorizontal: spacing.lg },
 });

@@ -28,7 +28,7 @@ import { createStyles, radii, spacing, useTheme } from '../../styles';
 import { useBottomPadding } from './ScreenFooter';
 import { useIsTopmostSheet } from './SheetHost';
 import { Text } from './Text';
-import { useToastClearance } from './useToastClearance';
+import { useSheetToastClearance } from './useToastClearance';
 
 const SLIDE_ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
 const HANDLE_HEIGHT = 24;
@@ -105,7 +105,7 @@ function SheetOverlay({
   });
   const isTopmost = useIsTopmostSheet(isOpen);
   const [contentHeight, setContentHeight] = useState(0);
-  useToastClearance(isOpen ? HANDLE_HEIGHT + contentHeight : 0);
+  useSheetToastClearance(isOpen ? HANDLE_HEIGHT + contentHeight : 0);
 
   useEffect(() => {
     backdropOpacity.set(withTiming(isOpen ? openOpacity : 0, SLIDE_ANIMATION));

@@ -41,6 +41,14 @@ test('keeps toasts above the content and the handle of an open sheet', async () 
   expect(screen.getByTestId('toast-clearance')).toHaveStyle({ height: 324 });
 });
 
+test('keeps toasts above the buttons of a sheet that fills the window', async () => {
+  await renderComponent(<Sheet isOpen onClose={jest.fn()} testID="sheet" />);
+
+  reportHeight('sheet', 2000);
+
+  expect(screen.getByTestId('toast-clearance')).toHaveStyle({ height: 136 });
+});
+
 test('keeps toasts above the tab bar', async () => {
   await renderSignedInApp();
 

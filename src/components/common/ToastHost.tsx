@@ -82,7 +82,7 @@ function ToastCard({ message, tone = 'success', action }: Toast) {
 
 const useStyles = createStyles(({ colors, shadow }) => ({
   host: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  // Shrinks under a tall sheet, so that the toast stays in the window.
+  // Shrinks when the keyboard raises a sheet, so that the toast stays in the window.
   spacer: { flexShrink: 1, pointerEvents: 'none' },
   toast: {
     marginHorizontal: spacing.screen,

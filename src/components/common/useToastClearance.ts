@@ -1,9 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { addToastClearance } from '../../stores/toast';
+import { sizes, spacing } from '../../styles';
+
+/** The screen's header and a toast of two lines. */
+const MIN_HEIGHT_ABOVE_SHEET = 130;
+/** Two stacked buttons with their margins. */
+const SHEET_ACTIONS_HEIGHT = 2 * sizes.button + spacing.xxl;
 
 /** While the screen is focused, keeps toasts above its bottom `height` points and the tab bar. */
 export function useToastClearance(height: number) {
@@ -21,4 +28,13 @@ export function useToastAnchor(isEnabled = true) {
   const [height, setHeight] = useState(0);
   useToastClearance(isEnabled ? height : 0);
   return ({ nativeEvent }: LayoutChangeEvent) => setHeight(nativeEvent.layout.height);
+}
+
+/** Keeps toasts above a sheet, or only above its buttons when the sheet is too tall for that. */
+export function useSheetToastClearance(sheetHeight: number) {
+  const insets = useSafeAreaInsets();
+  const freeHeight = useWindowDimensions().height - insets.top - sheetHeight;
+  useToastClearance(
+    freeHeight < MIN_HEIGHT_ABOVE_SHEET ? insets.bottom + SHEET_ACTIONS_HEIGHT : sheetHeight,
+  );
 }
