@@ -169,6 +169,7 @@ test('Publish', async ({ page, createRider, openApp, captureScreen }) => {
   await page.getByTestId('action-publish').click();
   await page.getByTestId('hide-ends-switch').click();
   await scrollToCenter(page.getByTestId('unpublish-button'));
+  await expect(page.getByTestId('toast')).toBeHidden();
   await captureScreen('publish-update');
 
   await page.getByTestId('unpublish-button').click();

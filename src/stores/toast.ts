@@ -9,11 +9,16 @@ export interface Toast {
 
 interface ToastState {
   toast: Toast | null;
+  toastHeight: number;
   /** Heights above the bottom of the window, or of the keyboard, that a toast must not cover. */
   clearances: readonly { height: number }[];
 }
 
-export const useToastStore = create<ToastState>(() => ({ toast: null, clearances: [] }));
+export const useToastStore = create<ToastState>(() => ({
+  toast: null,
+  toastHeight: 0,
+  clearances: [],
+}));
 
 /** Replaces the visible toast, if there is one. */
 export function showToast(toast: Toast) {
@@ -22,6 +27,10 @@ export function showToast(toast: Toast) {
 
 export function hideToast() {
   useToastStore.setState({ toast: null });
+}
+
+export function setToastHeight(toastHeight: number) {
+  useToastStore.setState({ toastHeight });
 }
 
 /** Returns the function that removes the clearance. */

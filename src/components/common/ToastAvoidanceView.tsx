@@ -3,10 +3,9 @@ import { useContext, useLayoutEffect, useRef, useState, type PropsWithChildren }
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useToastStore } from '../../stores/toast';
+import { spacing } from '../../styles';
+import { useBottomPadding } from './ScreenFooter';
 import { useToastClearance } from './useToastClearance';
-
-/** A toast of two lines, with its margin and the home indicator. */
-const TOAST_ZONE_HEIGHT = 108;
 
 /** For a control without a fixed position: moves a toast above it, if the toast would cover it. */
 export function ToastAvoidanceView({ children }: PropsWithChildren) {
@@ -15,11 +14,14 @@ export function ToastAvoidanceView({ children }: PropsWithChildren) {
   const hasToast = useToastStore(({ toast }) => toast !== null);
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const screenHeight = useWindowDimensions().height - tabBarHeight;
+  const bottomPadding = useBottomPadding();
+  const toastOffset = spacing.sm + (tabBarHeight > 0 ? 0 : bottomPadding);
+  const toastZoneHeight = toastOffset + useToastStore(({ toastHeight }) => toastHeight);
 
   function measureClearance() {
     if (hasToast) {
       viewRef.current?.measureInWindow((_left, top, _width, height) =>
-        setClearance(calculateClearance({ top, height }, screenHeight)),
+        setClearance(calculateClearance({ top, height }, screenHeight, toastZoneHeight)),
       );
     }
   }
@@ -34,9 +36,14 @@ export function ToastAvoidanceView({ children }: PropsWithChildren) {
   );
 }
 
-export function calculateClearance(frame: { top: number; height: number }, screenHeight: number) {
+/** `toastZoneHeight` is how far above the bottom of the screen a toast reaches by default. */
+export function calculateClearance(
+  frame: { top: number; height: number },
+  screenHeight: number,
+  toastZoneHeight: number,
+) {
   const clearance = screenHeight - frame.top;
-  return clearance > 0 && clearance - frame.height < TOAST_ZONE_HEIGHT ? clearance : 0;
+  return clearance > 0 && clearance - frame.height < toastZoneHeight ? clearance : 0;
 }
 
 const styles = StyleSheet.create({

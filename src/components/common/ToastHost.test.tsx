@@ -71,7 +71,7 @@ test.each([
   ['under the toast', 480, 80],
   ['scrolled out of view', 600, 0],
 ])('calculates the clearance of a control %s', (_description, top, expected) => {
-  expect(calculateClearance({ top, height: 52 }, 560)).toBe(expected);
+  expect(calculateClearance({ top, height: 52 }, 560, 60)).toBe(expected);
 });
 
 test('dismisses a toast on a press', async () => {

@@ -3,7 +3,7 @@ import { AccessibilityInfo, KeyboardAvoidingView, Pressable, View } from 'react-
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { hideToast, useToastStore, type Toast } from '../../stores/toast';
+import { hideToast, setToastHeight, useToastStore, type Toast } from '../../stores/toast';
 import { createStyles, darkTheme, radii, sizes, spacing, ThemeContext } from '../../styles';
 import { Button } from './Button';
 import { IconText } from './IconText';
@@ -57,6 +57,7 @@ function ToastCard({ message, tone = 'success', action }: Toast) {
     <Animated.View
       entering={FadeInDown.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
+      onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}
       style={styles.toast}
       testID="toast"
     >
