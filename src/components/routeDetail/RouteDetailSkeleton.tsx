@@ -35,6 +35,13 @@ export function RouteDetailSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  report: { flex: 1, gap: spacing.lg, overflow: 'hidden' },
+  // A short window clips a card, which keeps its round corners.
+  report: {
+    flex: 1,
+    gap: spacing.lg,
+    overflow: 'hidden',
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
   texts: { flex: 1, gap: spacing.sm },
 });
