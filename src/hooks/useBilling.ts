@@ -103,7 +103,7 @@ export function useCheckout() {
 
   return {
     notice: getNotice(),
-    isEnabled: billing.isAvailable && isOnline && !storeRequest.isPending,
+    isEnabled: isOnline && !storeRequest.isPending,
     pendingRequest: storeRequest.isPending ? storeRequest.variables : undefined,
     purchasePlan: (plan: Plan) => storeRequest.mutate(plan),
     restorePurchase: () => storeRequest.mutate('restore'),

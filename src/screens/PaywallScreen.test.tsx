@@ -162,5 +162,5 @@ test('lists the plans without selling them when billing is unavailable', async (
 
   expect(getNotice()).toHaveTextContent(/Purchases are not available yet/);
   expect(screen.getAllByRole('radio')).toHaveLength(2);
-  expect(screen.getByTestId('buy-button')).toBeDisabled();
+  expect(screen.queryByTestId('buy-button')).toBeNull();
 });

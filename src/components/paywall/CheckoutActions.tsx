@@ -25,6 +25,9 @@ export function CheckoutActions({ product }: { product?: Product }) {
     useCheckout();
   const isResending = pendingRequest === 'entitlement';
 
+  if (notice?.kind === 'unavailable') {
+    return <NoticeBanner notice={notice} />;
+  }
   if (notice?.kind === 'undelivered' || isResending) {
     return (
       <>
