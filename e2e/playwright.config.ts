@@ -29,11 +29,15 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'flows' },
     { name: 'screenshots-en', testDir: 'screenshots', fullyParallel: true, use: screenshotOptions },
-    {
-      name: 'screenshots-ca',
+    ...['ca', 'es'].map(language => ({
+      name: `screenshots-${language}`,
       testDir: 'screenshots',
       fullyParallel: true,
-      use: { ...screenshotOptions, locale: 'ca-ES', viewport: { width: 320, height: 640 } },
-    },
+      use: {
+        ...screenshotOptions,
+        locale: `${language}-ES`,
+        viewport: { width: 320, height: 640 },
+      },
+    })),
   ],
 });

@@ -6,6 +6,7 @@ import { useSwitches } from './switches';
 export const previewControls: PreviewControls = {
   setOffline: isOffline => useSwitches.setState({ isOffline }),
   setBillingOutcome: billingOutcome => useSwitches.setState({ billingOutcome }),
+  setStoreStatus: storeStatus => useSwitches.setState({ storeStatus }),
   setLocationOutcome: locationOutcome => useSwitches.setState({ locationOutcome }),
   setPosition: position => useSwitches.setState({ position }),
   shareFile: (name, content) => receiveFile(new File([content], name)),

@@ -3,11 +3,12 @@ import { persist } from 'zustand/middleware';
 
 import type { Coordinate } from '../../src/services';
 import type { BillingOutcome } from '../billing.fake';
-import type { LocationOutcome } from './controls.types';
+import type { LocationOutcome, StoreStatus } from './controls.types';
 
 interface Switches {
   isOffline: boolean;
   billingOutcome: BillingOutcome;
+  storeStatus: StoreStatus;
   locationOutcome: LocationOutcome;
   wasLocationRequested: boolean;
   position: Coordinate;
@@ -20,6 +21,7 @@ export const useSwitches = create<Switches>()(
     (): Switches => ({
       isOffline: false,
       billingOutcome: 'success',
+      storeStatus: 'available',
       locationOutcome: 'granted',
       wasLocationRequested: false,
       position: ORDINO,

@@ -66,6 +66,20 @@ test('paywall with the quota used', async ({ page, createRider, openApp, capture
   await captureScreen('paywall-free');
 });
 
+for (const [status, testId] of [
+  ['unavailable', 'checkout-notice'],
+  ['pending', 'restore-button'],
+  ['error', 'error-state'],
+] as const) {
+  test(`paywall with the store status ${status}`, async ({ page, openApp, captureScreen }) => {
+    await openApp();
+    await page.evaluate(value => window.voralPreview.setStoreStatus(value), status);
+    await openPaywall(page);
+    await expect(page.getByTestId(testId)).toBeVisible();
+    await captureScreen(`paywall-store-${status}`);
+  });
+}
+
 test('failed purchases', async ({ page, createRider, openApp, captureScreen }) => {
   await openApp();
   await openPaywall(page);

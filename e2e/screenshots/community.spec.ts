@@ -63,6 +63,18 @@ test('Discover', async ({ page, openApp, captureScreen }) => {
   await captureScreen('discover-search-error');
 });
 
+test('Discover with a further page', async ({ page, openApp, captureScreen }) => {
+  await page.route('**/api/discover*', async request => {
+    const json = await (await request.fetch()).json();
+    await request.fulfill({ json: { ...json, nextCursor: 'next' } });
+  });
+  await openApp();
+  await page.getByTestId('tab-discover').click();
+  await expect(page.getByTestId('selected-route-card')).toBeVisible();
+  await captureScreen('discover-more');
+  await page.unrouteAll({ behavior: 'wait' });
+});
+
 test('Discover without a position', async ({ page, openApp, captureScreen }) => {
   await openApp();
   await page.evaluate(() => window.voralPreview.setLocationOutcome('noFix'));

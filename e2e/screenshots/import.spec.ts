@@ -187,6 +187,22 @@ test('Strava consent', async ({ page, openApp, captureScreen }) => {
   await captureScreen('strava-denied');
 });
 
+for (const [name, frameMessage] of Object.entries({
+  'google-sign-in': { pageUrl: 'https://accounts.google.com/signin' },
+  'load-error': { hasFailed: true },
+})) {
+  test(`Strava consent after ${name}`, async ({ page, openApp, captureScreen }) => {
+    await openApp();
+    await openImport(page);
+    await clickTestIds(page, 'source-strava', 'strava-connect-button');
+    await getConsentPage(page)
+      .getByRole('button', { name: 'Cancel' })
+      .evaluate((_button, message) => window.parent.postMessage(message, '*'), frameMessage);
+    await expect(getConsentPage(page).owner()).toBeHidden();
+    await captureScreen(`strava-${name}`);
+  });
+}
+
 // The stand-in's one athlete can't be linked to the riders of two parallel projects.
 test('Strava routes', async ({ page, language, createRider, openApp, captureScreen }) => {
   const rider = await createRider({ email: TEST_LOGINS.trial });
@@ -208,6 +224,13 @@ test('Strava routes', async ({ page, language, createRider, openApp, captureScre
   await openImport(page);
   await captureStrava('strava-routes', 'strava-route');
 
+  await stubReply(page, 'strava/routes/*/preview', { ...routes[0], source: 'strava' });
+  await clickTestIds(page, 'source-strava', 'strava-route');
+  await expect(page.getByTestId('bike-type-road')).toBeVisible();
+  await captureScreen('strava-preview');
+  await page.reload();
+  await openImport(page);
+
   await stubReply(page, 'strava/routes?search=*', { items: [], nextCursor: null });
   await page.getByTestId('source-strava').click();
   await page.getByTestId('strava-search').fill('Tourmalet');
@@ -219,10 +242,11 @@ test('Strava routes', async ({ page, language, createRider, openApp, captureScre
   await stubReply(page, 'strava/routes', { items: [], nextCursor: null });
   await captureStrava('strava-empty', 'strava-partial-scope');
 
-  const message =
-    language === 'ca'
-      ? 'Strava limita les peticions de Voral. Torna-ho a provar d’aquí a 15 minuts.'
-      : 'Strava is limiting Voral’s requests. Try again in 15 minutes.';
+  const message = {
+    ca: 'Strava limita les peticions de Voral. Torna-ho a provar d’aquí a 15 minuts.',
+    es: 'Strava limita las peticiones de Voral. Vuelve a intentarlo en 15 minutos.',
+    en: 'Strava is limiting Voral’s requests. Try again in 15 minutes.',
+  }[language];
   await stubReply(page, 'strava/routes', { code: 'strava_rate_limited', message }, 429);
   await captureStrava('strava-rate-limited', 'strava-outage');
 

@@ -1,9 +1,10 @@
 import { TEST_LOGINS } from '../support/accounts';
-import { clickTestIds, closeSheet, setOffline } from '../support/controls';
+import { clickTestIds, closeSheet, scrollToCenter, setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { EMPTY_GPX } from '../support/importFlow';
 import { getRouteCards, importSharedFile, restartOfflineOnceCached } from '../support/library';
 import { analyseRoute, createAnalysedRoute, readSample, uploadGpx } from '../support/routes';
+import { holdRequests, stubReply } from '../support/stubs';
 
 const LIBRARY_URL = /\/api\/routes\?.*sort=/;
 
@@ -150,6 +151,42 @@ test('a route whose latest analysis is not cached', async ({
   await getRouteCards(page).click();
   await expect(page.getByTestId('newer-analysis')).toBeVisible();
   await captureScreen('offline-newer-analysis');
+});
+
+test('an incomplete cache', async ({ page, createRider, openApp, captureScreen }) => {
+  const rider = await createRider();
+  await createAnalysedRoute(rider, 'arcalis.gpx');
+  const { id } = await createAnalysedRoute(rider, 'la-rabassa.gpx');
+  await holdRequests(page, `**/api/routes/${id}`);
+  await openApp(rider);
+  await scrollToCenter(page.getByTestId('cache-saving'));
+  await captureScreen('cache-saving');
+
+  await stubReply(page, `api/routes/${id}`, { code: 'route_not_found', message: '' }, 404);
+  await page.reload();
+  await scrollToCenter(page.getByTestId('cache-partial'));
+  await captureScreen('cache-partial');
+
+  await stubReply(page, 'api/analyses?*', {}, 500);
+  await page.reload();
+  await scrollToCenter(page.getByTestId('cache-failed'));
+  await captureScreen('cache-failed');
+});
+
+test('a pending import with a damaged record', async ({ page, openApp, captureScreen }) => {
+  const rider = await openApp();
+  await expect(page.getByTestId('empty-library')).toBeVisible();
+  await setOffline(page, true);
+  await importSharedFile(page, 'ride.gpx', await readSample(rider, 'arcalis.gpx'));
+  await expect(page.getByTestId('pending-import-card')).toBeVisible();
+  await page.evaluate(async () => {
+    const store = await caches.open('files');
+    const record = (await store.keys()).find(({ url }) => /pending-imports.*json$/.test(url));
+    await store.put(record!, new Response('{'));
+  });
+  await page.reload();
+  await expect(page.getByTestId('discard-import')).toBeVisible();
+  await captureScreen('damaged-import');
 });
 
 test('empty states and pending imports', async ({ page, openApp, captureScreen }) => {

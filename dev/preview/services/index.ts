@@ -1,9 +1,8 @@
 import { version } from '../../../package.json';
 import type { Services } from '../../../src/services';
-import { createFakeBilling } from '../../billing.fake';
 import { API_PREFIX } from '../addresses.mts';
 import { PreviewMap } from '../map/PreviewMap';
-import { useSwitches } from '../switches';
+import { createPreviewBilling } from './billing';
 import { documentPicker } from './documentPicker';
 import { files, share } from './files';
 import { geolocation } from './geolocation';
@@ -31,10 +30,7 @@ export const previewServices: Services = {
     getLanguageTags: () => [...navigator.languages],
     usesMetricSystem: () => true,
   },
-  billing: createFakeBilling(
-    createStorage('preview:'),
-    () => useSwitches.getState().billingOutcome,
-  ),
+  billing: createPreviewBilling(createStorage('preview:')),
   crashReporter: { setUserId() {}, captureError: error => console.error(error) },
 };
 

@@ -13,16 +13,20 @@ export function CacheStatus() {
   }
   if (error && fetchStatus === 'idle') {
     return (
-      <IconText icon="alert-circle-outline" color="warning">
+      <IconText icon="alert-circle-outline" color="warning" testID="cache-failed">
         {t('cache.failed')}
       </IconText>
     );
   }
   if (fetchStatus === 'fetching' || !result || result.hasRunningAnalysis) {
-    return <IconText icon="progress-download">{t('cache.saving')}</IconText>;
+    return (
+      <IconText icon="progress-download" testID="cache-saving">
+        {t('cache.saving')}
+      </IconText>
+    );
   }
   return result.cachedRouteCount < result.routeCount ? (
-    <IconText icon="download-circle-outline">
+    <IconText icon="download-circle-outline" testID="cache-partial">
       {t('cache.partial', { cachedCount: result.cachedRouteCount, totalCount: result.routeCount })}
     </IconText>
   ) : (
