@@ -51,6 +51,23 @@ test('a flat route is not stretched to the height of the chart', () => {
   expect(createPlot(profile, 358, 96).domain).toEqual({ minM: 82, maxM: 250 });
 });
 
+test('a hazard on a stretch without elevation is drawn as a flat bar', () => {
+  const profile = {
+    distancesM: [0, 1000, 1100, 3000],
+    elevationsM: [100, 200, null, null],
+    elapsedS: [0, 200, 220, 500],
+  };
+  const stretch = { startDistanceM: 2000, endDistanceM: 3000, color: 'red' };
+
+  const bands = buildBands(createPlot(profile, 348, 96), profile, [stretch], []);
+
+  expect(bands.at(-1)).toMatchObject({
+    color: 'red',
+    linePath: '',
+    areaPath: 'M238,86L338,86L338,96L238,96Z',
+  });
+});
+
 test('overlapping pins are grouped under the most severe hazard', () => {
   const { profile } = buildRoute();
   const hazards = [

@@ -23,7 +23,7 @@ const PLOT_MARGIN_SIDE = 10;
 /** A flat route must look flat. */
 const MIN_ELEVATION_SPAN_M = 150;
 const VALLEY_CLEARANCE_RATIO = 0.12;
-/** The height of the bar that replaces a profile without elevation. */
+/** The height of the bar that replaces the profile where it has no elevation. */
 const FLAT_BAR_HEIGHT = 10;
 const MIN_BAND_WIDTH = 2.5;
 
@@ -79,10 +79,10 @@ export function convertXToDistance({ left, right, lengthM }: Plot, x: number): n
 
 export function convertElevationToY({ top, bottom, domain }: Plot, elevationM: number | null) {
   'worklet';
-  if (!domain) {
+  if (!domain || elevationM === null) {
     return bottom - FLAT_BAR_HEIGHT;
   }
-  const fraction = ((elevationM ?? domain.minM) - domain.minM) / (domain.maxM - domain.minM);
+  const fraction = (elevationM - domain.minM) / (domain.maxM - domain.minM);
   return bottom - (bottom - top) * fraction;
 }
 
@@ -106,15 +106,17 @@ export function buildBands(
   }));
   const getX = (point: ProfilePoint) => convertDistanceToX(plot, point.distanceM);
   const getY = (point: ProfilePoint) => convertElevationToY(plot, point.elevationM);
-  const isDrawn = (point: ProfilePoint) => !plot.domain || point.elevationM !== null;
-  const createLinePath = line(getX, getY).defined(isDrawn);
-  const createAreaPath = area(getX, plot.bottom, getY).defined(isDrawn);
+  const hasElevation = (point: ProfilePoint) => point.elevationM !== null;
+  // Beside an elevation axis, a line on the bar would read as a valley.
+  const createLinePath = line(getX, getY).defined(point => !plot.domain || hasElevation(point));
+  const createAreaPath = area(getX, plot.bottom, getY).defined(hasElevation);
+  const createBarPath = area(getX, plot.bottom, getY).defined(point => !hasElevation(point));
 
   const stretches = partitionByStyle(plot.lengthM, visibleStretches, uncheckedStretches);
   return traceProfile(profile, stretches).map(band => ({
     ...band,
     linePath: createLinePath(band.points) ?? '',
-    areaPath: createAreaPath(band.points) ?? '',
+    areaPath: (createAreaPath(band.points) ?? '') + (createBarPath(band.points) ?? ''),
   }));
 }
 
