@@ -6,6 +6,7 @@ import relativeTime from 'dayjs/plugin/relativeTime';
 import type { Language } from '../lib/api.gen';
 import { i18n } from '.';
 import { LOCALE_TAGS } from './languages';
+import { NO_BREAK_SPACE } from './quantities';
 
 dayjs.extend(relativeTime);
 
@@ -28,8 +29,11 @@ export function createDateFormatter(language: Language) {
   const formatTime = (date: DateInput) => dayjs(date).format('HH:mm');
   const formatWeekdayTime = (date: DateInput) => `${formatWeekday(date)} ${formatTime(date)}`;
 
-  const formatDate = (date: DateInput) =>
-    dayjs().isSame(date, 'year') ? formatDayAndMonth(date) : formatDateWithYear(date);
+  function formatDate(date: DateInput): string {
+    const text = dayjs().isSame(date, 'year') ? formatDayAndMonth(date) : formatDateWithYear(date);
+    // The day stays on its month's line.
+    return text.replace(' ', NO_BREAK_SPACE);
+  }
 
   function formatDay(date: DateInput): string {
     switch (dayjs(date).startOf('day').diff(dayjs().startOf('day'), 'day')) {

@@ -12,7 +12,7 @@ const MINUTES_PER_HOUR = 60;
 /** From this many metres or feet, a distance is given in kilometres or miles. */
 const SHORT_DISTANCE_LIMIT = 1000;
 
-const NO_BREAK_SPACE = '\u00A0';
+export const NO_BREAK_SPACE = '\u00A0';
 const MINUS_SIGN = '\u2212';
 
 /** `size` is in the API's unit: metres, km/h or millimetres. */

@@ -19,7 +19,7 @@ test("groups analyses by day in the phone's time zone", async () => {
 
   const actual = screen.getAllByRole('heading').map(heading => heading.props.children);
 
-  expect(actual).toEqual(['History', 'Today', '2 May']);
+  expect(actual).toEqual(['History', 'Today', '2\u00A0May']);
 });
 
 test('names an unchecked source beside the score', async () => {
