@@ -106,7 +106,7 @@ test('a route that the quota refused gives the reset date and leads to Paywall',
   await uploadGpx(rider, await readSample(rider, 'arcalis.gpx'));
   await openApp(rider);
 
-  await expect(getLibrary(page).getByText(/No free analyses left until 1 \w+/)).toBeVisible();
+  await expect(getLibrary(page).getByText(/No free analyses left until 1\s\w+/)).toBeVisible();
   await page.getByTestId('route-card-analyse').click();
   await expect(page.getByTestId('paywall-screen')).toBeVisible();
 });
