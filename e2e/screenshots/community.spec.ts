@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import type { Rider, Route } from '../../src/lib/api.gen';
+import type { Rider } from '../../src/lib/api.gen';
 import { TEST_LOGINS } from '../support/accounts';
 import { openPublishScreen } from '../support/community';
 import { clickTestIds, closeSheet, scrollToCenter, setOffline } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { transformRouteReplies } from '../support/routeDetail';
 import { analyseRoute, createAnalysedRoute, uploadGpx } from '../support/routes';
-import { stubReply } from '../support/stubs';
+import { stubReply, transformReplies } from '../support/stubs';
 
 /** About 200 m in Ordino, so all of it lies in a privacy zone. */
 const SHORT_GPX = `<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1"><trk><trkseg>
@@ -64,10 +65,7 @@ test('Discover', async ({ page, openApp, captureScreen }) => {
 });
 
 test('Discover with a further page', async ({ page, openApp, captureScreen }) => {
-  await page.route('**/api/discover*', async request => {
-    const json = await (await request.fetch()).json();
-    await request.fulfill({ json: { ...json, nextCursor: 'next' } });
-  });
+  await transformReplies(page, '**/api/discover*', json => ({ ...json, nextCursor: 'next' }));
   await openApp();
   await page.getByTestId('tab-discover').click();
   await expect(page.getByTestId('selected-route-card')).toBeVisible();
@@ -206,10 +204,7 @@ for (const [refusal, changes] of Object.entries({
   unanalysed: { analysisSummary: undefined },
 })) {
   test(`Publish refused: ${refusal}`, async ({ page, createRider, openApp, captureScreen }) => {
-    await page.route('**/api/routes/*', async request => {
-      const route: Route = await (await request.fetch()).json();
-      await request.fulfill({ json: { ...route, ...changes } });
-    });
+    await transformRouteReplies(page, route => ({ ...route, ...changes }));
     await openApp(await createRider({ email: TEST_LOGINS.trial }));
     await clickTestIds(page, 'route-card', 'route-menu', 'action-publish');
     await expect(page.getByTestId('publication-refusal')).toBeVisible();

@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures';
 import { EMPTY_GPX } from '../support/importFlow';
 import { getRouteCards, importSharedFile, restartOfflineOnceCached } from '../support/library';
 import { analyseRoute, createAnalysedRoute, readSample, uploadGpx } from '../support/routes';
-import { holdRequests, stubReply } from '../support/stubs';
+import { holdRequests, stubReply, transformReplies } from '../support/stubs';
 
 const LIBRARY_URL = /\/api\/routes\?.*sort=/;
 
@@ -232,11 +232,10 @@ test('cards without a fresh analysis', async ({ page, createRider, openApp, capt
   await uploadGpx(rider, await readSample(rider, 'arcalis.gpx'), {
     name: 'Sortida de diumenge a Arcalís per la Cortinada, Llorts i el Serrat, amb tornada',
   });
-  await page.route(LIBRARY_URL, async request => {
-    const json = await (await request.fetch()).json();
+  await transformReplies(page, LIBRARY_URL, json => {
     json.items[1].status = 'failed';
     json.items[2].status = 'analysing';
-    await request.fulfill({ json });
+    return json;
   });
   await openApp(rider);
   await expect(page.getByTestId('route-card-analyse')).toHaveCount(2);
@@ -258,10 +257,9 @@ test('loading and failure', async ({ page, openApp, captureScreen }) => {
 test('crash screen', async ({ page, createRider, openApp, captureScreen }) => {
   await openApp(await createRider({ email: TEST_LOGINS.trial }));
   // React throws when it renders an object as text.
-  await page.route(LIBRARY_URL, async request => {
-    const json = await (await request.fetch()).json();
+  await transformReplies(page, LIBRARY_URL, json => {
     json.items[0].name = {};
-    await request.fulfill({ json });
+    return json;
   });
   await page.reload();
   await expect(page.getByTestId('crash-screen')).toBeVisible();

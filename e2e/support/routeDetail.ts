@@ -4,6 +4,7 @@ import type { Analysis, Route } from '../../src/lib/api.gen';
 import { MAP_TIMEOUT_MS } from './environment';
 import { test as baseTest, expect, type TestRider } from './fixtures';
 import { createAnalysedRoute, listRoutes } from './routes';
+import { transformReplies } from './stubs';
 
 interface Fixtures {
   /** Opens Route Detail on a sample that a new rider has analysed. */
@@ -62,10 +63,7 @@ export async function expectTrackOnMap(page: Page) {
 
 /** Changes every route that the server returns, for a state that it can't be put in. */
 export function transformRouteReplies(page: Page, transformRoute: (route: Route) => object) {
-  return page.route('**/api/routes/*', async request => {
-    const response = await request.fetch();
-    await request.fulfill({ json: transformRoute(await response.json()) });
-  });
+  return transformReplies(page, '**/api/routes/*', transformRoute);
 }
 
 export function overrideAnalysis(page: Page, overrides: Partial<Analysis>) {

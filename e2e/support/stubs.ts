@@ -12,3 +12,15 @@ export async function holdRequests(page: Page, url: string | RegExp) {
   await page.route(url, request => release.then(() => request.fallback()));
   return releaseRequests;
 }
+
+/** Passes each of the server's JSON replies to `url` through `transformBody`. */
+export function transformReplies<Body>(
+  page: Page,
+  url: string | RegExp,
+  transformBody: (body: Body) => object,
+) {
+  return page.route(url, async request => {
+    const response = await request.fetch();
+    await request.fulfill({ json: transformBody(await response.json()) });
+  });
+}
