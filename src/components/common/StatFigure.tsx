@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import type { QuantityPart } from '../../i18n/quantities';
+import { NO_BREAK_SPACE, type QuantityPart } from '../../i18n/quantities';
 import { Text } from './Text';
 
 interface StatFigureProps extends ViewProps {
@@ -42,7 +42,7 @@ function FigureValue({ value }: Pick<StatFigureProps, 'value'>) {
     <Fragment key={part.unit}>
       {part.value}
       <Text variant="secondaryStrong" color="textMuted">
-        {`\u00A0${part.unit}`}
+        {`${NO_BREAK_SPACE}${part.unit}`}
         {index < value.length - 1 && ' '}
       </Text>
     </Fragment>

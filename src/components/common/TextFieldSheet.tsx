@@ -57,7 +57,6 @@ export function TextFieldSheet({
       <DiscardSheet
         isOpen={isOpen && isConfirmingDiscard}
         onClose={() => setIsConfirmingDiscard(false)}
-
         onConfirm={discardText}
       />
     </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useRiderName } from '../../hooks/useRiders';
+import { NO_BREAK_SPACE } from '../../i18n/quantities';
 import type { Comment } from '../../lib/api.gen';
 import { spacing } from '../../styles';
 import { Avatar, IconButton, Row, Text, Touchable } from '../common';
@@ -29,7 +30,7 @@ export function CommentRow({
   const navigation = useNavigation();
   const name = useRiderName(author);
   // No-break spaces make the caption wrap as a whole.
-  const captionSuffix = caption && ` · ${caption.replaceAll(' ', '\u00a0')}`;
+  const captionSuffix = caption && ` · ${caption.replaceAll(' ', NO_BREAK_SPACE)}`;
 
   return (
     <View testID={testID}>

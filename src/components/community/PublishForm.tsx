@@ -163,7 +163,6 @@ function DiscardGuard({ isActive }: { isActive: boolean }) {
     <DiscardSheet
       isOpen={preventedAction !== null}
       onClose={() => setPreventedAction(null)}
-
       onConfirm={() => preventedAction && navigation.dispatch(preventedAction)}
     />
   );

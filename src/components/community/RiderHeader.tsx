@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useFollow, useRiderName } from '../../hooks/useRiders';
 import { useUser } from '../../hooks/useUser';
+import { NO_BREAK_SPACE } from '../../i18n/quantities';
 import type { Rider } from '../../lib/api.gen';
 import { spacing } from '../../styles';
 import { Avatar, Button, LabelBlock, OfflineBanner, Row, SectionTitle } from '../common';
@@ -25,7 +26,7 @@ export function RiderHeader({ rider: savedRider }: { rider: Rider }) {
         <LabelBlock
           title={name}
           titleVariant="title"
-          description={`${t('rider.level', { level: rider.level })} · ${formatNumber(rider.xp)}\u00a0XP`}
+          description={`${t('rider.level', { level: rider.level })} · ${formatNumber(rider.xp)}${NO_BREAK_SPACE}XP`}
         />
       </Row>
       {!rider.isBlocked && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { NO_BREAK_SPACE } from '../../i18n/quantities';
 import type { RouteSummary } from '../../lib/api.gen';
 import { Text } from '../common';
 
@@ -12,7 +13,8 @@ interface RouteFiguresProps extends Pick<RouteSummary, 'distanceM' | 'gainM'> {
 export function RouteFigures({ distanceM, gainM, suffix }: RouteFiguresProps) {
   const { t } = useTranslation();
   const { formatDistance, formatElevation } = useFormatter();
-  const gain = gainM === null ? t('figures.gainUnknown') : `${formatElevation(gainM)}\u00A0↑`;
+  const gain =
+    gainM === null ? t('figures.gainUnknown') : `${formatElevation(gainM)}${NO_BREAK_SPACE}↑`;
   return (
     <Text variant="secondary" color="textMuted">
       {[formatDistance(distanceM), gain, suffix].filter(Boolean).join(' · ')}
