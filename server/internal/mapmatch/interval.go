@@ -49,7 +49,9 @@ func (d *decoder) correctUnevenSteps(sequence []*state, observations []observati
 		}
 		fromIndex, toIndex := max(index-1-unevenNeighbourCount, 0), min(index+unevenNeighbourCount, len(sequence)-1)
 		d.states = append(d.states, *sequence[fromIndex])
-		for endIndex := d.decodeSteps(len(d.states)-1, observations, fromIndex, toIndex, interval); endIndex < len(d.states); endIndex++ {
+		firstEndIndex := d.decodeSteps(len(d.states)-1, observations, fromIndex, toIndex, interval)
+		// The new states replace the old ones only if they join the rest of sequence.
+		for endIndex := firstEndIndex; endIndex < len(d.states); endIndex++ {
 			if end := &d.states[endIndex]; end.isConnected && end.Location == sequence[toIndex].Location {
 				d.traceStates(sequence[fromIndex:toIndex+1], endIndex)
 			}

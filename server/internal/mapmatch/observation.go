@@ -110,10 +110,10 @@ func (m model) isSpike(points []track.Point, distancesM []float64, index int) bo
 // isTurningPoint reports whether the track approaches the inner point at index before it, and recedes after it. The
 // point may then be the only fix beyond a tunnel.
 func (m model) isTurningPoint(points []track.Point, index int) bool {
-	recedes := func(nearIndex, farIndex int) bool {
+	isReceding := func(nearIndex, farIndex int) bool {
 		return measureChordM(points[index], points[farIndex])-measureChordM(points[index], points[nearIndex]) > m.spacingM
 	}
-	return recedes(index-1, max(index-turnNeighbourCount, 0)) && recedes(index+1, min(index+turnNeighbourCount, len(points)-1))
+	return isReceding(index-1, max(index-turnNeighbourCount, 0)) && isReceding(index+1, min(index+turnNeighbourCount, len(points)-1))
 }
 
 func measureChordM(from, to track.Point) float64 {
